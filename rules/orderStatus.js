@@ -1,0 +1,67 @@
+export const ORDER_STATUSES = [
+  'placed',
+  'processing',
+  'ready_for_pickup',
+  'dispatched',
+  'delivered',
+  'collected',
+  'cancelled',
+];
+
+export const PAYMENT_WINDOW_MS = 30 * 60_000;
+
+/** The steps of an order that is not cancelled. */
+export const ORDER_PATHS = {
+  pickup: ['placed', 'processing', 'ready_for_pickup', 'collected'],
+  courier: ['placed', 'processing', 'dispatched', 'delivered'],
+};
+
+/** Statuses in which an order holds stock. */
+export const HOLDING_STATUSES = ['placed', 'processing', 'ready_for_pickup'];
+/** Reaching one of these takes the goods off the shelf. */
+export const LEAVING_STATUSES = ['dispatched', 'collected'];
+export const CLOSED_STATUSES = ['delivered', 'collected', 'cancelled'];
+const CANCELLABLE_STATUSES = ['placed', 'processing'];
+
+export const STATUS_LABELS = {
+  placed: 'Placed',
+  processing: 'Processing',
+  ready_for_pickup: 'Ready for pickup',
+  dispatched: 'Dispatched',
+  delivered: 'Delivered',
+  collected: 'Collected',
+  cancelled: 'Cancelled',
+};
+
+export const isAwaitingPayment = (order) => order.status === 'placed' && order.paymentStatus === 'pending';
+
+/** A cancel request that staff have yet to accept or decline. */
+export const hasOpenCancelRequest = (order) =>
+  order.status === 'placed' && Boolean(order.cancelRequestedAt) && !order.cancelDeclinedAt;
+
+/** The one transition table. An unpaid order, or one with an open cancel request, cannot go forward. */
+export function nextStatuses(order) {
+  const path = ORDER_PATHS[order.deliveryType];
+  const blocked = order.status === 'cancelled' || isAwaitingPayment(order) || hasOpenCancelRequest(order);
+  return [
+    !blocked && path[path.indexOf(order.status) + 1],
+    CANCELLABLE_STATUSES.includes(order.status) && 'cancelled',
+  ].filter(Boolean);
+}
+
+export const statusLabel = (order) =>
+  isAwaitingPayment(order) ? 'Awaiting payment' : STATUS_LABELS[order.status];
+
+export function paymentLabel(order) {
+  if (order.refundedAt) return 'Refunded';
+  return { pending: 'Awaiting payment', paid: 'Paid', failed: 'Not charged', on_account: 'On account' }[
+    order.paymentStatus
+  ];
+}
+
+/** Steps taken, with their times, then the steps still to come (`at: null`). */
+export function timelineOf(order) {
+  const path = ORDER_PATHS[order.deliveryType];
+  const ahead = order.status === 'cancelled' ? [] : path.slice(path.indexOf(order.status) + 1);
+  return [...order.statusHistory, ...ahead.map((status) => ({ status, at: null }))];
+}
