@@ -1,0 +1,30 @@
+import { withStore } from '../core/command.js';
+
+export function addCommands(program) {
+  const customer = program.command('customer').description("look after a buyer's account");
+
+  customer
+    .command('verify <email> <number>')
+    .description('verify a buyer for the trading account number that they entered')
+    .action((email, number) =>
+      withStore(async (store) => {
+        const { requireUserByEmail } = await import('./users.js');
+        const { verifyTradingAccount } = await import('./trading.js');
+        const user = await requireUserByEmail(store, email);
+        await verifyTradingAccount(store, user.id, number);
+        console.log(`Verified ${user.email} for trading account ${user.tradingAccountNo}.`);
+      }),
+    );
+
+  customer
+    .command('reset-code <email>')
+    .description('print a one-use password code, valid for an hour')
+    .action((email) =>
+      withStore(async (store) => {
+        const { requireUserByEmail } = await import('./users.js');
+        const { issueResetCode } = await import('./resetCodes.js');
+        const user = await requireUserByEmail(store, email);
+        console.log(await issueResetCode(store, user.id));
+      }),
+    );
+}

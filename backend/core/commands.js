@@ -1,0 +1,24 @@
+import { closeOnSignal } from './command.js';
+import { readSettings } from './settings.js';
+
+const SUPPLIER_DETAILS = [
+  ['storeName', 'STORE_NAME', "the supplier's name"],
+  ['storePhone', 'STORE_PHONE', 'the phone number that buyers ring'],
+  ['storeGstNumber', 'STORE_GST_NUMBER', "the supplier's GST number"],
+];
+
+export function addCommands(program) {
+  program
+    .command('serve')
+    .description('serve the real store')
+    .action(async () => {
+      const settings = readSettings();
+      for (const [key, variable, meaning] of SUPPLIER_DETAILS) {
+        if (!settings[key]) console.error(`Please set ${variable} to ${meaning}.`);
+      }
+      const { startServer } = await import('./server.js');
+      const server = await startServer(settings);
+      closeOnSignal(server);
+      console.log(`Serving at ${server.url}`);
+    });
+}

@@ -1,0 +1,12 @@
+// SQLite busy or full; PostgreSQL's connection, resource and shutdown classes; a broken socket.
+const OUTAGE_CODE =
+  /^(SQLITE_(BUSY|FULL|IOERR)|08...$|53...$|57...$|25P03|E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN))/;
+// The pg driver gives these no code.
+const OUTAGE_MESSAGE =
+  /Connection terminated|timeout exceeded when trying to connect|is not queryable|Query read timeout/;
+
+export const isOutage = (error) =>
+  OUTAGE_CODE.test(error.code ?? '') || OUTAGE_MESSAGE.test(error.message) || error.syscall === 'connect';
+
+export const isDuplicate = (error) =>
+  ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'].includes(error.code);

@@ -1,0 +1,26 @@
+import { PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+const { INT8, NUMERIC } = pg.types.builtins;
+
+// Times, counts and sums all fit a JavaScript number, and SQLite returns them as one.
+const types = {
+  getTypeParser: (type, format) =>
+    type === INT8 || type === NUMERIC ? Number : pg.types.getTypeParser(type, format),
+};
+
+export function postgresDialect(connectionString) {
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: 10,
+    connectionTimeoutMillis: 3000,
+    keepAlive: true,
+    idle_in_transaction_session_timeout: 30_000,
+  });
+  // A lost connection fails the query that is using it, and the pool then opens another.
+  // Without these listeners it would end the process as well.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return new PostgresDialect({ pool });
+}

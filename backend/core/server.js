@@ -1,0 +1,24 @@
+import { buildServer } from './http/app.js';
+import { openStore } from './store.js';
+
+/** Opens a store and listens. `overrides` are those of `openStore`. */
+export async function startServer(settings, overrides) {
+  const store = await openStore(settings, overrides);
+  let app;
+  let closing;
+  const close = () =>
+    (closing ??= (async () => {
+      await app?.close();
+      await store.close();
+    })());
+  try {
+    app = await buildServer(store, overrides);
+    await app.listen({ host: settings.host, port: settings.port });
+  } catch (error) {
+    await close();
+    if (error.code !== 'EADDRINUSE') throw error;
+    throw new Error(`Port ${settings.port} is in use. Set PORT to another.`, { cause: error });
+  }
+  const host = settings.host.includes(':') ? `[${settings.host}]` : settings.host;
+  return { url: `http://${host}:${app.server.address().port}`, store, app, close };
+}

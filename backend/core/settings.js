@@ -1,0 +1,46 @@
+import { resolve } from 'node:path';
+
+const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'];
+
+/** Reads the settings from environment variables. A bad value throws an error that names it. */
+export function readSettings(env = process.env) {
+  const text = (name) => env[name]?.trim() || null;
+  const choice = (name, choices, fallback) => {
+    const value = text(name)?.toLowerCase() ?? fallback;
+    if (choices.includes(value)) return value;
+    throw new Error(`${name} must be one of ${choices.join(', ')}, not "${value}".`);
+  };
+  const isOn = (name, fallback) => choice(name, ['on', 'off'], fallback) === 'on';
+
+  return {
+    host: text('HOST') ?? '127.0.0.1',
+    port: readPort(text('PORT') ?? '3000'),
+    dataDir: resolve(text('DATA_DIR') ?? 'data'),
+    databaseUrl: readDatabaseUrl(text('DATABASE_URL')),
+    cardProcessor: text('CARD_PROCESSOR'),
+    storeName: text('STORE_NAME'),
+    storePhone: text('STORE_PHONE'),
+    storeGstNumber: text('STORE_GST_NUMBER'),
+    webApp: isOn('WEB_APP', 'off'),
+    trustProxy: readTrustedProxy(text('TRUST_PROXY') ?? 'off'),
+    rateLimits: isOn('RATE_LIMITS', 'on'),
+    logLevel: choice('LOG_LEVEL', LOG_LEVELS, 'info'),
+    demo: false,
+  };
+}
+
+function readPort(value) {
+  if (/^\d+$/.test(value) && Number(value) <= 65535) return Number(value);
+  throw new Error(`PORT must be a number from 0 to 65535, not "${value}".`);
+}
+
+function readDatabaseUrl(value) {
+  if (value === null || /^postgres(ql)?:\/\//.test(value)) return value;
+  throw new Error('DATABASE_URL must start with postgres:// or postgresql://.');
+}
+
+/** `on` believes a proxy on this machine only. Believing everyone would let callers forge addresses. */
+function readTrustedProxy(value) {
+  if (value.toLowerCase() === 'off') return false;
+  return value.toLowerCase() === 'on' ? 'loopback' : value;
+}

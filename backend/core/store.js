@@ -1,0 +1,44 @@
+import { loadProcessor } from '../payments/processor.js';
+import { openDatabase } from './database/index.js';
+import { systemClock } from './time.js';
+
+const consoleLog = { error: (details, message) => console.error(message, details.err) };
+
+/**
+ * Opens the store that every service takes as its first argument.
+ * `clock` and `processor` replace the system's clock and the CARD_PROCESSOR setting.
+ */
+export async function openStore(settings, { clock = systemClock, processor } = {}) {
+  const { db, engine } = await openDatabase(settings);
+  const store = {
+    db,
+    engine,
+    settings,
+    clock,
+    log: consoleLog,
+    /** What this process remembers between requests. All of it can be rebuilt from the database. */
+    memory: new Map(),
+    /**
+     * Runs `work` in one transaction, giving it a store whose `db` is that transaction.
+     * Called on such a store, it joins the transaction, so services can be combined.
+     */
+    transact(work) {
+      if (this.db.isTransaction) return work(this);
+      return db.transaction().execute((trx) => work({ ...this, db: trx }));
+    },
+    close: () => db.destroy(),
+  };
+  try {
+    store.processor = processor ?? (await loadProcessor(store));
+  } catch (error) {
+    await store.close();
+    throw error;
+  }
+  return store;
+}
+
+/** The one value that a store keeps in memory under `key`, made on first use. */
+export function remembered(store, key, create) {
+  if (!store.memory.has(key)) store.memory.set(key, create());
+  return store.memory.get(key);
+}
