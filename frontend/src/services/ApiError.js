@@ -1,0 +1,18 @@
+const NO_ANSWER = 'The shop did not answer. Check your connection and try again.';
+const SERVER_FAULT = 'Something went wrong at our end. Try again in a moment.';
+
+/** A failed call. `status` is 0 when no reply came; `body` is the server's `{ code, message, fields? }`. */
+export class ApiError extends Error {
+  constructor(status, body = {}) {
+    super(status === 0 ? NO_ANSWER : (status < 500 && body.message) || SERVER_FAULT);
+    this.status = status;
+    this.code = body.code;
+    this.fields = body.fields ?? {};
+    this.body = body;
+  }
+
+  /** The server said no, so nothing was written. After any other failure, a write may have happened. */
+  get refused() {
+    return this.status >= 400 && this.status < 500 && this.status !== 408;
+  }
+}

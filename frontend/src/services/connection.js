@@ -1,0 +1,35 @@
+// Whether our server can be reached, judged by our own requests.
+import { createStore } from 'zustand';
+
+const SLOW_AFTER_MS = 3000;
+
+/** `slow` means a request is overdue: saved information is labelled, but nothing is disabled yet. */
+export const connection = createStore(() => ({ online: true, slow: false }));
+
+let started = 0;
+let newestAnswered = 0;
+
+export const markOffline = () => connection.setState({ online: false, slow: false });
+
+/** Runs a request and records what its outcome says about the connection. */
+export async function watchRequest(send) {
+  const number = ++started;
+  // Silence means nothing once a later request has been answered.
+  const isNews = () => number > newestAnswered;
+  const answered = () => {
+    newestAnswered = Math.max(newestAnswered, number);
+    connection.setState({ online: true, slow: false });
+  };
+  const overdue = setTimeout(() => isNews() && connection.setState({ slow: true }), SLOW_AFTER_MS);
+  try {
+    const reply = await send();
+    answered();
+    return reply;
+  } catch (error) {
+    if (error.refused) answered();
+    else if (error.status >= 500 || isNews()) markOffline();
+    throw error;
+  } finally {
+    clearTimeout(overdue);
+  }
+}

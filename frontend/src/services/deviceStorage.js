@@ -1,0 +1,90 @@
+// Everything that the app keeps on the device, with its shape. The version is in each key: a release that
+// changes a shape reads the old key and writes the new one. Only cache entries may be thrown away.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as z from 'zod';
+import { createStore } from 'zustand';
+import { EMPTY_CART } from '#rules/cart';
+
+const RECORD_PREFIX = 'v1/';
+const CACHE_PREFIX = 'cache/v1/';
+
+const cart = z.looseObject({
+  lines: z.array(z.looseObject({ variantId: z.string(), qty: z.int().min(1) })),
+  deliveryType: z.enum(['pickup', 'courier']),
+  centreId: z.string().nullable(),
+  addressId: z.string().nullable(),
+});
+const byName = (shape) => z.record(z.string(), z.looseObject(shape));
+
+const RECORDS = {
+  session: z.object({ ownerId: z.string().nullable().default(null), signedIn: z.boolean().default(false) }),
+  cart: z.object({
+    cart: cart.default(EMPTY_CART),
+    details: byName({ name: z.string(), options: z.looseObject({}), priceCents: z.int() }).default({}),
+    mirrored: cart.nullable().default(null),
+    unconfirmed: cart.nullable().default(null),
+    leftOut: z.array(z.string()).default([]),
+  }),
+  drafts: z.object({ forms: byName({ values: z.looseObject({}) }).default({}) }),
+  attempts: z.object({ unanswered: byName({ key: z.string(), body: z.looseObject({}) }).default({}) }),
+  searches: z.object({ recent: z.array(z.string()).default([]) }),
+};
+
+/** What is stored under a key, or undefined if it is missing, unreadable or not of its shape. */
+async function read(key, shape) {
+  try {
+    return shape.parse(JSON.parse(await AsyncStorage.getItem(key)));
+  } catch {
+    return undefined;
+  }
+}
+
+const cacheKeys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(CACHE_PREFIX));
+
+/** On a full device the cache makes way, so that it never costs the cart. */
+async function writeRecord(key, text) {
+  try {
+    await AsyncStorage.setItem(key, text);
+  } catch {
+    await AsyncStorage.multiRemove(await cacheKeys());
+    await AsyncStorage.setItem(key, text);
+  }
+}
+
+/**
+ * A store that saves each change. `save()` rejects if the device will not take it; `toDisk` may leave
+ * things out of the saved copy.
+ */
+export function deviceStore(name, toDisk = (state) => state) {
+  const key = RECORD_PREFIX + name;
+  const blank = () => RECORDS[name].parse({});
+  const store = createStore(blank);
+  let loading = false;
+  const save = () => writeRecord(key, JSON.stringify(toDisk(store.getState())));
+  // The state stays in memory if a write fails, and the next change writes all of it again.
+  store.subscribe(() => loading || save().catch(() => {}));
+  return Object.assign(store, {
+    save,
+    reset: () => store.setState(blank(), true),
+    async load() {
+      const state = (await read(key, RECORDS[name])) ?? blank();
+      loading = true;
+      store.setState(state, true);
+      loading = false;
+    },
+  });
+}
+
+/** The cache's entries, as `[name, text]` pairs. A cache that cannot be read or written is only a miss. */
+export const cacheShelf = {
+  async readAll() {
+    try {
+      const pairs = await AsyncStorage.multiGet(await cacheKeys());
+      return pairs.map(([key, text]) => [key.slice(CACHE_PREFIX.length), text]);
+    } catch {
+      return [];
+    }
+  },
+  write: (name, text) => AsyncStorage.setItem(CACHE_PREFIX + name, text).catch(() => {}),
+  remove: (name) => AsyncStorage.removeItem(CACHE_PREFIX + name).catch(() => {}),
+};

@@ -1,0 +1,42 @@
+// The API client as the rest of the app calls it: each call also tells the connection and the session how it went.
+import * as api from './api';
+import { ApiError } from './ApiError';
+import { watchRequest } from './connection';
+
+let token = null;
+let onUnauthorised = () => {};
+
+export function authorise(newToken, whenRejected) {
+  token = newToken;
+  onUnauthorised = whenRejected;
+  api.setToken(newToken);
+}
+
+const PUBLIC_READS = [
+  'getHealth',
+  'getStore',
+  'getCategories',
+  'getProducts',
+  'getProduct',
+  'getVariants',
+  'getCentres',
+];
+
+async function call(name, args) {
+  const sentWith = token;
+  try {
+    const reply = await watchRequest(() => api[name](...args));
+    // A slow reply to someone who has since signed out must not reach whoever holds the phone now.
+    if (sentWith && sentWith !== token && !PUBLIC_READS.includes(name)) throw new ApiError(0);
+    return reply;
+  } catch (error) {
+    if (error.status === 401 && sentWith && sentWith === token) onUnauthorised();
+    throw error;
+  }
+}
+
+export const server = Object.fromEntries(
+  Object.keys(api)
+    .filter((name) => name !== 'setToken')
+    .map((name) => [name, (...args) => call(name, args)]),
+);

@@ -1,0 +1,64 @@
+// Who is signed in. `ownerId` outlives a 401: it says whose cart and drafts are on this phone.
+import { createStore } from 'zustand';
+import { attempts } from './attempts';
+import { cartStore } from './cart';
+import { deviceStore } from './deviceStorage';
+import { drafts } from './drafts';
+import { forgetPersonalCache } from './offlineCache';
+import { queryClient } from './queryClient';
+import { searches } from './recentSearches';
+import { authorise, server } from './server';
+import { eraseToken, readToken, writeToken } from './tokenVault';
+
+export const session = deviceStore('session');
+
+/** True from a 401 until the next sign-in. */
+export const lapse = createStore(() => ({ lapsed: false }));
+
+export const OWNED_STORES = [cartStore, drafts, attempts, searches];
+
+function becomeGuest() {
+  authorise(null);
+  session.setState({ signedIn: false });
+  forgetPersonalCache();
+  // A token that cannot be erased is never used again, because `signedIn` is false.
+  eraseToken().catch(() => {});
+}
+
+function onUnauthorised() {
+  becomeGuest();
+  lapse.setState({ lapsed: true });
+}
+
+/** The keychain can outlive an iOS uninstall and can throw after an Android restore. Both start as a guest. */
+export async function restoreSession() {
+  lapse.setState({ lapsed: false });
+  const token = await readToken().catch(() => null);
+  if (token && session.getState().signedIn) authorise(token, onUnauthorised);
+  else becomeGuest();
+}
+
+/** Takes a `{ token, user }` reply. Resolves with whether this is the person who used the phone last. */
+export async function startSession({ token, user }) {
+  const { ownerId } = session.getState();
+  if (ownerId && ownerId !== user.id) OWNED_STORES.forEach((store) => store.reset());
+  // Without the keychain the session still works, until the app closes.
+  await writeToken(token).catch(() => {});
+  authorise(token, onUnauthorised);
+  queryClient.setQueryData(['me'], user);
+  lapse.setState({ lapsed: false });
+  session.setState({ ownerId: user.id, signedIn: true });
+  return ownerId === user.id;
+}
+
+/** Leaves nothing of the account on the phone. */
+export function clearPhone() {
+  becomeGuest();
+  [...OWNED_STORES, session].forEach((store) => store.reset());
+}
+
+export function signOut() {
+  // The phone is cleared at once, with or without signal; a token that the server never hears about expires.
+  server.logout().catch(() => {});
+  clearPhone();
+}

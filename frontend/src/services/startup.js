@@ -1,0 +1,39 @@
+import { focusManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { keepCartMirrored, mirrorCart } from './cartMirror';
+import { connection } from './connection';
+import { keepCacheSaved, restoreCache } from './offlineCache';
+import { position, refreshPosition } from './position';
+import { queryClient } from './queryClient';
+import { watchForReconnection } from './reconnect';
+import { OWNED_STORES, restoreSession, session } from './session';
+
+/** Reads what the device holds. It asks nothing of the network, so the first screen never waits for it. */
+export async function loadDevice() {
+  [connection, position].forEach((store) => store.setState(store.getInitialState()));
+  await Promise.all([restoreCache(), ...[session, ...OWNED_STORES].map((store) => store.load())]);
+  await restoreSession();
+}
+
+/** Starts what runs for as long as the app does. Returns the function that stops it. */
+export function startBackgroundWork() {
+  const catchUp = () => {
+    mirrorCart({ pull: true });
+    refreshPosition();
+  };
+  const appState = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    if (state === 'active') catchUp();
+  });
+  const stops = [
+    keepCacheSaved(),
+    keepCartMirrored(),
+    watchForReconnection(() => {
+      queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+      catchUp();
+    }),
+    () => appState?.remove(),
+  ];
+  catchUp();
+  return () => stops.forEach((stop) => stop());
+}
