@@ -1,0 +1,129 @@
+// Products and variants as staff read and change them, inactive ones included.
+import { recordShape } from '../core/database/records.js';
+import { invalid, notFound, refused } from '../core/errors.js';
+import { recordCounts } from '../stock/counts.js';
+import { WAREHOUSE } from '../stock/locations.js';
+import { ensureCategory, lockCategories } from './categoryEditing.js';
+import { catalogueChanged } from './changes.js';
+import { optionClashes, optionNamesOf } from './optionClashes.js';
+
+export const MOST_PICTURES = 12;
+
+const productShape = recordShape({
+  json: ['specs', 'standards', 'optionNames', 'pictureIds'],
+  flags: ['active'],
+});
+const variantShape = recordShape({ json: ['options'], flags: ['active'] });
+
+const VARIANTS_AT_ONCE = 1000;
+
+/** The products that `narrow` picks from the query, each with its `variants`. */
+export async function readProducts(store, narrow) {
+  const rows = await narrow(store.db.selectFrom('products').selectAll()).execute();
+  const products = new Map(rows.map((row) => [row.id, { ...productShape.toRecord(row), variants: [] }]));
+  if (products.size === 0) return [];
+  const variants = await store.db
+    .selectFrom('variants')
+    .selectAll()
+    .where('productId', 'in', [...products.keys()])
+    .orderBy('id')
+    .execute();
+  for (const row of variants) products.get(row.productId).variants.push(variantShape.toRecord(row));
+  return [...products.values()];
+}
+
+export async function readProduct(store, id) {
+  const [product] = await readProducts(store, (query) => query.where('id', '=', id));
+  if (!product) throw notFound('product');
+  return product;
+}
+
+/** Every product, a few hundred at a time. */
+export async function* productPages(store) {
+  for (let after = 0; ;) {
+    const page = await readProducts(store, (query) => query.where('id', '>', after).orderBy('id').limit(200));
+    if (page.length === 0) return;
+    yield page;
+    after = page.at(-1).id;
+  }
+}
+
+async function saveFields(tx, tree, { id, categoryPath, fields }) {
+  if (fields.categoryId !== undefined && !tree.get(fields.categoryId)) {
+    throw invalid({ categoryId: 'Choose a category from the list.' });
+  }
+  const row = productShape.toRow(fields);
+  if (categoryPath) row.categoryId = await ensureCategory(tx, tree, categoryPath);
+  if (!id)
+    return (await tx.db.insertInto('products').values(row).returning('id').executeTakeFirstOrThrow()).id;
+  if (Object.keys(row).length > 0)
+    await tx.db.updateTable('products').set(row).where('id', '=', id).execute();
+  return id;
+}
+
+async function addVariants(tx, variants) {
+  const rows = variants.map(({ productId, fields }) =>
+    variantShape.toRow({ productId, options: {}, active: true, ...fields }),
+  );
+  const added = await tx.db.insertInto('variants').values(rows).returning(['id', 'sku']).execute();
+  const ids = new Map(added.map(({ id, sku }) => [sku, id]));
+  const opening = variants
+    .filter(({ warehouseQty }) => warehouseQty > 0)
+    .map(({ productId, fields, warehouseQty }) => ({
+      variantId: ids.get(fields.sku),
+      productId,
+      locationId: WAREHOUSE,
+      qty: warehouseQty,
+    }));
+  await recordCounts(tx, opening);
+}
+
+async function settleOptions(tx, productIds) {
+  for (const product of await readProducts(tx, (query) => query.where('id', 'in', productIds))) {
+    const [clash] = optionClashes(product.variants);
+    if (clash) throw refused('options_clash', clash.message);
+    const optionNames = JSON.stringify(optionNamesOf(product.variants));
+    if (optionNames === JSON.stringify(product.optionNames)) continue;
+    await tx.db.updateTable('products').set({ optionNames }).where('id', '=', product.id).execute();
+  }
+}
+
+/**
+ * Saves whole products in one transaction, and returns their ids. Each edit is
+ * `{ id?, fields, categoryPath?, variants: [{ id?, fields, warehouseQty? }] }`, where no `id` means new.
+ * A variant listed under another product than its own moves there.
+ */
+export const saveProducts = (store, edits) =>
+  store.transact(async (tx) => {
+    const tree = await lockCategories(tx);
+    const productIds = [];
+    const fresh = [];
+    for (const edit of edits) {
+      const productId = await saveFields(tx, tree, edit);
+      productIds.push(productId);
+      for (const variant of edit.variants ?? []) {
+        if (variant.id) {
+          const row = variantShape.toRow({ ...variant.fields, productId });
+          await tx.db.updateTable('variants').set(row).where('id', '=', variant.id).execute();
+        } else {
+          fresh.push({ ...variant, productId });
+        }
+      }
+    }
+    for (let from = 0; from < fresh.length; from += VARIANTS_AT_ONCE) {
+      await addVariants(tx, fresh.slice(from, from + VARIANTS_AT_ONCE));
+    }
+    await settleOptions(tx, productIds);
+    await catalogueChanged(tx, productIds);
+    return productIds;
+  });
+
+/** Replaces a product's pictures with what `change` makes of the list as it stands. */
+export const changePictures = (store, id, change) =>
+  store.transact(async (tx) => {
+    await catalogueChanged(tx);
+    const pictureIds = [...new Set(change((await readProduct(tx, id)).pictureIds))];
+    if (pictureIds.length > MOST_PICTURES)
+      throw invalid({ pictures: `A product has at most ${MOST_PICTURES} pictures.` });
+    await saveProducts(tx, [{ id, fields: { pictureIds } }]);
+  });

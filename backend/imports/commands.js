@@ -1,0 +1,62 @@
+import { pipeline } from 'node:stream/promises';
+import { Argument } from 'commander';
+import { withStore } from '../core/command.js';
+import { EXPORT_KINDS, IMPORT_KINDS } from './limits.js';
+
+/** Once a second, so that a small file shows none. */
+function progressPrinter() {
+  let printedAt = performance.now();
+  return (stage, fraction) => {
+    if (performance.now() - printedAt < 1000) return;
+    printedAt = performance.now();
+    console.error(`${stage === 'checking' ? 'Checking' : 'Importing'}: ${Math.floor(fraction * 100)}%`);
+  };
+}
+
+async function runImport(store, kind, file, { dryRun, countedAt }) {
+  const { importFile } = await import('./importer.js');
+  const { describeReport } = await import('./report.js');
+  const { countTime } = await import('./times.js');
+  if (countedAt !== undefined && kind !== 'stock') throw new Error('--counted-at is only for stock files.');
+
+  const stop = new AbortController();
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => stop.abort(new Error(`Stopped by ${signal}.`)));
+  }
+  const report = await importFile(store, kind, file, {
+    dryRun,
+    countedAt: countedAt === undefined ? undefined : countTime(countedAt, store.clock.now()),
+    onProgress: progressPrinter(),
+    signal: stop.signal,
+  });
+  console.log(
+    describeReport(report, dryRun ? 'Dry run, so nothing was changed.' : 'Imported.', {
+      withChanges: dryRun,
+    }),
+  );
+}
+
+async function runExport(store, kind) {
+  const { exportCsv } = await import('./exporter.js');
+  await pipeline(exportCsv(store, kind), process.stdout, { end: false }).catch((error) => {
+    // The reader, such as `head`, has all that it wants.
+    if (error.code !== 'EPIPE') throw error;
+  });
+}
+
+export function addCommands(program) {
+  program
+    .command('import')
+    .description('add or update records from a CSV or .xlsx file')
+    .addArgument(new Argument('<kind>').choices(IMPORT_KINDS))
+    .argument('<file>')
+    .option('--dry-run', 'check the file and show what would change')
+    .option('--counted-at <time>', 'when the stock was counted, such as 6:00 or "1/2/2027 6:00" (NZ time)')
+    .action((kind, file, options) => withStore((store) => runImport(store, kind, file, options)));
+
+  program
+    .command('export')
+    .description('write records as CSV to standard output')
+    .addArgument(new Argument('<kind>').choices(EXPORT_KINDS))
+    .action((kind) => withStore((store) => runExport(store, kind)));
+}

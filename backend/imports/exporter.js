@@ -1,0 +1,24 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { stringify } from 'csv-stringify/sync';
+import { dollars, guardText } from './cells.js';
+import { KINDS } from './importer.js';
+import * as orders from './kinds/orders.js';
+
+// A kind's `exportRows` yields pages of rows. A cell is text, a number or `{ cents }`.
+const FORMAT = {
+  record_delimiter: 'windows',
+  // Where Excel splits on semicolons or tabs, what follows one would otherwise start a cell of its own.
+  quoted_match: /[;\t\r\n]/,
+  cast: { string: guardText, object: ({ cents }) => dollars(cents) },
+};
+
+/** A kind as CSV text, piece by piece. */
+export async function* exportCsv(store, kind) {
+  // Without a byte-order mark, Excel opens UTF-8 as Windows-1252 and garbles every macron.
+  let bom = true;
+  for await (const rows of { ...KINDS, orders }[kind].exportRows(store)) {
+    yield stringify(rows, { ...FORMAT, bom });
+    bom = false;
+    await nextTurn();
+  }
+}

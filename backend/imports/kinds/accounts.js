@@ -1,0 +1,82 @@
+import { accountKey } from '#rules/credit';
+import { LIMITS } from '#rules/limits';
+import { squash } from '#rules/text';
+import { saveTradingAccount } from '../../accounts/tradingEditing.js';
+import * as cells from '../cells.js';
+import { inPages } from '../pages.js';
+import { gatherRows, planEdit } from '../records.js';
+import { openTable } from '../table.js';
+import { nzDay } from '../times.js';
+
+const ACCOUNTS_AT_ONCE = 100;
+
+function accountNumber(cell) {
+  const number = cells.line(LIMITS.accountNo)(cells.code(cell));
+  if (squash(number) === '') throw new cells.BadValue('Use at least one letter or digit.');
+  if (/^(grand|sub)?totals?$/.test(squash(number)))
+    throw new cells.BadValue('This is a total, not an account. Remove the row.');
+  return number;
+}
+
+export const columns = {
+  trading_account_no: { read: accountNumber, field: 'number' },
+  credit_limit: { read: cells.money, field: 'creditLimitCents', show: cells.dollars },
+  name: { read: cells.name },
+  // Only staff read this one, so it may hold an extension or a second number.
+  phone: { read: cells.line(LIMITS.text) },
+  other_balance: { read: cells.signedMoney, field: 'otherBalanceCents', show: cells.dollars },
+  settled_through: { read: cells.day, field: 'settledThrough' },
+};
+
+export const unit = 'Trading accounts';
+
+/** Settling is not undone, so a date typed month first, or in the wrong year, must not get through. */
+export const settledThroughFault = (store, day) =>
+  day > nzDay(store.clock.now()) ? `${day} has not come yet. Dates are read day first.` : null;
+
+const accountPages = (store) => inPages(store.db.selectFrom('tradingAccounts').selectAll(), 'accountKey');
+
+export async function check(bytes, job) {
+  const { store, report } = job;
+  const table = await openTable(bytes, { columns }, job);
+  table.noteIgnored();
+  const records = await gatherRows(table, accountKey);
+
+  const accounts = new Map();
+  for await (const page of accountPages(store))
+    for (const account of page) accounts.set(account.accountKey, account);
+
+  const edits = [];
+  for (const [key, record] of records) {
+    const stored = accounts.get(key);
+    const fault = settledThroughFault(store, record.values.settled_through);
+    if (fault) report.problem(record.rows.settled_through, 'settled_through', fault);
+    const fields = planEdit(record, stored, columns, 'account', report);
+    if (fields) edits.push({ number: stored?.number ?? record.key, fields });
+  }
+  return edits;
+}
+
+export async function* write(edits, { store }) {
+  for (let from = 0; from < edits.length; from += ACCOUNTS_AT_ONCE) {
+    const batch = edits.slice(from, from + ACCOUNTS_AT_ONCE);
+    await store.transact(async (tx) => {
+      for (const { number, fields } of batch) await saveTradingAccount(tx, number, fields);
+    });
+    yield (from + batch.length) / edits.length;
+  }
+}
+
+export async function* exportRows(store) {
+  yield [Object.keys(columns)];
+  for await (const page of accountPages(store)) {
+    yield page.map((account) => [
+      account.number,
+      { cents: account.creditLimitCents },
+      account.name,
+      account.phone,
+      { cents: account.otherBalanceCents },
+      account.settledThrough,
+    ]);
+  }
+}

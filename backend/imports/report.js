@@ -1,0 +1,104 @@
+// What an import found and did, as plain data: the command line prints it and the back office stores it.
+import { groupThousands as count } from '#rules/text';
+
+const MOST_PROBLEMS = 200;
+const MOST_EXAMPLES = 200;
+
+/** The file cannot be imported, and nothing was changed. `report.problems` says why. */
+export class FileRefused extends Error {
+  constructor(report) {
+    super(describeReport(report, 'Nothing was changed. Fix these and import the file again:'));
+    this.name = 'FileRefused';
+    this.report = report;
+  }
+}
+
+/** A fault in the file as a whole, found where no report is at hand. */
+export class FileProblem extends Error {
+  constructor(message, row = null) {
+    super(message);
+    this.row = row;
+  }
+}
+
+export class Report {
+  added = 0;
+  updated = 0;
+  unchanged = 0;
+  skipped = 0;
+  // Each list keeps its first entries, as { row, column, message }, and counts the rest in `more`.
+  problems = { items: [], more: 0 };
+  skips = { items: [], more: 0 };
+  notes = { items: [], more: 0 };
+  changes = { items: [], more: 0 };
+
+  /** `unit` is what the counts count, such as "variants". */
+  constructor(unit) {
+    this.unit = unit;
+  }
+
+  problem(row, column, message) {
+    this.problems.items.push({ row, column, message });
+    if (this.problems.items.length < MOST_PROBLEMS) return;
+    const stopped = `Checking stopped after ${MOST_PROBLEMS} problems.`;
+    this.problems.items.push({ row: null, column: null, message: stopped });
+    this.refuseIfFaulty();
+  }
+
+  note(row, column, message) {
+    keep(this.notes, row, column, () => message);
+  }
+
+  // These take a function, since a file may have millions of rows and only the first are shown.
+  skip(row, describe) {
+    this.skipped += 1;
+    keep(this.skips, row, null, describe);
+  }
+
+  change(outcome, row, describe) {
+    this[outcome] += 1;
+    this.mention(row, describe);
+  }
+
+  /** Lists a change that is not one of those counted. */
+  mention(row, describe) {
+    keep(this.changes, row, null, describe);
+  }
+
+  refuseIfFaulty() {
+    if (this.problems.items.length === 0) return;
+    this.problems.items.sort((a, b) => (a.row ?? Number.MAX_VALUE) - (b.row ?? Number.MAX_VALUE));
+    throw new FileRefused(this);
+  }
+}
+
+function keep(list, row, column, describe) {
+  if (list.items.length < MOST_EXAMPLES) list.items.push({ row, column, message: describe() });
+  else list.more += 1;
+}
+
+export function summarise({ unit, added, updated, unchanged, skipped }) {
+  const counts = `${count(added)} added, ${count(updated)} updated, ${count(unchanged)} unchanged`;
+  return `${unit}: ${counts}${skipped ? `, ${count(skipped)} skipped` : ''}.`;
+}
+
+function describeList(title, { items, more }, most = items.length) {
+  if (items.length === 0) return [];
+  const lines = items.slice(0, most).map(({ row, column, message }) => {
+    const place = [row && `Row ${row}`, column].filter(Boolean).join(', ');
+    return `  ${place && `${place}: `}${message}`;
+  });
+  const rest = more + items.length - lines.length;
+  return [title, ...lines, ...(rest ? [`  and ${count(rest)} more`] : [])];
+}
+
+/** The report as text for a terminal. */
+export function describeReport(report, heading, { withChanges = false } = {}) {
+  if (report.problems.items.length > 0) return describeList(heading, report.problems).join('\n');
+  return [
+    `${heading} ${summarise(report)}`,
+    ...(withChanges ? describeList('Changes:', report.changes, 20) : []),
+    ...describeList('Skipped:', report.skips),
+    ...describeList('Notes:', report.notes),
+  ].join('\n');
+}

@@ -1,0 +1,139 @@
+// A sheet read through one kind's columns. Faults go to the report with their row and column.
+import { BadValue, money, quoted, signedMoney, unguard } from './cells.js';
+import { FileProblem } from './report.js';
+import { isBlank, nameKey, openSheet } from './sheet.js';
+
+const DECIMAL_COMMA = /,\d\d?$/;
+const COMMA_AND_THREE_DIGITS = /^\D*[1-9]\d{0,2},\d{3}$/;
+
+/**
+ * `columns` maps each column's name, key first, to `{ read, aliases?, needed?, field?, show? }`: its reader,
+ * other titles for it, whether a new record needs it, the record's field, and how to show a value.
+ * `isPlace` accepts the titles of columns that the kind reads by position.
+ */
+export async function openTable(bytes, { columns, isPlace = () => false }, job) {
+  const names = Object.keys(columns);
+  const exact = new Map(names.map((name) => [nameKey(name), name]));
+  const alias = new Map(
+    names.flatMap((name) => (columns[name].aliases ?? []).map((title) => [nameKey(title), name])),
+  );
+  const sheet = await openSheet(bytes, {
+    key: names[0],
+    isKnown: (key) => exact.has(key) || alias.has(key) || isPlace(key),
+    expected: names.join(', '),
+  });
+
+  const titles = sheet.header.cells.map((cell, index) => ({
+    index,
+    title: String(cell ?? '').trim(),
+    key: nameKey(cell),
+  }));
+  const present = new Set(titles.map(({ key }) => exact.get(key)));
+  const indexes = new Map();
+  const others = [];
+  for (const column of titles.filter(({ title }) => title !== '')) {
+    const name = exact.get(column.key) ?? (present.has(alias.get(column.key)) ? null : alias.get(column.key));
+    if (indexes.has(name))
+      throw new FileProblem(`Two columns are both ${name}. Remove one.`, sheet.header.number);
+    if (name) indexes.set(name, column.index);
+    else others.push(column);
+  }
+  return new Table(sheet, columns, indexes, others, job);
+}
+
+class Table {
+  #commas = new Map();
+
+  constructor(sheet, columns, indexes, others, { report, progress }) {
+    Object.assign(this, { sheet, columns, indexes, others, report, progress });
+    [this.key] = Object.keys(columns);
+    this.headerRow = sheet.header.number;
+  }
+
+  has(name) {
+    return this.indexes.has(name);
+  }
+
+  /** Says which columns were left out, so that a misspelt title does not go unnoticed. */
+  noteIgnored(columns = this.others) {
+    if (columns.length === 0) return;
+    const titles = columns.map(({ title }) => quoted(title)).join(', ');
+    this.report.note(this.headerRow, null, `These columns were ignored: ${titles}.`);
+  }
+
+  /** Visits each row but blank ones and repeats of the header. */
+  async eachRow(visit) {
+    const { header } = this.sheet;
+    const keyIndex = this.indexes.get(this.key);
+    let visited = 0;
+    for await (const { rows, fraction } of this.sheet.chunks()) {
+      for (const row of rows) {
+        if (row.cells.every(isBlank)) continue;
+        const repeatsHeader =
+          row.cells[keyIndex] === header.cells[keyIndex] &&
+          row.cells.every((cell, i) => cell === header.cells[i]);
+        if (repeatsHeader) continue;
+        visit(row);
+        visited += 1;
+      }
+      await this.progress(fraction);
+    }
+    this.#refuseUnclearCommas();
+    if (visited === 0) this.report.note(null, null, 'There are no rows under the header.');
+  }
+
+  cell(row, name) {
+    return unguard(row.cells[this.indexes.get(name)]);
+  }
+
+  /** False, with a problem, if an unquoted separator has pushed cells past the header. */
+  fits(row) {
+    const width = this.sheet.header.cells.length;
+    if (row.cells.length <= width || row.cells.slice(width).every(isBlank)) return true;
+    const advice = 'Put quotation marks around any value that holds a comma or semicolon.';
+    this.report.problem(row.number, null, `This row has more cells than the header. ${advice}`);
+    return false;
+  }
+
+  /** The cell's value, undefined if it is blank, or null if it is faulty. */
+  read(row, title, reader, cell) {
+    if (isBlank(cell)) return undefined;
+    try {
+      const value = reader(cell);
+      if (reader === money || reader === signedMoney) this.#watchCommas(row, title, cell);
+      return value ?? undefined;
+    } catch (error) {
+      if (!(error instanceof BadValue)) throw error;
+      this.report.problem(row.number, title, error.message);
+      return null;
+    }
+  }
+
+  /** The row's non-blank values by column name, or null if any is faulty or the key is missing. */
+  values(row) {
+    if (!this.fits(row)) return null;
+    const values = {};
+    for (const name of this.indexes.keys()) {
+      const value = this.read(row, name, this.columns[name].read, this.cell(row, name));
+      if (value !== undefined) values[name] = value;
+    }
+    if (values[this.key] === undefined) {
+      this.report.problem(row.number, this.key, 'This cannot be blank.');
+      return null;
+    }
+    return Object.values(values).includes(null) ? null : values;
+  }
+
+  // "1,125" is over a thousand dollars, unless the file writes its cents after a comma.
+  #watchCommas(row, title, cell) {
+    const form = DECIMAL_COMMA.test(cell) ? 'decimal' : COMMA_AND_THREE_DIGITS.test(cell) && 'unclear';
+    if (form && !this.#commas.has(form)) this.#commas.set(form, { row: row.number, title, cell });
+  }
+
+  #refuseUnclearCommas() {
+    const [decimal, unclear] = [this.#commas.get('decimal'), this.#commas.get('unclear')];
+    if (!decimal || !unclear) return;
+    const message = `${quoted(unclear.cell)} is unclear, as row ${decimal.row} has a decimal comma. Write it with its cents.`;
+    this.report.problem(unclear.row, unclear.title, message);
+  }
+}

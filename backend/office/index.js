@@ -1,0 +1,126 @@
+// The back office: server-rendered pages over the same services as the API.
+import { createRequire } from 'node:module';
+import { dirname } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import formbody from '@fastify/formbody';
+import serveFiles from '@fastify/static';
+import view from '@fastify/view';
+import { Eta } from 'eta';
+import { isDuplicate, isOutage } from '../core/database/failures.js';
+import { notFound, Refusal } from '../core/errors.js';
+import { guardPages } from './guard.js';
+import { acceptUploads } from './multipart.js';
+import activity from './pages/activity.js';
+import categories from './pages/categories.js';
+import centres from './pages/centres.js';
+import customers from './pages/customers.js';
+import enquiries from './pages/enquiries.js';
+import files from './pages/files.js';
+import orders from './pages/orders.js';
+import products from './pages/products.js';
+import signIn from './pages/signIn.js';
+import stock from './pages/stock.js';
+import tradingAccounts from './pages/tradingAccounts.js';
+import { helpers, render } from './render.js';
+
+const PAGES = [
+  signIn,
+  orders,
+  products,
+  categories,
+  stock,
+  centres,
+  customers,
+  tradingAccounts,
+  enquiries,
+  files,
+  activity,
+];
+
+const POLICY = [
+  "default-src 'none'",
+  "script-src 'self'",
+  "style-src 'self'",
+  "font-src 'self'",
+  "img-src 'self'",
+  "form-action 'self'",
+  "base-uri 'none'",
+  "frame-ancestors 'none'",
+].join('; ');
+
+const TEMPLATES = {
+  autoFilter: true,
+  filterFunction: (value) => value ?? '',
+  // part('field', props) draws views/parts/field.eta, which reads `props`.
+  functionHeader: 'const { props } = it, part = (name, props) => include(`/parts/${name}`, { props });',
+};
+
+const here = (folder) => fileURLToPath(new URL(folder, import.meta.url));
+
+function explain(error) {
+  if (error instanceof Refusal) return [error.status, error.message];
+  if (error.code?.startsWith?.('FST_CSRF'))
+    return [403, 'That form has expired. Go back, reload the page and try again.'];
+  if (error.statusCode === 413) return [413, 'That is too much to send at once.'];
+  if (error.statusCode >= 400 && error.statusCode < 500)
+    return [error.statusCode, 'That request could not be read.'];
+  if (isDuplicate(error))
+    return [409, 'Someone else has just saved the same thing. Go back and reload the page.'];
+  if (isOutage(error)) return [503, 'The database is not answering. Try again in a moment.'];
+  return [500, 'Something went wrong on the server.'];
+}
+
+function showFailure(error, request, reply) {
+  const [status, message] = explain(error);
+  if (status >= 500) request.log.error({ err: error }, 'A back-office page failed');
+  return render(reply.code(status), 'failure', {
+    title: status === 404 ? 'Not found' : 'That did not work',
+    message,
+  });
+}
+
+async function assets(app) {
+  app.addHook('onRoute', (route) => {
+    route.config = { ...route.config, public: true };
+  });
+  const fonts = dirname(createRequire(import.meta.url).resolve('@fontsource-variable/montserrat'));
+  const options = { decorateReply: false, index: false, wildcard: false, schemaHide: true };
+  await app.register(serveFiles, { ...options, root: here('static'), prefix: '/static/' });
+  await app.register(serveFiles, {
+    ...options,
+    root: fonts,
+    prefix: '/fonts/',
+    maxAge: '7d',
+    globIgnore: ['!(wght.css|files)', '**/*italic*'],
+  });
+}
+
+async function pages(app, { store }) {
+  app.removeAllContentTypeParsers();
+  // A product's variants are one form, so a form may be larger than any API call.
+  await app.register(formbody, {
+    bodyLimit: 2 ** 21,
+    parser: (text) => Object.fromEntries(new URLSearchParams(text)),
+  });
+  await app.register(view, {
+    engine: { eta: new Eta(TEMPLATES) },
+    root: here('views'),
+    production: true,
+    defaultContext: helpers,
+  });
+  app.addHook('onRequest', async (request, reply) => {
+    reply.headers({ 'content-security-policy': POLICY, 'cache-control': 'no-store' });
+  });
+  await acceptUploads(app);
+  await guardPages(app, store);
+  app.setErrorHandler(showFailure);
+  app.setNotFoundHandler(() => {
+    throw notFound('page');
+  });
+  for (const addPages of PAGES) addPages(app, store);
+}
+
+export default async function office(app, { store }) {
+  await app.register(assets);
+  await app.register(pages, { store });
+}

@@ -1,0 +1,51 @@
+import { closeEnquiry } from '../../enquiries/enquiries.js';
+import { logged } from '../changeLog.js';
+import { formHandler, rowOf } from '../forms.js';
+import { asked, chosen, paged, searched } from '../lists.js';
+import { finish, render } from '../render.js';
+
+const FILTERS = { open: 'Open', closed: 'Closed', all: 'All' };
+const TOPICS = { order: 'An order', product: 'A product', account: 'Their account', other: 'Something else' };
+
+export default function enquiries(app, store) {
+  const withSender = store.db
+    .selectFrom('enquiries')
+    .innerJoin('users', 'users.id', 'userId')
+    .selectAll('enquiries')
+    .select(['name', 'email', 'phone', 'company']);
+
+  app.get('/enquiries', async (request, reply) => {
+    const current = chosen(request, 'status', FILTERS, asked(request, 'q') ? 'all' : 'open');
+    const query = withSender
+      .$if(current !== 'all', (all) => all.where('status', '=', current))
+      .orderBy('enquiries.id', current === 'open' ? 'asc' : 'desc');
+    const list = await paged(request, searched(query, request, ['name', 'email', 'orderNumber', 'message']), [
+      'status',
+    ]);
+    const tabs = Object.entries(FILTERS).map(([status, label]) => ({
+      label,
+      href: list.link({ status, q: '' }),
+      current: status === current,
+    }));
+    return render(reply, 'enquiries/list', { title: 'Enquiries', list, tabs, TOPICS });
+  });
+
+  async function show(request, reply) {
+    const { id } = await rowOf(store, request, 'enquiries', 'enquiry');
+    const enquiry = await withSender.where('enquiries.id', '=', id).executeTakeFirstOrThrow();
+    return render(reply, 'enquiries/detail', { title: `Enquiry from ${enquiry.name}`, enquiry, TOPICS });
+  }
+  app.get('/enquiries/:id', show);
+
+  app.post(
+    '/enquiries/:id/close',
+    formHandler(show, async (request, reply) => {
+      const { id } = await rowOf(store, request, 'enquiries', 'enquiry');
+      await logged(store, request, async (tx) => {
+        await closeEnquiry(tx, id, request.staff.email);
+        return { subject: `enquiry:${id}`, summary: `Closed enquiry ${id}` };
+      });
+      return finish(reply, '/enquiries', 'Enquiry closed.');
+    }),
+  );
+}

@@ -1,0 +1,105 @@
+import { Readable } from 'node:stream';
+import { conflict, notFound } from '../../core/errors.js';
+import { applyUpload, discardUpload, previewUpload, stopWorkers } from '../../imports/background.js';
+import { BadValue } from '../../imports/cells.js';
+import { exportCsv } from '../../imports/exporter.js';
+import { EXPORT_KINDS, IMPORT_KINDS, MOST_FILE_BYTES, TOO_LARGE } from '../../imports/limits.js';
+import { summarise } from '../../imports/report.js';
+import { asRun, unfinishedRun } from '../../imports/runs.js';
+import { countTime, nzDay } from '../../imports/times.js';
+import { hasUpload } from '../../imports/uploads.js';
+import { recordChange } from '../changeLog.js';
+import { Form, formHandler, rowOf } from '../forms.js';
+import { paged, searched } from '../lists.js';
+import { finish, render } from '../render.js';
+
+const UPLOAD = {
+  bytes: 2 * MOST_FILE_BYTES,
+  tooLarge: 'A file can be at most 100 MB, and 200 MB with its pictures. Split it into smaller files.',
+};
+
+function kind(text) {
+  if (!IMPORT_KINDS.includes(text)) throw new BadValue('Choose one from the list.');
+  return text;
+}
+
+function readUpload(store, { body, uploads }) {
+  const form = new Form(body);
+  const columns = { kind: { read: kind }, countedAt: { read: (text) => countTime(text, store.clock.now()) } };
+  const fields = form.read(columns, { blanks: { countedAt: null }, isNew: true });
+  if (fields.countedAt && fields.kind !== 'stock')
+    form.errors.countedAt = 'Only a stock file has a count time.';
+  const file = uploads.find(({ field }) => field === 'file');
+  if (!file) form.errors.file = 'Choose a file.';
+  else if (file.bytes.length > MOST_FILE_BYTES) form.errors.file = TOO_LARGE;
+  form.refuseIfFaulty();
+  return { ...fields, file, pictures: uploads.filter(({ field }) => field === 'pictures') };
+}
+
+export default function files(app, store) {
+  app.addHook('onClose', () => stopWorkers(store));
+
+  async function showList(request, reply) {
+    const query = store.db.selectFrom('importRuns').selectAll().orderBy('id', 'desc');
+    const list = await paged(request, searched(query, request, ['fileName', 'kind', 'by']));
+    const unfinished = await Promise.all(IMPORT_KINDS.map((kind) => unfinishedRun(store, kind)));
+    return render(reply, 'files/list', {
+      title: 'Import and export',
+      list,
+      runs: list.rows.map(asRun),
+      unfinished: unfinished.filter(Boolean),
+      EXPORT_KINDS,
+    });
+  }
+  app.get('/files', showList);
+
+  app.post(
+    '/files',
+    { config: { upload: UPLOAD } },
+    formHandler(showList, async (request, reply) => {
+      const id = await previewUpload(store, { ...readUpload(store, request), by: request.staff.email });
+      return finish(reply, `/files/${id}`);
+    }),
+  );
+
+  const runOf = async (request) => asRun(await rowOf(store, request, 'importRuns', 'import'));
+
+  async function show(request, reply) {
+    const run = await runOf(request);
+    return render(reply, 'files/run', {
+      title: run.fileName,
+      run,
+      summarise,
+      kept: await hasUpload(store, run.id),
+    });
+  }
+  app.get('/files/:id', show);
+
+  const action = (path, work) =>
+    app.post(
+      `/files/:id/${path}`,
+      formHandler(show, async (request, reply) => {
+        const run = await runOf(request);
+        if (!(await work(run, request.staff.email)))
+          throw conflict('import_moved_on', 'This import is no longer waiting.');
+        return finish(reply, `/files/${run.id}`);
+      }),
+    );
+
+  action('apply', async (run, by) => {
+    const started = await applyUpload(store, run, by);
+    if (started)
+      await recordChange(store, by, `import:${run.id}`, `Applied the ${run.kind} file ${run.fileName}`);
+    return started;
+  });
+  action('discard', (run) => discardUpload(store, run));
+
+  app.get('/export/:kind', (request, reply) => {
+    const { kind } = request.params;
+    if (!EXPORT_KINDS.includes(kind)) throw notFound('export');
+    return reply
+      .type('text/csv; charset=utf-8')
+      .header('content-disposition', `attachment; filename="${kind}-${nzDay(store.clock.now())}.csv"`)
+      .send(Readable.from(exportCsv(store, kind), { objectMode: false }));
+  });
+}

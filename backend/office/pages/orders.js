@@ -1,0 +1,194 @@
+import {
+  CLOSED_STATUSES,
+  hasOpenCancelRequest,
+  isAwaitingPayment,
+  nextStatuses,
+  ORDER_STATUSES,
+  STATUS_LABELS,
+} from '#rules/orderStatus';
+import { readLocations } from '../../centres/editing.js';
+import { refused } from '../../core/errors.js';
+import { DAY } from '../../core/time.js';
+import { expireUnpaidOrders } from '../../orders/expiry.js';
+import { settleOrder } from '../../orders/settlement.js';
+import { declineCancelRequest, moveOrder } from '../../orders/status.js';
+import { readOrder } from '../../orders/views.js';
+import { logged, recentChanges, recordChange } from '../changeLog.js';
+import { formHandler, rowOf } from '../forms.js';
+import { asked, chosen, paged, searched } from '../lists.js';
+import { finish, render } from '../render.js';
+
+const PICKUP_PATIENCE_DAYS = 14;
+const OPEN_STATUSES = ORDER_STATUSES.filter((status) => !CLOSED_STATUSES.includes(status));
+const SEARCHED = ['number', 'reference', 'contactName', 'contactEmail', 'contactPhone', 'tradingAccountNo'];
+
+const TONES = {
+  placed: 'caution',
+  processing: 'busy',
+  ready_for_pickup: 'moving',
+  dispatched: 'moving',
+  delivered: 'good',
+  collected: 'good',
+  cancelled: 'bad',
+};
+
+const MOVES = {
+  processing: 'Start processing',
+  ready_for_pickup: 'Mark ready for pickup',
+  dispatched: 'Mark dispatched',
+  delivered: 'Mark delivered',
+  collected: 'Mark collected',
+};
+
+const overdueBefore = (store) => store.clock.now() - PICKUP_PATIENCE_DAYS * DAY;
+
+const byStatus = (status) => [
+  status,
+  {
+    label: STATUS_LABELS[status],
+    work: OPEN_STATUSES.includes(status),
+    narrow: (query) => query.where('status', '=', status),
+  },
+];
+
+// A queue of `work` is counted and shown oldest first. An `alert` appears only while it has orders.
+const QUEUES = {
+  open: { label: 'Open', work: true, narrow: (query) => query.where('status', 'in', OPEN_STATUSES) },
+  cancel_requests: {
+    label: 'Cancel requests',
+    work: true,
+    alert: true,
+    narrow: (query) =>
+      query
+        .where('status', '=', 'placed')
+        .where('cancelRequestedAt', 'is not', null)
+        .where('cancelDeclinedAt', 'is', null),
+  },
+  overdue: {
+    label: `Waiting over ${PICKUP_PATIENCE_DAYS} days`,
+    work: true,
+    alert: true,
+    narrow: (query, store) =>
+      query.where('status', '=', 'ready_for_pickup').where('statusAt', '<', overdueBefore(store)),
+  },
+  ...Object.fromEntries(ORDER_STATUSES.map(byStatus)),
+  all: { label: 'All', narrow: (query) => query },
+};
+
+/** An order's row with what a list or its page flags about it. */
+export const withFlags = (store) => (order) => ({
+  ...order,
+  centre: JSON.parse(order.centre),
+  tone: TONES[order.status],
+  cancelRequested: hasOpenCancelRequest(order),
+  overdueDays:
+    order.status === 'ready_for_pickup' &&
+    order.statusAt < overdueBefore(store) &&
+    Math.floor((store.clock.now() - order.statusAt) / DAY),
+});
+
+export default function orders(app, store) {
+  app.get('/', (_request, reply) => finish(reply, '/orders'));
+
+  app.get('/orders', async (request, reply) => {
+    await expireUnpaidOrders(store);
+    const locations = await readLocations(store);
+    const location = locations.find(({ id }) => String(id) === asked(request, 'centre'));
+    const here = store.db
+      .selectFrom('orders')
+      .$if(Boolean(location), (query) => query.where('locationId', '=', location.id));
+
+    const current = chosen(request, 'status', QUEUES, asked(request, 'q') ? 'all' : 'open');
+    const query = QUEUES[current]
+      .narrow(here, store)
+      .selectAll()
+      .orderBy('id', QUEUES[current].work ? 'asc' : 'desc');
+    const list = await paged(request, searched(query, request, SEARCHED), ['status', 'centre']);
+
+    const tabs = [];
+    for (const [status, { label, work, alert, narrow }] of Object.entries(QUEUES)) {
+      const counting = work && narrow(here, store).select((eb) => eb.fn.countAll().as('count'));
+      const count = counting ? (await counting.executeTakeFirst()).count : 0;
+      if (alert && count === 0 && status !== current) continue;
+      tabs.push({ label, count, alert, href: list.link({ status, q: '' }), current: status === current });
+    }
+    return render(reply, 'orders/list', {
+      title: 'Orders',
+      list,
+      tabs,
+      locations,
+      orders: list.rows.map(withFlags(store)),
+    });
+  });
+
+  async function show(request, reply) {
+    await expireUnpaidOrders(store);
+    const order = withFlags(store)(await rowOf(store, request, 'orders', 'order'));
+    const { lines, address } = await readOrder(store, order.id);
+    const events = await store.db
+      .selectFrom('orderEvents')
+      .selectAll()
+      .where('orderId', '=', order.id)
+      .execute();
+    const steps = events
+      .sort((a, b) => ORDER_STATUSES.indexOf(a.status) - ORDER_STATUSES.indexOf(b.status))
+      .map(({ status, at, by }) => ({ summary: STATUS_LABELS[status], at, by }));
+    const declines = (await recentChanges(store, `order:${order.id}`)).filter(({ summary }) =>
+      summary.startsWith('Declined'),
+    );
+    const others = [
+      { summary: 'Cancellation requested', at: order.cancelRequestedAt, by: 'buyer' },
+      { summary: 'Cancellation declined', at: order.cancelDeclinedAt, by: declines[0]?.by },
+      { summary: 'Refunded', at: order.refundedAt },
+      { summary: 'Settled', at: order.settledAt, by: order.settledBy },
+    ].filter(({ at }) => at);
+    const next = nextStatuses(order);
+    return render(reply, 'orders/detail', {
+      title: `Order ${order.number}`,
+      order: { ...order, lines, address },
+      history: [...steps, ...others].sort((a, b) => a.at - b.at),
+      moves: next
+        .filter((status) => status !== 'cancelled')
+        .map((status) => ({ status, label: MOVES[status] })),
+      canCancel: next.includes('cancelled'),
+      canSettle: order.paymentMethod === 'account' && order.status !== 'cancelled' && !order.settledAt,
+      awaitingPayment: isAwaitingPayment(order),
+      refundOwed: order.status === 'cancelled' && order.paymentStatus === 'paid' && !order.refundedAt,
+      supplier: store.settings,
+    });
+  }
+  app.get('/orders/:id', show);
+
+  app.post(
+    '/orders/:id/status',
+    formHandler(show, async (request, reply) => {
+      const { id, number } = await rowOf(store, request, 'orders', 'order');
+      const { status } = request.body;
+      if (!ORDER_STATUSES.includes(status)) throw refused('invalid', 'Choose one of the steps offered.');
+      // A refund calls the card processor, so this cannot share a transaction with the log.
+      await moveOrder(store, id, status, request.staff.email);
+      const summary = `${number} is now ${STATUS_LABELS[status].toLowerCase()}`;
+      await recordChange(store, request.staff.email, `order:${id}`, summary);
+      return finish(reply, `/orders/${id}`, `${summary}.`);
+    }),
+  );
+
+  const action = (path, service, describe) =>
+    app.post(
+      `/orders/:id/${path}`,
+      formHandler(show, async (request, reply) => {
+        const { id, number } = await rowOf(store, request, 'orders', 'order');
+        await logged(store, request, async (tx) => {
+          await service(tx, id, request.staff.email);
+          return { subject: `order:${id}`, summary: describe(number) };
+        });
+        return finish(reply, `/orders/${id}`, `${describe(number)}.`);
+      }),
+    );
+  action(
+    'decline-cancellation',
+    declineCancelRequest,
+    (number) => `Declined the request to cancel ${number}`,
+  );
+  action('settle', settleOrder, (number) => `Marked ${number} settled`);
+}

@@ -1,0 +1,46 @@
+import { LIMITS } from '#rules/limits';
+import { refused } from '../../core/errors.js';
+import { formHandler } from '../forms.js';
+import { SESSION_COOKIE } from '../guard.js';
+import { finish, render } from '../render.js';
+import { endSession, SESSION_MS, staffEmail, startSession } from '../staff.js';
+
+const PUBLIC = { config: { public: true } };
+
+/** Where to go once signed in: only ever a page of the back office. */
+const destination = (next) => /^\/office(\/[a-z][\w/.%?=&+-]{0,500})$/.exec(next)?.[1] ?? '/orders';
+
+export default function signIn(app, store) {
+  const limitAddress = app.limit('staff-sign-in-address', { max: 60, minutes: 15 });
+  const limitEmail = app.limit('staff-sign-in-email', { max: 10, minutes: 15 });
+
+  const show = (request, reply) =>
+    render(reply, 'signIn', {
+      title: 'Sign in',
+      next: `/office${destination(request.body.next ?? request.query.next)}`,
+    });
+
+  app.get('/sign-in', PUBLIC, (request, reply) =>
+    request.staff ? finish(reply, destination(request.query.next)) : show(request, reply),
+  );
+
+  app.post(
+    '/sign-in',
+    PUBLIC,
+    formHandler(show, async (request, reply) => {
+      const { email = '', password = '', next } = request.body;
+      await limitAddress(request.ip);
+      // With the address in the key, a stranger's guesses cannot lock a member of staff out.
+      await limitEmail(`${request.ip} ${staffEmail(email)}`);
+      const token = await startSession(store, email, password.slice(0, LIMITS.passwordMax));
+      if (!token) throw refused('bad_credentials', 'That email and password do not match a staff sign-in.');
+      reply.setCookie(SESSION_COOKIE, token, { maxAge: SESSION_MS / 1000 });
+      return finish(reply, destination(next));
+    }),
+  );
+
+  app.post('/sign-out', async (request, reply) => {
+    await endSession(store, request.cookies[SESSION_COOKIE]);
+    return finish(reply.clearCookie(SESSION_COOKIE), '/sign-in', 'You are signed out.');
+  });
+}

@@ -1,0 +1,66 @@
+import { formatMoney, formatPrice } from '#rules/money';
+import { formatDate, formatDateTime } from '#rules/nzTime';
+import { describeOptions } from '#rules/options';
+import { paymentLabel, STATUS_LABELS, statusLabel } from '#rules/orderStatus';
+import { formatPhone } from '#rules/phone';
+import { counted, groupThousands } from '#rules/text';
+import { dollars, writeList, writePairs } from '../imports/cells.js';
+import { pictureUrl } from '../media/urls.js';
+
+const DONE_COOKIE = 'office_done';
+
+/** What every template can call. */
+export const helpers = {
+  counted,
+  describeOptions,
+  dollars,
+  formatDate,
+  formatDateTime,
+  formatMoney,
+  formatPhone,
+  formatPrice,
+  groupThousands,
+  paymentLabel,
+  pictureUrl,
+  STATUS_LABELS,
+  statusLabel,
+  writeList,
+  writePairs,
+};
+
+const SECTIONS = [
+  { label: 'Orders', paths: ['orders'] },
+  { label: 'Catalogue', paths: ['products', 'categories'] },
+  { label: 'Stock', paths: ['stock'] },
+  { label: 'Centres', paths: ['centres'] },
+  { label: 'Customers', paths: ['customers', 'accounts'] },
+  { label: 'Enquiries', paths: ['enquiries'] },
+  { label: 'Import and export', paths: ['files'] },
+  { label: 'Activity', paths: ['activity'] },
+];
+
+export function render(reply, template, data) {
+  const { request, server } = reply;
+  const path = request.url.split('?')[0];
+  const done = request.cookies?.[DONE_COOKIE];
+  if (done) reply.clearCookie(DONE_COOKIE);
+  return reply.view(template, {
+    path,
+    done,
+    staff: request.staff,
+    storeName: server.store.settings.storeName,
+    csrf: request.cookies && reply.generateCsrf(),
+    sections: SECTIONS.map(({ label, paths }) => ({
+      label,
+      href: `/office/${paths[0]}`,
+      current: paths.includes(path.split('/')[2]),
+    })),
+    ...data,
+  });
+}
+
+/** Goes to a page after a change, which says `message` once. */
+export function finish(reply, path, message) {
+  if (message) reply.setCookie(DONE_COOKIE, message, { maxAge: 60 });
+  return reply.redirect(`/office${path}`, 303);
+}
