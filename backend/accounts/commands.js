@@ -1,4 +1,7 @@
 import { withStore } from '../core/command.js';
+import { recordChange } from '../office/changeLog.js';
+
+const record = (store, user, summary) => recordChange(store, 'command line', `user:${user.id}`, summary);
 
 export function addCommands(program) {
   const customer = program.command('customer').description("look after a buyer's account");
@@ -12,6 +15,7 @@ export function addCommands(program) {
         const { verifyTradingAccount } = await import('./trading.js');
         const user = await requireUserByEmail(store, email);
         await verifyTradingAccount(store, user.id, number);
+        await record(store, user, `Verified for trading account ${user.tradingAccountNo}`);
         console.log(`Verified ${user.email} for trading account ${user.tradingAccountNo}.`);
       }),
     );
@@ -24,7 +28,9 @@ export function addCommands(program) {
         const { requireUserByEmail } = await import('./users.js');
         const { issueResetCode } = await import('./resetCodes.js');
         const user = await requireUserByEmail(store, email);
-        console.log(await issueResetCode(store, user.id));
+        const code = await issueResetCode(store, user.id);
+        await record(store, user, 'Issued a password code');
+        console.log(code);
       }),
     );
 }

@@ -1,3 +1,7 @@
+import { fieldErrors } from '#rules/schemas/fields';
+
+const MOST_FIELD_ERRORS = 100;
+
 /** A failure whose message is written for the person who caused it, and is safe to show. */
 export class Refusal extends Error {
   constructor(status, code, message, details = {}) {
@@ -30,12 +34,8 @@ export const stale = (what, current) =>
 /** `fields` maps each field's name (dotted when nested) to what is wrong with it. */
 export const invalid = (fields) => refused('invalid', Object.values(fields)[0], { fields });
 
-/** The refusal for a failed zod parse, with the first message for each field. */
-export function invalidInput(zodError) {
-  const fields = new Map();
-  for (const { path, message } of zodError.issues.slice(0, 100)) {
-    const name = path.join('.') || 'body';
-    if (!fields.has(name)) fields.set(name, message);
-  }
-  return invalid(Object.fromEntries(fields));
+/** The refusal for a failed zod parse. A fault in the input as a whole is put under `body`. */
+export function invalidInput({ issues }) {
+  const { '': body, ...fields } = fieldErrors({ issues: issues.slice(0, MOST_FIELD_ERRORS) });
+  return invalid(body ? { body, ...fields } : fields);
 }

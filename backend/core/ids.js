@@ -7,3 +7,6 @@ export function parseId(value) {
 }
 
 export const showId = (id) => (id === null || id === undefined ? null : String(id));
+
+/** The distinct ids among these values that could name a record. */
+export const parseIds = (values) => [...new Set(values.map(parseId))].filter((id) => id !== null);

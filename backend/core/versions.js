@@ -1,3 +1,5 @@
+import { prepared } from './database/prepared.js';
+
 /** Tells every process that what it remembers under this name is out of date. */
 export async function bumpVersion(store, name) {
   const { version } = await store.db
@@ -9,11 +11,8 @@ export async function bumpVersion(store, name) {
   return version;
 }
 
-export async function readVersion(store, name) {
-  const { version } = await store.db
-    .selectFrom('versions')
-    .select('version')
-    .where('name', '=', name)
-    .executeTakeFirstOrThrow();
-  return version;
-}
+const selectVersion = prepared((db, slot) =>
+  db.selectFrom('versions').select('version').where('name', '=', slot('name')),
+);
+
+export const readVersion = async (store, name) => (await selectVersion(store, { name }))[0].version;

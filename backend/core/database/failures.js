@@ -1,6 +1,6 @@
-// SQLite busy or full; PostgreSQL's connection, resource and shutdown classes; a broken socket.
+// SQLite busy or full; PostgreSQL's connection, resource, shutdown and deadlock codes; a broken socket.
 const OUTAGE_CODE =
-  /^(SQLITE_(BUSY|FULL|IOERR)|08...$|53...$|57...$|25P03|E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN))/;
+  /^(SQLITE_(BUSY|FULL|IOERR)|08...$|53...$|57...$|25P03|40P01|E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN))/;
 // The pg driver gives these no code.
 const OUTAGE_MESSAGE =
   /Connection terminated|timeout exceeded when trying to connect|is not queryable|Query read timeout/;

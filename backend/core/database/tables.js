@@ -76,7 +76,6 @@ const stock = (db, { clustered }) => [
     .addColumn('productId', 'integer', required)
     .addColumn('onHand', 'integer', defaulting(0))
     .addColumn('held', 'integer', defaulting(0))
-    .addColumn('countedAt', 'bigint')
     .addPrimaryKeyConstraint('stock_key', ['variantId', 'locationId'])
     .addCheckConstraint('stock_not_negative', sql`"onHand" >= 0 and held >= 0`)
     .addForeignKeyConstraint(
@@ -145,7 +144,8 @@ const accounts = (db, { tableWithId }) => [
     .addColumn('postcode', 'text', required)
     .addColumn('isDefault', 'integer', defaulting(0))
     .addColumn('revision', 'integer', defaulting(1))
-    .addColumn('idempotencyKey', 'text'),
+    .addColumn('idempotencyKey', 'text')
+    .addColumn('requestHash', 'text'),
   index(db, 'addresses', 'userId', 'idempotencyKey').unique(),
   db.schema
     .createTable('carts')
@@ -206,6 +206,7 @@ const orders = (db, { tableWithId, clustered }) => [
     .addColumn('expiredAt', 'bigint')
     .addColumn('cancelRequestedAt', 'bigint')
     .addColumn('cancelDeclinedAt', 'bigint')
+    .addColumn('cancelDeclinedBy', 'text')
     .addColumn('refundedAt', 'bigint')
     .addColumn('settledAt', 'bigint')
     .addColumn('settledBy', 'text'),

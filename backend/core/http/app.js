@@ -1,10 +1,90 @@
-import Fastify from 'fastify';
+import { setTimeout as sleep } from 'node:timers/promises';
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import Fastify, { LogController } from 'fastify';
+import { currentCatalogue } from '../../catalogue/snapshot.js';
+import mediaRoutes from '../../media/routes.js';
 import office from '../../office/index.js';
+import { expireUnpaidOrders } from '../../orders/expiry.js';
+import cardPage from '../../payments/routes.js';
+import { reconcilePayments } from '../../payments/reconcile.js';
+import { startChores } from '../chores.js';
+import { notFound } from '../errors.js';
+import { MINUTE, SECOND } from '../time.js';
+import api from './api.js';
+import { sendFailure } from './failures.js';
+import { pageHeaders } from './headers.js';
+import { addLimits } from './limits.js';
+import { loggerOptions, logRequest } from './logging.js';
+import webApp from './webApp.js';
 
-export async function buildServer(store) {
-  const app = Fastify({ trustProxy: store.settings.trustProxy });
+const JSON_BODY_BYTES = 100 * 1024;
+const LONGEST_DRAIN = 20 * SECOND;
+
+/**
+ * Builds the server without listening. `logStream` replaces standard output, `webRoot` the folder of the
+ * web build, and `beforeRoutes(app)` can add hooks that see every route.
+ */
+export async function buildServer(store, { logStream, webRoot, beforeRoutes } = {}) {
+  const { settings } = store;
+  const app = Fastify({
+    logger: loggerOptions(settings.logLevel, logStream),
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.trustProxy,
+    bodyLimit: JSON_BODY_BYTES,
+    // Long enough for a 100 MB import over a slow line.
+    requestTimeout: 10 * MINUTE,
+    pluginTimeout: MINUTE,
+    return503OnClosing: false,
+    frameworkErrors: sendFailure,
+  });
+  store.log = app.log;
   app.decorate('store', store);
-  app.get('/api/health', async () => ({ status: 'ok' }));
-  await app.register(office, { prefix: '/office', store });
+  app.setErrorHandler(sendFailure);
+  app.addHook('onResponse', logRequest);
+  beforeRoutes?.(app);
+
+  await addLimits(app, settings);
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: 128 * 1024,
+  });
+
+  await app.register(api, { prefix: '/api', store });
+  await app.register(mediaRoutes, { prefix: '/media', store });
+  await app.register(cardPage, { prefix: '/pay', store });
+  await app.register(async (pages) => {
+    await pages.register(helmet, pageHeaders());
+    await pages.register(office, { prefix: '/office', store });
+  });
+  if (settings.webApp) await app.register(webApp, { root: webRoot });
+  else app.setNotFoundHandler(() => Promise.reject(notFound('page')));
+
+  addLifecycle(app, store);
   return app;
+}
+
+function addLifecycle(app, store) {
+  let stopChores;
+  app.addHook('onReady', async () => {
+    // Catch up on the time that the server was down. A slow card processor does not hold up the shop.
+    await expireUnpaidOrders(store);
+    await Promise.race([reconcilePayments(store), sleep(SECOND, null, { ref: false })]);
+    await currentCatalogue(store);
+    stopChores = startChores(store);
+  });
+
+  let timers = [];
+  app.addHook('preClose', async () => {
+    // A keep-alive connection would otherwise stay open long after its last reply.
+    timers = [
+      setInterval(() => app.server.closeIdleConnections(), 50),
+      setTimeout(() => app.server.closeAllConnections(), LONGEST_DRAIN),
+    ];
+  });
+  app.addHook('onClose', async () => {
+    timers.forEach(clearTimeout);
+    await stopChores?.();
+  });
 }

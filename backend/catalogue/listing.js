@@ -1,0 +1,59 @@
+import { LIMITS } from '#rules/limits';
+import { compareText } from '#rules/text';
+import { requireCentre } from '../centres/centres.js';
+import { parseId } from '../core/ids.js';
+import { productTotals } from '../stock/levels.js';
+import { WAREHOUSE } from '../stock/locations.js';
+import { currentCatalogue, derive } from './snapshot.js';
+import { branchIds } from './tree.js';
+
+const byId = (a, b) => a.id - b.id;
+const byName = (a, b) => (a.sortName === b.sortName ? byId(a, b) : a.sortName < b.sortName ? -1 : 1);
+const byPrice = (a, b) => a.fromPriceCents - b.fromPriceCents || byName(a, b);
+
+// With no search text, relevance is the supplier's own order.
+const ORDERINGS = { relevance: byId, name: byName, price: byPrice };
+
+const brandsOf = (products) => [...new Set(products.map((product) => product.brand))].sort(compareText);
+
+/** The products in a category that match the search text, in order, before stock is looked at. */
+function matching(catalogue, { categoryId = '', q = '', sort = 'relevance' }) {
+  return derive(catalogue, `${sort}|${categoryId}|${q}`, () => {
+    const found = q ? catalogue.search.find(q) : { products: [...catalogue.products.values()] };
+    const branch = categoryId && branchIds(catalogue, parseId(categoryId) ?? 0);
+    const products = branch
+      ? found.products.filter((product) => branch.has(product.categoryId))
+      : found.products;
+    if (!q || sort !== 'relevance') products.sort(ORDERINGS[sort]);
+    return { products, brands: brandsOf(products), variantIds: found.variantIds };
+  });
+}
+
+export async function listProducts(store, query) {
+  const { centreId, brand, inStock, page = 1 } = query;
+  const { pageSize } = LIMITS;
+  const locationId = centreId ? (await requireCentre(store, centreId)).id : WAREHOUSE;
+  const found = matching(await currentCatalogue(store), query);
+
+  let { products, brands } = found;
+  let totals;
+  if (inStock) {
+    totals = await productTotals(store, products, locationId);
+    products = products.filter((product) => totals.has(product.id));
+    brands = brandsOf(products);
+  }
+  if (brand) products = products.filter((product) => product.brand === brand);
+
+  const shown = products.slice((page - 1) * pageSize, page * pageSize);
+  totals ??= await productTotals(store, shown, locationId);
+  const items = shown.map((product) => ({
+    id: String(product.id),
+    name: product.name,
+    brand: product.brand,
+    imageUrl: product.imageUrl,
+    fromPriceCents: product.fromPriceCents,
+    qty: totals.get(product.id) ?? 0,
+    matchedVariantId: found.variantIds?.get(product)?.toString(),
+  }));
+  return { items, total: products.length, brands, page, pageSize };
+}

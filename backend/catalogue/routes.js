@@ -1,0 +1,110 @@
+import * as z from 'zod';
+import { id } from '#rules/schemas/fields';
+import {
+  cents,
+  idInPath,
+  idListParam,
+  listOf,
+  optionalParam,
+  pageParam,
+  paging,
+  PUBLIC,
+  searchText,
+} from '../core/http/fields.js';
+import { listProducts } from './listing.js';
+import { listCategories } from './tree.js';
+import { listVariants, readProduct } from './variants.js';
+
+const imageUrl = z.string().nullable();
+const textMap = z.record(z.string(), z.string());
+
+const categoryReply = z.object({
+  id,
+  parentId: id.nullable(),
+  name: z.string(),
+  sortOrder: z.int(),
+  imageUrl,
+});
+
+const productQuery = z.object({
+  categoryId: optionalParam(id).describe('Includes the categories below it.'),
+  q: searchText.describe('Every word must match the name, brand or SKU.'),
+  brand: searchText,
+  inStock: optionalParam(z.stringbool('Use true or false')),
+  sort: optionalParam(z.enum(['relevance', 'price', 'name'], 'Sort by relevance, price or name')),
+  centreId: optionalParam(id).describe("Count this centre's stock instead of the warehouse's."),
+  page: pageParam,
+});
+
+const rowReply = z.object({
+  id,
+  name: z.string(),
+  brand: z.string(),
+  imageUrl,
+  fromPriceCents: cents,
+  qty: z.int().describe('Available, summed over the active variants.'),
+  matchedVariantId: id.optional().describe('Present when the search text is exactly this SKU.'),
+});
+
+const variantReply = z.object({
+  id,
+  productId: id,
+  sku: z.string(),
+  options: textMap,
+  priceCents: cents,
+  warehouseQty: z.int(),
+  active: z.boolean(),
+});
+
+const productReply = z.object({
+  id,
+  categoryId: id,
+  name: z.string(),
+  brand: z.string(),
+  description: z.string(),
+  specs: textMap,
+  standards: z.array(z.string()),
+  imageUrl,
+  imageUrls: z.array(z.string()),
+  optionNames: z.array(z.string()),
+  active: z.boolean(),
+  variants: z.array(variantReply),
+});
+
+export default async function catalogueRoutes(app, { store }) {
+  app.get('/categories', {
+    config: PUBLIC,
+    schema: { summary: 'Every category, flat and in order', response: { 200: listOf(categoryReply) } },
+    handler: async () => ({ items: await listCategories(store) }),
+  });
+
+  app.get('/products', {
+    config: PUBLIC,
+    schema: {
+      summary: 'A page of products',
+      querystring: productQuery,
+      response: { 200: listOf(rowReply, { ...paging, brands: z.array(z.string()) }) },
+    },
+    handler: ({ query }) => listProducts(store, query),
+  });
+
+  app.get('/products/:id', {
+    config: PUBLIC,
+    schema: {
+      summary: 'A product with its active variants',
+      params: idInPath,
+      response: { 200: productReply },
+    },
+    handler: ({ params }) => readProduct(store, params.id),
+  });
+
+  app.get('/variants', {
+    config: PUBLIC,
+    schema: {
+      summary: 'Variants by id, inactive ones included',
+      querystring: z.object({ ids: idListParam }),
+      response: { 200: listOf(variantReply.extend({ name: z.string(), imageUrl })) },
+    },
+    handler: async ({ query }) => ({ items: await listVariants(store, query.ids) }),
+  });
+}

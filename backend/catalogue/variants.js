@@ -1,0 +1,92 @@
+import { availableQty } from '#rules/stock';
+import { prepared } from '../core/database/prepared.js';
+import { notFound } from '../core/errors.js';
+import { pictureUrl } from '../media/urls.js';
+import { WAREHOUSE } from '../stock/locations.js';
+
+const VARIANT_COLUMNS = [
+  'variants.id',
+  'variants.productId',
+  'sku',
+  'options',
+  'priceCents',
+  'variants.active',
+];
+
+const withWarehouseStock = (db) =>
+  db
+    .selectFrom('variants')
+    .leftJoin('stock', (join) =>
+      join.onRef('stock.variantId', '=', 'variants.id').on('stock.locationId', '=', WAREHOUSE),
+    )
+    .select([...VARIANT_COLUMNS, 'onHand', 'held']);
+
+const selectByIds = prepared((db, _slot, oneOf) =>
+  withWarehouseStock(db)
+    .innerJoin('products', 'products.id', 'variants.productId')
+    .select(['name', 'pictureIds', 'products.active as productActive'])
+    .where(oneOf('variants.id', 'ids')),
+);
+
+const selectByProduct = prepared((db, slot) =>
+  withWarehouseStock(db)
+    .where('variants.productId', '=', slot('id'))
+    .where('variants.active', '=', 1)
+    .orderBy('variants.id'),
+);
+
+const selectProduct = prepared((db, slot) =>
+  db.selectFrom('products').selectAll().where('id', '=', slot('id')).where('active', '=', 1),
+);
+
+/** Variants with their product's name and picture. One of an inactive product is inactive itself. */
+export async function readVariants(store, ids) {
+  const rows = await selectByIds(store, { ids });
+  for (const row of rows) {
+    row.active &&= row.productActive;
+    row.pictureId = JSON.parse(row.pictureIds)[0] ?? null;
+  }
+  return rows;
+}
+
+const showVariant = (row) => ({
+  id: String(row.id),
+  productId: String(row.productId),
+  sku: row.sku,
+  options: JSON.parse(row.options),
+  priceCents: row.priceCents,
+  warehouseQty: availableQty(row.onHand ?? 0, row.held ?? 0),
+  active: row.active === 1,
+});
+
+export async function listVariants(store, ids) {
+  const rows = (await readVariants(store, ids)).sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  return rows.map((row) => ({
+    ...showVariant(row),
+    name: row.name,
+    imageUrl: pictureUrl(row.pictureId, 'list'),
+  }));
+}
+
+export const activeVariantIds = async (store, productId) =>
+  (await selectByProduct(store, { id: productId })).map((row) => row.id);
+
+export async function readProduct(store, id) {
+  const [product] = await selectProduct(store, { id });
+  if (!product) throw notFound('product');
+  const pictureIds = JSON.parse(product.pictureIds);
+  return {
+    id: String(product.id),
+    categoryId: String(product.categoryId),
+    name: product.name,
+    brand: product.brand,
+    description: product.description,
+    specs: JSON.parse(product.specs),
+    standards: JSON.parse(product.standards),
+    imageUrl: pictureUrl(pictureIds[0], 'list'),
+    imageUrls: pictureIds.map((pictureId) => pictureUrl(pictureId, 'detail')),
+    optionNames: JSON.parse(product.optionNames),
+    active: true,
+    variants: (await selectByProduct(store, { id })).map(showVariant),
+  };
+}

@@ -1,0 +1,62 @@
+import { nzDayNumber } from '#rules/nzTime';
+import { showTime } from '../core/time.js';
+import { stockEverywhere } from '../stock/levels.js';
+import { WAREHOUSE } from '../stock/locations.js';
+import { currentCentres } from './centres.js';
+import { openPeriodsFrom } from './openPeriods.js';
+
+const showCentre = (centre, openPeriods) => ({
+  id: String(centre.id),
+  code: centre.code,
+  name: centre.name,
+  region: centre.region,
+  island: centre.island,
+  lat: centre.lat,
+  lng: centre.lng,
+  address: centre.address,
+  phone: centre.phone,
+  hours: `Mon-Fri ${centre.weekdays}, Sat ${centre.saturday}, Sun ${centre.sunday}`,
+  weekdays: centre.weekdays,
+  saturday: centre.saturday,
+  sunday: centre.sunday,
+  openPeriods,
+});
+
+const openings = new WeakMap();
+
+/**
+ * Each centre as JSON, up to the value of its `stock`. That is nearly all of the reply, and it changes
+ * only at midnight or when a centre is edited, so it is written out once.
+ */
+function jsonOpenings(centres, now) {
+  const day = nzDayNumber(now);
+  if (openings.get(centres)?.day !== day) {
+    const periodsOf = openPeriodsFrom(now);
+    const parts = [...centres.values()].map((centre, at) => {
+      const json = JSON.stringify(showCentre(centre, periodsOf(centre)));
+      return { id: centre.id, bytes: Buffer.from(`${at ? ',' : ''}${json.slice(0, -1)},"stock":`) };
+    });
+    openings.set(centres, { day, parts });
+  }
+  return openings.get(centres).parts;
+}
+
+/** The JSON of `GET /centres`: every centre, with its live stock of these variants, zeros included. */
+export async function centreStockJson(store, variantIds) {
+  const now = store.clock.now();
+  const parts = jsonOpenings(await currentCentres(store), now);
+
+  const locationIds = [WAREHOUSE, ...parts.map(({ id }) => id)];
+  const levels = new Map(locationIds.map((id) => [id, new Map()]));
+  for (const { locationId, variantId, qty } of await stockEverywhere(store, variantIds)) {
+    levels.get(locationId)?.set(variantId, qty);
+  }
+  const stockAt = (id) =>
+    `{${variantIds.map((variantId) => `"${variantId}":${levels.get(id).get(variantId) ?? 0}`)}}`;
+
+  return Buffer.concat([
+    Buffer.from(`{"asOf":"${showTime(now)}","warehouse":${stockAt(WAREHOUSE)},"items":[`),
+    ...parts.flatMap(({ id, bytes }) => [bytes, Buffer.from(`${stockAt(id)}}`)]),
+    Buffer.from(']}'),
+  ]);
+}

@@ -1,0 +1,39 @@
+import { forgetIdleSessions } from '../accounts/sessions.js';
+import { expireUnpaidOrders } from '../orders/expiry.js';
+import { reconcilePayments } from '../payments/reconcile.js';
+import { forgetOldPaymentSessions } from '../payments/sessions.js';
+import { HOUR, SECOND } from './time.js';
+
+// Each is safe to run in several processes at once.
+const CHORES = [
+  [expireUnpaidOrders, SECOND],
+  [reconcilePayments, 5 * SECOND],
+  [forgetIdleSessions, HOUR],
+  [forgetOldPaymentSessions, HOUR],
+];
+
+/** Runs each chore now and then at its interval. Gives a function that stops them and waits for any under way. */
+export function startChores(store) {
+  const stops = CHORES.map(([chore, interval]) => {
+    let running;
+    let failing = false;
+    const attempt = async () => {
+      try {
+        await chore(store);
+        failing = false;
+      } catch (err) {
+        // One line for an outage, not one a second.
+        if (!failing) store.log.error({ err }, `${chore.name} failed, and will be tried again`);
+        failing = true;
+      }
+    };
+    const run = () => (running ??= attempt().finally(() => (running = null)));
+    const timer = setInterval(run, interval).unref();
+    run();
+    return () => {
+      clearInterval(timer);
+      return running;
+    };
+  });
+  return () => Promise.all(stops.map((stop) => stop()));
+}

@@ -1,0 +1,95 @@
+import * as z from 'zod';
+import accountRoutes from '../../accounts/routes.js';
+import { useSession } from '../../accounts/sessions.js';
+import signInRoutes from '../../accounts/signInRoutes.js';
+import cartRoutes from '../../cart/routes.js';
+import catalogueRoutes from '../../catalogue/routes.js';
+import centreRoutes from '../../centres/routes.js';
+import enquiryRoutes from '../../enquiries/routes.js';
+import orderRoutes from '../../orders/routes.js';
+import { invalidInput, signInRequired } from '../errors.js';
+import { readVersion } from '../versions.js';
+import { PUBLIC } from './fields.js';
+import { DATA_HEADERS } from './headers.js';
+import { addOpenApi } from './openApi.js';
+
+const DOMAINS = [
+  signInRoutes,
+  accountRoutes,
+  catalogueRoutes,
+  centreRoutes,
+  cartRoutes,
+  orderRoutes,
+  enquiryRoutes,
+];
+
+/** The buyers' API. Every route needs a signed-in buyer unless its config says that it is public. */
+export default async function api(app, { store }) {
+  app.setValidatorCompiler(({ schema }) => (input) => {
+    const { data, error } = schema.safeParse(input ?? {});
+    return error ? { error: invalidInput(error) } : { value: data };
+  });
+  // Reply schemas describe the API, and the tests hold every reply to them.
+  app.setSerializerCompiler(() => JSON.stringify);
+  acceptEmptyBodies(app);
+
+  async function signIn(request) {
+    const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+    request.session = token && (await useSession(store, token));
+    if (!request.session) throw signInRequired();
+  }
+  app.decorateRequest('session', null);
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.headers(DATA_HEADERS);
+    if (request.routeOptions.config.public) done();
+    else signIn(request).then(() => done(), done);
+  });
+
+  await addOpenApi(app);
+  for (const routes of [storeRoutes, ...DOMAINS]) await app.register(routes, { store });
+}
+
+/** HTTP clients often name a content type on a POST that has no body. */
+function acceptEmptyBodies(app) {
+  app.removeContentTypeParser('text/plain');
+  app.addHook('preParsing', ({ headers }, _reply, payload, done) => {
+    const isEmpty = !headers['transfer-encoding'] && !Number(headers['content-length']);
+    if (isEmpty && headers['content-type']) delete headers['content-type'];
+    done(null, payload);
+  });
+}
+
+async function storeRoutes(app, { store }) {
+  const detail = z.string().nullable();
+  app.get('/health', {
+    config: PUBLIC,
+    schema: {
+      summary: 'Whether the server and its database are ready',
+      response: { 200: z.object({ status: z.literal('ok') }) },
+    },
+    handler: () => readVersion(store, 'catalogue').then(() => ({ status: 'ok' })),
+  });
+
+  app.get('/store', {
+    config: PUBLIC,
+    schema: {
+      summary: "The supplier's details",
+      response: {
+        200: z.object({
+          name: detail,
+          phone: detail,
+          gstNumber: detail,
+          cardPayments: z.boolean(),
+          demo: z.boolean(),
+        }),
+      },
+    },
+    handler: async () => ({
+      name: store.settings.storeName,
+      phone: store.settings.storePhone,
+      gstNumber: store.settings.storeGstNumber,
+      cardPayments: Boolean(store.processor),
+      demo: store.settings.demo,
+    }),
+  });
+}

@@ -1,0 +1,25 @@
+import { CLOSED_STATUSES } from '#rules/orderStatus';
+import { prepared } from '../core/database/prepared.js';
+
+const scrub = prepared((db, _slot, oneOf) =>
+  db
+    .updateTable('orders')
+    .set({
+      contactName: null,
+      contactPhone: null,
+      contactEmail: null,
+      address: null,
+      reference: null,
+      referenceKey: null,
+      instructions: null,
+    })
+    .where(oneOf('id', 'orderIds'))
+    .where('userId', 'is', null)
+    .where('status', 'in', CLOSED_STATUSES)
+    .where((eb) =>
+      eb.or([eb('accountKey', 'is', null), eb('status', '=', 'cancelled'), eb('settledAt', 'is not', null)]),
+    ),
+);
+
+/** Of these orders, those of a deleted user lose their personal details once closed and not owed for. */
+export const anonymiseFinished = (tx, orderIds) => scrub(tx, { orderIds });

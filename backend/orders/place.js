@@ -1,0 +1,109 @@
+import { orderTotals } from '#rules/money';
+import { isAwaitingPayment, PAYMENT_WINDOW_MS } from '#rules/orderStatus';
+import { squash } from '#rules/text';
+import { addToBalance } from '../accounts/trading.js';
+import { lockUser } from '../accounts/users.js';
+import { removeOrdered } from '../cart/cart.js';
+import { requireCentre } from '../centres/centres.js';
+import { prepared } from '../core/database/prepared.js';
+import { refused } from '../core/errors.js';
+import { requestDigest } from '../core/secrets.js';
+import { openPaymentSession } from '../payments/sessions.js';
+import { holdStock } from '../stock/holds.js';
+import { WAREHOUSE } from '../stock/locations.js';
+import { expireUnpaidOrders } from './expiry.js';
+import { confirmLines } from './lines.js';
+import { insertEvent, insertLine, insertOrder } from './rows.js';
+import { requireAccountTerms, requireCardTerms, requireCredit } from './terms.js';
+import { showOrder, showOrders } from './views.js';
+
+const selectByKey = prepared((db, slot) =>
+  db
+    .selectFrom('orders')
+    .selectAll()
+    .where('userId', '=', slot('userId'))
+    .where('idempotencyKey', '=', slot('idempotencyKey')),
+);
+
+/**
+ * Creates an order from a request that `orderSchema` has parsed, in one transaction.
+ * The same key and request gives the same order again.
+ */
+export async function placeOrder(store, userId, request, idempotencyKey) {
+  await expireUnpaidOrders(store);
+  const attempt = { idempotencyKey, requestHash: requestDigest(request) };
+
+  return store.transact(async (tx) => {
+    const user = await lockUser(tx, userId);
+    const [earlier] = await selectByKey(tx, { userId, idempotencyKey });
+    if (earlier && earlier.requestHash !== attempt.requestHash) {
+      throw refused('key_reused', `That checkout already made order ${earlier.number}. Start a new one.`);
+    }
+    const order = earlier
+      ? (await showOrders(tx, [earlier]))[0]
+      : await createOrder(tx, user, request, attempt);
+    if (!isAwaitingPayment(order) || !tx.processor) return { order };
+    return { order, paymentSession: await openPaymentSession(tx, Number(order.id)) };
+  });
+}
+
+async function createOrder(tx, user, request, attempt) {
+  const centre = request.deliveryType === 'pickup' ? await requireCentre(tx, request.centreId) : null;
+  const locationId = centre ? centre.id : WAREHOUSE;
+  const account = request.paymentMethod === 'account' ? await requireAccountTerms(tx, user) : null;
+  if (!account) await requireCardTerms(tx, user);
+
+  const lines = await confirmLines(tx, locationId, request.lines);
+  const totals = orderTotals(lines, request.deliveryType);
+  if (account) {
+    requireCredit(account, totals.totalCents);
+    await addToBalance(tx, account.accountKey, totals.totalCents);
+  }
+  await holdStock(tx, locationId, lines);
+
+  const now = tx.clock.now();
+  const order = await insertOrder(tx, {
+    ...attempt,
+    ...totals,
+    ...deliveryColumns(request, user, centre),
+    userId: user.id,
+    locationId,
+    status: 'placed',
+    createdAt: now,
+    statusAt: now,
+    paymentMethod: request.paymentMethod,
+    paymentStatus: account ? 'on_account' : 'pending',
+    paymentExpiresAt: account ? null : now + PAYMENT_WINDOW_MS,
+    accountKey: account && account.accountKey,
+    tradingAccountNo: account && account.number,
+  });
+  const placed = { orderId: order.id, status: 'placed', at: now, by: 'buyer' };
+  await insertEvent(tx, placed);
+  for (const line of lines) await insertLine(tx, { orderId: order.id, ...line });
+  await removeOrdered(tx, user.id, lines);
+  return showOrder(tx, order, lines, [placed]);
+}
+
+/** Snapshots, so that later edits to a profile, address or centre never alter the order. */
+function deliveryColumns({ deliveryType, address, contact, reference, instructions }, user, centre) {
+  const { name, phone, email } = contact ?? user;
+  return {
+    deliveryType,
+    centre:
+      centre &&
+      JSON.stringify({
+        id: String(centre.id),
+        code: centre.code,
+        name: centre.name,
+        address: centre.address,
+        phone: centre.phone,
+      }),
+    address: centre ? null : JSON.stringify({ ...address, line2: address.line2 ?? null }),
+    contactName: name,
+    contactPhone: phone,
+    contactEmail: email,
+    reference: reference ?? null,
+    referenceKey: reference ? squash(reference) : null,
+    instructions: instructions ?? null,
+  };
+}

@@ -1,0 +1,43 @@
+import { lockTradingAccount } from '../accounts/trading.js';
+import { prepared, preparedInsert } from '../core/database/prepared.js';
+import { notFound } from '../core/errors.js';
+
+const byId = (db, slot) => db.selectFrom('orders').selectAll().where('id', '=', slot('id'));
+const selectOrder = prepared(byId);
+const selectOrderLocked = prepared((db, slot) => byId(db, slot).forUpdate());
+
+const selectLines = prepared((db, _slot, oneOf) =>
+  db
+    .selectFrom('orderLines')
+    .selectAll()
+    .where(oneOf('orderId', 'orderIds'))
+    .orderBy('orderId')
+    .orderBy('position'),
+);
+const selectEvents = prepared((db, _slot, oneOf) =>
+  db.selectFrom('orderEvents').selectAll().where(oneOf('orderId', 'orderIds')),
+);
+
+export const insertOrder = preparedInsert('orders', { returning: true });
+export const insertLine = preparedInsert('orderLines');
+export const insertEvent = preparedInsert('orderEvents');
+
+export const linesOf = (store, orderIds) => selectLines(store, { orderIds });
+export const eventsOf = (store, orderIds) => selectEvents(store, { orderIds });
+
+/** With an `ownerId`, somebody else's order is not found. */
+export async function findOrder(store, id, ownerId) {
+  const [order] = await selectOrder(store, { id });
+  if (!order || (ownerId !== undefined && order.userId !== ownerId)) throw notFound('order');
+  return order;
+}
+
+/** Locks an order, and first its trading account, whose balance any change to it may move. */
+export async function lockOrder(tx, id, ownerId) {
+  const { accountKey } = await findOrder(tx, id, ownerId);
+  if (accountKey) await lockTradingAccount(tx, accountKey);
+  return (await selectOrderLocked(tx, { id }))[0];
+}
+
+export const updateOrder = (tx, id, changes) =>
+  tx.db.updateTable('orders').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();

@@ -1,0 +1,44 @@
+import { hasOpenCancelRequest, isAwaitingPayment, statusLabel } from '#rules/orderStatus';
+import { conflict } from '../core/errors.js';
+import { sendRefunds } from '../payments/reconcile.js';
+import { expireUnpaidOrders } from './expiry.js';
+import { lockOrder, updateOrder } from './rows.js';
+import { transition } from './transition.js';
+import { readOrder } from './views.js';
+
+/**
+ * Staff move an order to one of its next statuses. Cancelling also accepts a cancel request and refunds
+ * a card. If the processor is down, or this runs inside a transaction, the refund is sent shortly after.
+ */
+export async function moveOrder(store, orderId, status, by) {
+  await store.transact(async (tx) => transition(tx, await lockOrder(tx, orderId), status, { by }));
+  if (status === 'cancelled' && !store.db.isTransaction) await sendRefunds(store, orderId);
+  return readOrder(store, orderId);
+}
+
+/** An unpaid card order is cancelled at once. Any other waits for staff to accept or decline. */
+export async function requestCancellation(store, userId, orderId) {
+  await expireUnpaidOrders(store);
+  return store.transact(async (tx) => {
+    const order = await lockOrder(tx, orderId, userId);
+    if (order.status !== 'placed') {
+      const state = statusLabel(order).toLowerCase();
+      throw conflict('wrong_status', `This order is already ${state}, so it cannot be cancelled here.`);
+    }
+    if (isAwaitingPayment(order)) await transition(tx, order, 'cancelled', { by: 'buyer' });
+    else if (!hasOpenCancelRequest(order)) {
+      await updateOrder(tx, orderId, { cancelRequestedAt: tx.clock.now(), cancelDeclinedAt: null });
+    }
+    return readOrder(tx, orderId);
+  });
+}
+
+export const declineCancelRequest = (store, orderId, by) =>
+  store.transact(async (tx) => {
+    const order = await lockOrder(tx, orderId);
+    if (!hasOpenCancelRequest(order)) {
+      throw conflict('wrong_status', `Order ${order.number} has no cancel request to decline.`);
+    }
+    await updateOrder(tx, orderId, { cancelDeclinedAt: tx.clock.now(), cancelDeclinedBy: by });
+    return readOrder(tx, orderId);
+  });

@@ -1,0 +1,110 @@
+import { sql } from 'kysely';
+import { LIMITS } from '#rules/limits';
+import { ORDER_STATUSES } from '#rules/orderStatus';
+import { squash } from '#rules/text';
+import { showId } from '../core/ids.js';
+import { SECOND, showTime } from '../core/time.js';
+import { pictureUrl } from '../media/urls.js';
+import { eventsOf, findOrder, linesOf } from './rows.js';
+
+// An order only ever moves forward through this list, whatever the clock did in between.
+const inStatusOrder = (a, b) => ORDER_STATUSES.indexOf(a.status) - ORDER_STATUSES.indexOf(b.status);
+
+const showLine = (line) => ({
+  variantId: String(line.variantId),
+  productId: String(line.productId),
+  sku: line.sku,
+  name: line.name,
+  options: JSON.parse(line.options),
+  imageUrl: pictureUrl(line.pictureId, 'list'),
+  qty: line.qty,
+  unitCents: line.unitCents,
+});
+
+export function showOrder(store, order, lines, events) {
+  const centre = JSON.parse(order.centre);
+  const expiresAt = order.paymentExpiresAt;
+  return {
+    id: String(order.id),
+    number: order.number,
+    userId: showId(order.userId),
+    status: order.status,
+    statusHistory: events.toSorted(inStatusOrder).map(({ status, at }) => ({ status, at: showTime(at) })),
+    lines: lines.map(showLine),
+    subtotalCents: order.subtotalCents,
+    freightCents: order.freightCents,
+    gstCents: order.gstCents,
+    totalCents: order.totalCents,
+    deliveryType: order.deliveryType,
+    centreId: centre && centre.id,
+    centre,
+    address: JSON.parse(order.address),
+    contact: order.contactName && {
+      name: order.contactName,
+      phone: order.contactPhone,
+      email: order.contactEmail,
+    },
+    reference: order.reference,
+    instructions: order.instructions,
+    paymentMethod: order.paymentMethod,
+    paymentStatus: order.paymentStatus,
+    tradingAccountNo: order.tradingAccountNo,
+    testPayment: order.testPayment === 1,
+    declinedAttempts: order.declinedAttempts,
+    paymentExpiresAt: showTime(expiresAt),
+    paymentSecondsLeft: expiresAt && Math.max(0, Math.ceil((expiresAt - store.clock.now()) / SECOND)),
+    createdAt: showTime(order.createdAt),
+    cancelRequestedAt: showTime(order.cancelRequestedAt),
+    cancelDeclinedAt: showTime(order.cancelDeclinedAt),
+    refundedAt: showTime(order.refundedAt),
+    settledAt: showTime(order.settledAt),
+  };
+}
+
+/** Rows of `orders` as the API shows them. */
+export async function showOrders(store, orders) {
+  const parts = new Map(orders.map(({ id }) => [id, { lines: [], events: [] }]));
+  const ids = [...parts.keys()];
+  for (const line of await linesOf(store, ids)) parts.get(line.orderId).lines.push(line);
+  for (const event of await eventsOf(store, ids)) parts.get(event.orderId).events.push(event);
+  return orders.map((order) =>
+    showOrder(store, order, parts.get(order.id).lines, parts.get(order.id).events),
+  );
+}
+
+export const readOrder = async (store, id, ownerId) =>
+  (await showOrders(store, [await findOrder(store, id, ownerId)]))[0];
+
+/** Matches part of an order's number or reference, ignoring case, macrons and punctuation. */
+export function mentions(text) {
+  const key = squash(text);
+  if (!key) return sql`false`;
+  return sql`(number like ${`%${key.toUpperCase()}%`} or "referenceKey" like ${`%${key}%`})`;
+}
+
+export async function listOrders(store, userId, { status, q, page = 1 }) {
+  const { pageSize } = LIMITS;
+  const matching = store.db
+    .selectFrom('orders')
+    .where('userId', '=', userId)
+    .$if(Boolean(status), (query) => query.where('status', '=', status))
+    .$if(Boolean(q), (query) => query.where(mentions(q)));
+  const { total } = await matching.select((eb) => eb.fn.countAll().as('total')).executeTakeFirstOrThrow();
+  const orders = await matching
+    .selectAll()
+    .orderBy('id', 'desc')
+    .limit(pageSize)
+    .offset((page - 1) * pageSize)
+    .execute();
+  return { items: await showOrders(store, orders), total, page, pageSize };
+}
+
+export async function ownsOrderNumber(store, userId, number) {
+  const order = await store.db
+    .selectFrom('orders')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('number', '=', number)
+    .executeTakeFirst();
+  return Boolean(order);
+}

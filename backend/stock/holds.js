@@ -1,0 +1,51 @@
+// How orders move stock. Each function takes lines of `{ variantId, qty }`, one for each variant.
+import { sql } from 'kysely';
+import { availableQty } from '#rules/stock';
+import { prepared, preparedInsert } from '../core/database/prepared.js';
+
+const selectLocked = prepared((db, slot, oneOf) =>
+  db
+    .selectFrom('stock')
+    .select(['variantId', 'onHand', 'held'])
+    .where(oneOf('variantId', 'variantIds'))
+    .where('locationId', '=', slot('locationId'))
+    // Always locking in this order is what keeps two carts from deadlocking.
+    .orderBy('variantId')
+    .forUpdate(),
+);
+
+const updateLevels = prepared((db, slot) =>
+  db
+    .updateTable('stock')
+    .set({
+      held: sql`held + ${slot('heldChange')}`,
+      onHand: sql`case when "onHand" > ${slot('leaving')} then "onHand" - ${slot('leaving')} else 0 end`,
+    })
+    .where('variantId', '=', slot('variantId'))
+    .where('locationId', '=', slot('locationId')),
+);
+
+const insertDeparture = preparedInsert('stockDepartures');
+
+/** Locks these variants' stock until the transaction ends, and gives what is available of each. */
+export async function lockStock(tx, locationId, variantIds) {
+  const rows = await selectLocked(tx, { locationId, variantIds });
+  return new Map(rows.map((row) => [row.variantId, availableQty(row.onHand, row.held)]));
+}
+
+/** Call after `lockStock` has shown that there is enough. */
+export async function holdStock(tx, locationId, lines) {
+  for (const { variantId, qty } of lines) {
+    await updateLevels(tx, { variantId, locationId, heldChange: qty, leaving: 0 });
+  }
+}
+
+/** Ends an order's hold. Goods that `left` come off the shelf too, and are noted for later counts. */
+export async function endHold(tx, locationId, lines, { left }) {
+  const variantIds = lines.map((line) => line.variantId);
+  await lockStock(tx, locationId, variantIds);
+  for (const { variantId, qty } of lines) {
+    await updateLevels(tx, { variantId, locationId, heldChange: -qty, leaving: left ? qty : 0 });
+    if (left) await insertDeparture(tx, { variantId, locationId, qty, leftAt: tx.clock.now() });
+  }
+}
