@@ -1,0 +1,162 @@
+import { accountKey, availableCredit, tradingStatusAfter } from '#rules/credit';
+import { LIMITS } from '#rules/limits';
+import {
+  addressSchema,
+  changeEmailSchema,
+  changePasswordSchema,
+  deleteAccountSchema,
+  loginSchema,
+  registerSchema,
+  resetSchema,
+  updateAddressSchema,
+  updateMeSchema,
+} from '#rules/schemas/account';
+import { cancelUnpaidOrder, creditOf } from './orders';
+import { byId, found, invalid, nextId, parsed, refusal, stale, state, timestamp } from './state';
+
+export const userByEmail = (email) =>
+  state.users.find((user) => user.email.toLowerCase() === email.toLowerCase());
+
+const showAddress = ({ key, ...address }) => address;
+
+export function getMe({ user }) {
+  const { password, resetCode, cart, addresses, ...profile } = user;
+  const { limit, owing } = creditOf(user);
+  const ifVerified = (cents) => (user.tradingStatus === 'verified' ? cents : null);
+  return {
+    ...profile,
+    creditLimit: ifVerified(limit),
+    owingCents: ifVerified(owing),
+    availableCreditCents: ifVerified(availableCredit(limit, owing)),
+    addresses: [...addresses].sort((a, b) => b.isDefault - a.isDefault).map(showAddress),
+  };
+}
+
+export function startSession(user) {
+  const token = `token-${nextId('sessions')}`;
+  state.sessions.set(token, user);
+  return { token, user: getMe({ user }) };
+}
+
+function endSessions(user, keptToken) {
+  for (const [token, owner] of state.sessions)
+    if (owner === user && token !== keptToken) state.sessions.delete(token);
+}
+
+function checkEmailFree(email, user) {
+  if ((userByEmail(email) ?? user) !== user) throw invalid({ email: 'That email already has an account' });
+}
+
+function checkPassword(user, field, body) {
+  if (body[field] !== user.password) throw invalid({ [field]: 'That password is not right' });
+}
+
+export function register(_, body) {
+  const details = parsed(registerSchema, body);
+  checkEmailFree(details.email);
+  const user = {
+    id: nextId('users'),
+    company: null,
+    tradingAccountNo: null,
+    ...details,
+    tradingStatus: tradingStatusAfter({}, details.tradingAccountNo),
+    createdAt: timestamp(),
+    revision: 1,
+    addresses: [],
+  };
+  state.users.push(user);
+  return startSession(user);
+}
+
+export function login(_, body) {
+  const { email, password } = parsed(loginSchema, body);
+  const user = userByEmail(email);
+  if (user?.password !== password)
+    throw refusal(422, 'bad_credentials', 'That email and password do not match.');
+  return startSession(user);
+}
+
+export function logout({ token }) {
+  state.sessions.delete(token);
+}
+
+export function resetPassword(_, body) {
+  const { email, code, newPassword } = parsed(resetSchema, body);
+  const user = userByEmail(email);
+  if (user?.resetCode !== code) throw invalid({ code: 'That code is not right' });
+  Object.assign(user, { password: newPassword, resetCode: null });
+  endSessions(user);
+  return startSession(user);
+}
+
+export function updateMe({ user }, body) {
+  const { revision = user.revision, ...changes } = parsed(updateMeSchema, body);
+  if (revision !== user.revision) throw stale('details', getMe({ user }));
+  if (changes.tradingAccountNo !== undefined) {
+    changes.tradingStatus = tradingStatusAfter(user, changes.tradingAccountNo);
+    if (accountKey(changes.tradingAccountNo) === accountKey(user.tradingAccountNo))
+      delete changes.tradingAccountNo;
+  }
+  change(user, changes);
+  return getMe({ user });
+}
+
+/** Saving what is already there does not move the revision. */
+export function change(record, changes) {
+  if (Object.entries(changes).every(([field, value]) => record[field] === value)) return;
+  Object.assign(record, changes, { revision: record.revision + 1 });
+}
+
+export function changePassword({ user, token }, body) {
+  const passwords = parsed(changePasswordSchema, body);
+  checkPassword(user, 'currentPassword', passwords);
+  user.password = passwords.newPassword;
+  endSessions(user, token);
+}
+
+export function changeEmail({ user }, body) {
+  const details = parsed(changeEmailSchema, body);
+  checkPassword(user, 'password', details);
+  checkEmailFree(details.email, user);
+  change(user, { email: details.email });
+  return getMe({ user });
+}
+
+export function deleteMe({ user }, body) {
+  checkPassword(user, 'password', parsed(deleteAccountSchema, body));
+  cancelUnpaidOrder(user);
+  endSessions(user);
+  state.users = state.users.filter((other) => other !== user);
+}
+
+function makeDefault(user, chosen) {
+  for (const address of user.addresses) address.isDefault = address === chosen;
+}
+
+export function addAddress({ user }, body, key) {
+  const { isDefault, ...fields } = parsed(addressSchema, body);
+  const earlier = key && user.addresses.find((address) => address.key === key);
+  if (earlier) return showAddress(earlier);
+  if (user.addresses.length >= LIMITS.addresses) {
+    throw refusal(422, 'too_many_addresses', `You can save up to ${LIMITS.addresses} addresses.`);
+  }
+  const address = { id: nextId('addresses'), line2: null, ...fields, isDefault: false, revision: 1, key };
+  user.addresses.push(address);
+  if (isDefault || user.addresses.length === 1) makeDefault(user, address);
+  return showAddress(address);
+}
+
+export function updateAddress({ user }, id, body) {
+  const { revision, isDefault, ...changes } = parsed(updateAddressSchema, body);
+  const address = found(byId(user.addresses, id), 'address');
+  if ((revision ?? address.revision) !== address.revision) throw stale('address', showAddress(address));
+  change(address, isDefault ? { ...changes, isDefault } : changes);
+  if (isDefault) makeDefault(user, address);
+  return showAddress(address);
+}
+
+export function deleteAddress({ user }, id) {
+  const address = found(byId(user.addresses, id), 'address');
+  user.addresses = user.addresses.filter((other) => other !== address);
+  if (address.isDefault) makeDefault(user, user.addresses[0]);
+}

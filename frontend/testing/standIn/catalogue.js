@@ -1,0 +1,126 @@
+import { OPEN_PERIOD_DAYS } from '#rules/hours';
+import { nzDayNumber } from '#rules/nzTime';
+import { compareText, squash } from '#rules/text';
+import { WAREHOUSE } from './fixtures';
+import { availableAt } from './shelves';
+import { byId, found, now, pageOf, state, timestamp } from './state';
+
+const HOUR = 3_600_000;
+
+const pictureUrl = (id, size) => `/media/${id}-${size}.webp`;
+const thumbnail = (product) => (product ? pictureUrl(product.pictureIds[0], 'list') : null);
+const variantsOf = (productId) =>
+  state.variants.filter((variant) => variant.productId === productId && variant.active);
+const onSale = () => state.products.filter((product) => variantsOf(product.id).length > 0);
+
+const isUnder = (categoryId, ancestorId) =>
+  categoryId !== null &&
+  (categoryId === ancestorId || isUnder(byId(state.categories, categoryId).parentId, ancestorId));
+
+const showVariant = ({ stock, ...variant }) => ({
+  ...variant,
+  warehouseQty: availableAt(variant.id, WAREHOUSE),
+});
+
+export const getHealth = () => ({ status: 'ok' });
+export const getStore = () => state.store;
+
+export const getCategories = () => ({
+  items: state.categories.map((category) => ({
+    ...category,
+    sortOrder: Number(category.id),
+    imageUrl: thumbnail(onSale().find((product) => isUnder(product.categoryId, category.id))),
+  })),
+});
+
+/** Plain substring matching. Only the real server forgives slips of spelling or ranks by relevance. */
+function matches(product, q) {
+  const texts = [product.name, product.brand, ...variantsOf(product.id).map(({ sku }) => sku)].map(squash);
+  return q.split(/\s+/).every((word) => texts.some((text) => text.includes(squash(word))));
+}
+
+function listRow(product, { q = '', centreId }) {
+  const variants = variantsOf(product.id);
+  return {
+    id: product.id,
+    name: product.name,
+    brand: product.brand,
+    imageUrl: thumbnail(product),
+    fromPriceCents: Math.min(...variants.map((variant) => variant.priceCents)),
+    qty: variants.reduce((sum, variant) => sum + availableAt(variant.id, centreId || WAREHOUSE), 0),
+    matchedVariantId: variants.find(({ sku }) => squash(sku) === squash(q))?.id,
+  };
+}
+
+const byName = (a, b) => compareText(a.name, b.name);
+const SORTS = {
+  name: byName,
+  price: (a, b) => a.fromPriceCents - b.fromPriceCents || byName(a, b),
+  relevance: byName,
+};
+
+export function getProducts(_, params = {}) {
+  const { categoryId, q = '', brand, inStock, sort = 'relevance', page } = params;
+  const rows = onSale()
+    .filter((product) => (!categoryId || isUnder(product.categoryId, categoryId)) && matches(product, q))
+    .map((product) => listRow(product, params))
+    .filter((row) => String(inStock) !== 'true' || row.qty > 0);
+  return {
+    ...pageOf(rows.filter((row) => !brand || row.brand === brand).sort(SORTS[sort]), page),
+    brands: [...new Set(rows.map((row) => row.brand))].sort(compareText),
+  };
+}
+
+export function getProduct(_, id) {
+  const product = found(byId(onSale(), id), 'product');
+  const { pictureIds, ...details } = product;
+  return {
+    ...details,
+    active: true,
+    imageUrl: thumbnail(product),
+    imageUrls: pictureIds.map((pictureId) => pictureUrl(pictureId, 'detail')),
+    variants: variantsOf(id).map(showVariant),
+  };
+}
+
+export function describeVariant(variant) {
+  const product = byId(state.products, variant.productId);
+  return { ...showVariant(variant), name: product.name, imageUrl: thumbnail(product) };
+}
+
+export const getVariants = (_, ids) => ({
+  items: state.variants.filter(({ id }) => ids.includes(id)).map(describeVariant),
+});
+
+/** The week's pattern only. The stand-in knows no public holidays. */
+function openPeriods(centre) {
+  const days = Array.from({ length: OPEN_PERIOD_DAYS }, (_, ahead) => nzDayNumber(now()) + ahead);
+  return days.flatMap((day) => {
+    const midnight = day * 24 * HOUR;
+    const hours = { 0: centre.sunday, 6: centre.saturday }[new Date(midnight).getUTCDay()] ?? centre.weekdays;
+    if (hours === 'closed') return [];
+    // At 11:30 UTC it is already tomorrow in New Zealand only in daylight time.
+    const offset = (nzDayNumber(midnight + 11.5 * HOUR) > day ? 13 : 12) * HOUR;
+    const [opensAt, closesAt] = hours
+      .split('-')
+      .map((time) => new Date(midnight + Date.parse(`1970-01-01T${time}Z`) - offset).toISOString());
+    return { opensAt, closesAt };
+  });
+}
+
+export function getCentres(_, { variantIds = [], productId } = {}) {
+  const ids = productId ? variantsOf(productId).map(({ id }) => id) : variantIds;
+  const stockAt = (location) => Object.fromEntries(ids.map((id) => [id, availableAt(id, location)]));
+  return {
+    items: state.centres
+      .map((centre) => ({
+        ...centre,
+        hours: `Mon–Fri ${centre.weekdays}, Sat ${centre.saturday}, Sun ${centre.sunday}`,
+        openPeriods: openPeriods(centre),
+        stock: stockAt(centre.id),
+      }))
+      .sort(byName),
+    warehouse: stockAt(WAREHOUSE),
+    asOf: timestamp(),
+  };
+}

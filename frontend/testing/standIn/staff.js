@@ -1,0 +1,52 @@
+// What happens outside the app: the supplier's staff, the card page and the passing of time.
+import { accountKey } from '#rules/credit';
+import { isAwaitingPayment } from '#rules/orderStatus';
+import { userByEmail } from './accounts';
+import * as orders from './orders';
+import { byId, state } from './state';
+
+/** Sets stock on hand at a centre's id, or at WAREHOUSE. */
+export function setStock(variantId, location, qty) {
+  byId(state.variants, variantId).stock[location] = qty;
+}
+
+/** `changes` is any of `{ priceCents, active }`. */
+export function setVariant(variantId, changes) {
+  Object.assign(byId(state.variants, variantId), changes);
+}
+
+export function setCreditLimit(number, cents) {
+  state.creditLimits[accountKey(number)] = cents;
+}
+
+export function verifyAccount(email) {
+  userByEmail(email).tradingStatus = 'verified';
+}
+
+export function issueResetCode(email) {
+  return (userByEmail(email).resetCode = '24681357');
+}
+
+export function moveOrder(orderId, ...statuses) {
+  for (const status of statuses) orders.moveOrder(byId(state.orders, orderId), status);
+}
+
+function submitCard(url, outcome) {
+  orders.expireUnpaidOrders();
+  const order = state.paymentSessions.get(new URL(url, 'http://stand-in').pathname);
+  if (isAwaitingPayment(order)) Object.assign(order, outcome(order));
+}
+
+/** Submits the card page at a payment session's `url`, with a good card or a declined one. */
+export const payCard = (url) => submitCard(url, () => ({ paymentStatus: 'paid', testPayment: true }));
+export const declineCard = (url) =>
+  submitCard(url, (order) => ({ declinedAttempts: order.declinedAttempts + 1 }));
+
+export function passTime(ms) {
+  state.elapsed += ms;
+}
+
+/** Every later call with an old token gets a 401. */
+export function expireSessions() {
+  state.sessions.clear();
+}
