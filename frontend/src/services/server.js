@@ -22,10 +22,10 @@ const PUBLIC_READS = [
   'getCentres',
 ];
 
-async function call(name, args) {
+async function call(name, send) {
   const sentWith = token;
   try {
-    const reply = await watchRequest(() => api[name](...args));
+    const reply = await watchRequest(send);
     // A slow reply to someone who has since signed out must not reach whoever holds the phone now.
     if (sentWith && sentWith !== token && !PUBLIC_READS.includes(name)) throw new ApiError(0);
     return reply;
@@ -36,7 +36,7 @@ async function call(name, args) {
 }
 
 export const server = Object.fromEntries(
-  Object.keys(api)
-    .filter((name) => name !== 'setToken')
-    .map((name) => [name, (...args) => call(name, args)]),
+  Object.entries(api)
+    .filter(([name]) => name !== 'setToken')
+    .map(([name, request]) => [name, (...args) => call(name, () => request(...args))]),
 );

@@ -38,17 +38,18 @@ export async function restoreSession() {
   else becomeGuest();
 }
 
-/** Takes a `{ token, user }` reply. Resolves with whether this is the person who used the phone last. */
+/** Takes a `{ token, user }` reply. The cart and drafts are kept unless they were somebody else's. */
 export async function startSession({ token, user }) {
   const { ownerId } = session.getState();
-  if (ownerId && ownerId !== user.id) OWNED_STORES.forEach((store) => store.reset());
+  const cartKept = !ownerId || ownerId === user.id;
+  if (!cartKept) OWNED_STORES.forEach((store) => store.reset());
   // Without the keychain the session still works, until the app closes.
   await writeToken(token).catch(() => {});
   authorise(token, onUnauthorised);
   queryClient.setQueryData(['me'], user);
   lapse.setState({ lapsed: false });
   session.setState({ ownerId: user.id, signedIn: true });
-  return ownerId === user.id;
+  return { cartKept };
 }
 
 /** Leaves nothing of the account on the phone. */

@@ -12,3 +12,9 @@ export const sameData = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 /** The keys of `after` whose values differ in `before`. */
 export const changedKeys = (before, after) =>
   Object.keys(after).filter((key) => !sameData(before[key], after[key]));
+
+/** Every leaf's dotted path, in order: `{ a: { b: 1 }, c: 2 }` gives `['a.b', 'c']`. */
+export const pathsOf = (object) =>
+  Object.entries(object).flatMap(([key, value]) =>
+    value && typeof value === 'object' ? pathsOf(value).map((path) => `${key}.${path}`) : key,
+  );

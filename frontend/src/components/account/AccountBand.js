@@ -1,0 +1,81 @@
+import { View } from 'react-native';
+import { formatMoney } from '#rules/money';
+import { formatPhone } from '#rules/phone';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { themedStyles } from '../../context/theme';
+import { initialsOf } from '../../utils/format';
+import { Badge } from '../ui/Badge';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { TRADING_WORDS } from './tradingWords';
+
+export const creditFigures = (me) => [
+  ['Credit limit', formatMoney(me.creditLimit ?? 0)],
+  ['Owing', formatMoney(me.owingCents)],
+  ['Available', formatMoney(me.availableCreditCents)],
+];
+
+/** The top of the Account tab: who is signed in and, once verified, their credit. It scrolls with the page. */
+export function AccountBand({ me }) {
+  const styles = useStyles();
+  const { short, tone } = TRADING_WORDS[me.tradingStatus];
+  return (
+    <Column gap="md" style={styles.band}>
+      <Row gap="between" top>
+        <View style={styles.avatar} aria-hidden>
+          <Text kind="title" tone="onBrand" frame>
+            {initialsOf(me.name)}
+          </Text>
+        </View>
+        <Column gap="xs" grow>
+          <Text kind="title" tone="onBrand">
+            {me.name}
+          </Text>
+          <Text tone="onBrand">
+            {[me.company, me.email, formatPhone(me.phone)].filter(Boolean).join('\n')}
+          </Text>
+          <Badge label={short} tone={tone} />
+        </Column>
+      </Row>
+      {me.tradingStatus === 'verified' && (
+        <Row wrap>
+          {creditFigures(me).map(([name, value]) => (
+            <View key={name} accessible style={styles.figure}>
+              <Text kind="strong" tone="onBrand">
+                {value}
+              </Text>
+              <Text kind="note" tone="onBrand">
+                {name}
+              </Text>
+            </View>
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  band: {
+    padding: SPACE.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: colours.brand,
+    boxShadow: colours.brandShadow,
+  },
+  avatar: {
+    width: 56,
+    height: 56,
+    borderRadius: RADIUS.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colours.brandOverlay,
+  },
+  figure: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    alignItems: 'center',
+    padding: SPACE.sm,
+    borderRadius: RADIUS.input,
+    backgroundColor: colours.brandOverlay,
+  },
+}));

@@ -1,0 +1,23 @@
+/** Each trading status in plain words, with what happens next. */
+export const TRADING_WORDS = {
+  none: {
+    tone: 'plain',
+    short: 'No trading account',
+    next: 'If your business has an account with us, add its number to order on account.',
+  },
+  pending: {
+    tone: 'caution',
+    short: 'Account being checked',
+    next: 'We will phone the account’s contact to confirm that you can use it. You can order on account once that is done.',
+  },
+  verified: {
+    tone: 'good',
+    short: 'Account verified',
+    next: 'You can order on account. Everyone on this account shares its credit.',
+  },
+  rejected: {
+    tone: 'bad',
+    short: 'Account not confirmed',
+    next: 'We couldn’t confirm that you can use this account. Check the number against an invoice, then send it again.',
+  },
+};

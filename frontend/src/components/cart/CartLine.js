@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { shortfallText } from '#rules/centres';
+import { roomFor, stepTo } from '#rules/stock';
+import { capMessage } from '../../hooks/useProductChoice';
+import { setQty } from '../../services/cart';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+import { Row } from '../ui/Stack';
+import { Stepper } from '../ui/Stepper';
+import { Tap } from '../ui/Tap';
+import { LineSummary } from './LineSummary';
+
+function Problem({ line, where, onChooseCentre }) {
+  if (line.problem === 'inactive')
+    return <Notice tone="bad" message="No longer sold. Remove it to check out." />;
+  const short = line.problem === 'short';
+  return (
+    <Notice
+      tone={short ? 'caution' : 'bad'}
+      message={`${short ? shortfallText(line.available, line.qty) : 'Out of stock'} ${where}`}
+    >
+      <Row wrap>
+        {short && (
+          <Button
+            kind="outline"
+            compact
+            label={`Reduce to ${line.available}`}
+            spoken={`Reduce to ${line.available}: ${line.title}`}
+            onPress={() => setQty(line.variantId, line.available)}
+          />
+        )}
+        <Button kind="outline" compact label="Choose another centre" onPress={onChooseCentre} />
+      </Row>
+    </Notice>
+  );
+}
+
+export function CartLine({ line, where, onChooseCentre }) {
+  const navigation = useNavigation();
+  const [cappedAt, setCappedAt] = useState(null);
+  const { variantId, productId, available } = line;
+  function ask(wanted) {
+    const { qty, capped } = stepTo(wanted, line.qty, roomFor(available));
+    setCappedAt(capped ? where : null);
+    setQty(variantId, qty);
+  }
+  return (
+    <Card role="group" aria-label={line.title}>
+      <Tap
+        role="link"
+        disabled={!productId || !line.active}
+        onPress={() => navigation.navigate('Product', { productId, variantId })}
+      >
+        <LineSummary line={line} />
+      </Tap>
+      <Row spread wrap>
+        <Stepper label={`Quantity of ${line.title}`} qty={line.qty} onAsk={ask} disabled={!line.active} />
+        <Button
+          kind="link"
+          tone="bad"
+          icon="trash-outline"
+          label="Remove"
+          spoken={`Remove ${line.title}`}
+          onPress={() => setQty(variantId, 0)}
+        />
+      </Row>
+      {line.problem ? (
+        <Problem line={line} where={where} onChooseCentre={onChooseCentre} />
+      ) : (
+        cappedAt === where && <Notice message={capMessage({ available, where })} announce />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { formatPrice } from '#rules/money';
+import { describeOptions } from '#rules/options';
+import { RADIUS } from '../../constants/theme';
+import { Picture } from '../ui/Picture';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+/** A cart or order line: picture, name, options and unit price, with the quantity if `withQty`. */
+export function LineSummary({ line, withQty }) {
+  const price = line.unitCents === undefined ? 'Price not read yet' : `${formatPrice(line.unitCents)} each`;
+  return (
+    <Row gap="between" top accessible>
+      <Picture url={line.imageUrl} style={styles.picture} iconSize={22} />
+      <Column gap={null} grow>
+        <Text kind="strong">{line.name}</Text>
+        <Text kind="note" tone="muted">
+          {describeOptions(line.options) || line.sku}
+        </Text>
+        <Text kind="strong" tone="brand">
+          {withQty && `${line.qty} × `}
+          {price}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ picture: { width: 56, height: 56, borderRadius: RADIUS.tile } });

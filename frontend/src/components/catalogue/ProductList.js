@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { counted } from '#rules/text';
+import { useProducts } from '../../hooks/useCatalogue';
+import { useSheet } from '../../hooks/useSheet';
+import { FulfilmentButton } from '../centres/FulfilmentButton';
+import { PagedList } from '../layout/PagedList';
+import { EmptyState, Loaded } from '../layout/States';
+import { Chip, ChipGroup } from '../ui/Chip';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { FilterSheet, NO_FILTERS } from './FilterSheet';
+import { ProductRow } from './ProductRow';
+
+const SORTS = [
+  { value: 'relevance', label: 'Relevance' },
+  { value: 'price', label: 'Price' },
+  { value: 'name', label: 'Name' },
+];
+
+/** The products of a category or a search, with sorting and filters. `onClear` clears the search too. */
+export function ProductList({ categoryId, q, onOpen, onClear }) {
+  const navigation = useNavigation();
+  const [sort, setSort] = useState('relevance');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const sheet = useSheet();
+  const query = useProducts({ categoryId, q, sort, ...filters });
+  const applied = Object.values(filters).filter(Boolean).length;
+  const first = query.data?.pages[0];
+
+  const open = useCallback(
+    (product) => {
+      onOpen?.();
+      navigation.navigate('Product', {
+        productId: product.id,
+        variantId: product.matchedVariantId ?? undefined,
+      });
+    },
+    [navigation, onOpen],
+  );
+  const renderItem = useCallback(({ item }) => <ProductRow product={item} onOpen={open} />, [open]);
+  const reset = () => {
+    setFilters(NO_FILTERS);
+    setSort('relevance');
+  };
+
+  const header = (
+    <Column>
+      <ChipGroup label="Sort by" options={SORTS} value={sort} onChange={setSort} />
+      <Row spread wrap>
+        <FulfilmentButton tone="brand" />
+        <Chip
+          icon="options-outline"
+          label={applied ? `Filters (${applied})` : 'Filters'}
+          onPress={sheet.open}
+        />
+      </Row>
+      <Text kind="note" tone="muted" aria-live="polite">
+        {query.isPlaceholderData
+          ? 'Updating…'
+          : `${counted(first?.total ?? 0, 'product')}. Prices include GST.`}
+      </Text>
+    </Column>
+  );
+  const empty = (
+    <EmptyState
+      icon="search-outline"
+      title="No products match"
+      message="Try other words, or fewer filters."
+      action="Clear filters"
+      onPress={() => (applied ? setFilters(NO_FILTERS) : onClear())}
+    />
+  );
+  // With no signal, a new sort or filter has no saved rows; the way back to the saved ones must stay in reach.
+  const otherwise = (applied > 0 || sort !== 'relevance') && {
+    label: 'Clear sort and filters',
+    onPress: reset,
+  };
+  return (
+    <>
+      <Loaded query={query} otherwise={otherwise} heights={[44, 104, 104, 104, 104]}>
+        {() => <PagedList query={query} header={header} empty={empty} renderItem={renderItem} />}
+      </Loaded>
+      {sheet.isOpen && (
+        <FilterSheet
+          filters={filters}
+          brands={first?.brands ?? []}
+          onApply={setFilters}
+          onClose={sheet.close}
+        />
+      )}
+    </>
+  );
+}

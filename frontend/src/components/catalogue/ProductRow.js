@@ -1,0 +1,40 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatPrice } from '#rules/money';
+import { stockBadge } from '#rules/stock';
+import { SPACE } from '../../constants/theme';
+import { StockBadge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Picture } from '../ui/Picture';
+import { Column } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+export const ProductRow = memo(function ProductRow({ product, onOpen }) {
+  const price = formatPrice(product.fromPriceCents);
+  const spoken = `${product.name}, ${product.brand}, from ${price}, ${stockBadge(product.qty).label}`;
+  return (
+    <Card flush label={spoken} onPress={() => onOpen(product)} style={styles.row}>
+      <Picture url={product.imageUrl} style={styles.picture} />
+      <Column gap={null} grow style={styles.words}>
+        <StockBadge qty={product.qty} />
+        <Text kind="section" tone="brand" style={styles.price}>
+          <Text kind="note" tone="muted">
+            from{' '}
+          </Text>
+          {price}
+        </Text>
+        <Text kind="row">{product.name}</Text>
+        <Text kind="note" tone="muted">
+          {product.brand}
+        </Text>
+      </Column>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  picture: { width: 96, minHeight: 96 },
+  words: { paddingHorizontal: SPACE.between, paddingVertical: SPACE.sm + 2 },
+  price: { marginTop: 2 },
+});

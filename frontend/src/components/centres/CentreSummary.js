@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import { openingStatus } from '#rules/hours';
+import { useNamedFulfilment } from '../../hooks/useCart';
+import { useNow } from '../../hooks/useNow';
+import { useCentres } from '../../hooks/useStock';
+import { Column } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+/** The buyer's pickup centre: its name, address and whether it is open. */
+export function CentreSummary() {
+  const { centre, label } = useNamedFulfilment();
+  const asOf = useCentres().data?.asOf;
+  const now = useNow();
+  return (
+    <Column gap={null} accessible style={styles.summary}>
+      <Text kind="strong">{label}</Text>
+      {centre && (
+        <Text kind="note" tone="muted">
+          {centre.address}
+          {'\n'}
+          {openingStatus(centre.openPeriods, now, asOf).label}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { flexGrow: 1, flexShrink: 1, flexBasis: 160 } });

@@ -1,0 +1,58 @@
+import { TYPED_ADDRESS } from '../../hooks/useCheckout';
+import { addressText } from '../../utils/format';
+import { AddressFields, AddressLabelField, addressValues } from '../forms/AddressFields';
+import { Button } from '../ui/Button';
+import { Card, Section } from '../ui/Card';
+import { Checkbox, ChoiceCard } from '../ui/Choice';
+import { Notice } from '../ui/Notice';
+import { Column } from '../ui/Stack';
+
+/** The saved addresses, default first, or one typed for this order. */
+export function AddressChoice({ form, addresses, gone }) {
+  const { addressId, keepAddress } = form.values;
+  const chosen = addresses.find((address) => address.id === addressId);
+  function editChosen() {
+    form.setValue('address', { ...addressValues(chosen), label: '' });
+    form.setValue('addressId', TYPED_ADDRESS);
+  }
+  const option = (id, icon, title, note) => (
+    <ChoiceCard
+      key={id}
+      icon={icon}
+      title={title}
+      note={note}
+      checked={id === addressId}
+      onPress={() => form.setValue('addressId', id)}
+    />
+  );
+  return (
+    <Section title="Deliver to">
+      {gone && <Notice message="The address you chose has been deleted. Choose another." announce />}
+      {(addresses.length > 0 || gone) && (
+        <Column role="radiogroup" aria-label="Delivery address">
+          {addresses.map((address) =>
+            option(
+              address.id,
+              'location-outline',
+              `${address.label}${address.isDefault ? ' (default)' : ''}`,
+              addressText(address),
+            ),
+          )}
+          {option(TYPED_ADDRESS, 'create-outline', 'Another address', 'Used once, unless you save it')}
+        </Column>
+      )}
+      {chosen && <Button kind="link" label="Edit the address for this order" onPress={editChosen} />}
+      {addressId === TYPED_ADDRESS && (
+        <Card>
+          <AddressFields form={form} prefix="address." />
+          <Checkbox
+            label="Save to my addresses"
+            checked={keepAddress}
+            onChange={(keep) => form.setValue('keepAddress', keep)}
+          />
+          {keepAddress && <AddressLabelField form={form} prefix="address." />}
+        </Card>
+      )}
+    </Section>
+  );
+}

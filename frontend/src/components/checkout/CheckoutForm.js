@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { LIMITS } from '#rules/limits';
+import { formatMoney } from '#rules/money';
+import { useCheckout } from '../../hooks/useCheckout';
+import { useOnline } from '../../hooks/useOnline';
+import { showTab } from '../../navigation/moves';
+import { LineSummary } from '../cart/LineSummary';
+import { Totals } from '../cart/Totals';
+import { CentreSummary } from '../centres/CentreSummary';
+import { Field } from '../forms/Field';
+import { OfflineReason } from '../forms/FormPage';
+import { PinnedBar } from '../layout/Screen';
+import { Scroller } from '../layout/Scroller';
+import { EmptyState } from '../layout/States';
+import { Button } from '../ui/Button';
+import { Card, Section } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+import { AddressChoice } from './AddressChoice';
+import { ChangedLines, changedLines } from './ChangedLines';
+import { PaymentChoice } from './PaymentChoice';
+
+const ACCOUNT_REFUSALS = ['credit_exceeded', 'account_not_verified'];
+
+function Refusal({ error, checkout }) {
+  const aboutAccount = ACCOUNT_REFUSALS.includes(error?.code);
+  if (!error || (aboutAccount && checkout.method === 'card' && checkout.methods.includes('account')))
+    return null;
+  if (error.code === 'lines_changed')
+    return <Notice message="Nothing was ordered. Check the changes, then confirm." announce />;
+  return (
+    <Notice tone="bad" message={error.message} announce>
+      {aboutAccount && checkout.method === 'account' && checkout.methods.includes('card') && (
+        <Button
+          kind="outline"
+          compact
+          label="Pay by card instead"
+          onPress={() => checkout.form.setValue('paymentMethod', 'card')}
+        />
+      )}
+    </Notice>
+  );
+}
+
+/** `earlierError` is why an unanswered order, sent again, turned out not to have been placed. */
+export function CheckoutForm({ me, supplier, sender, earlierError }) {
+  const navigation = useNavigation();
+  const online = useOnline();
+  const checkout = useCheckout(me, supplier, sender);
+  const { form, lines, totals } = checkout;
+  if (lines.length === 0) {
+    return (
+      <EmptyState
+        icon="cart-outline"
+        title="Your cart is empty"
+        message="Add something to order."
+        action="Shop"
+        onPress={() => showTab(navigation, 'ShopTab')}
+      />
+    );
+  }
+  const action = sender.changes.length > 0 ? 'Confirm and place order' : 'Place order';
+  return (
+    <>
+      <Scroller toTopOn={`${changedLines(lines).length} ${sender.changes.length}`}>
+        <ChangedLines lines={lines} />
+        <Section title="Your details">
+          <Card>
+            <Field form={form} name="contact.name" kind="name" label="Name" next="contact.phone" />
+            <Field form={form} name="contact.phone" kind="phone" label="Phone" next="contact.email" />
+            <Field form={form} name="contact.email" kind="email" label="Email" />
+          </Card>
+        </Section>
+        {checkout.byCourier ? (
+          <AddressChoice form={form} addresses={me.addresses} gone={checkout.addressGone} />
+        ) : (
+          <Section title="Collect from">
+            <Card>
+              <CentreSummary />
+            </Card>
+          </Section>
+        )}
+        <Section title="Job details">
+          <Card>
+            <Field
+              form={form}
+              name="reference"
+              kind="reference"
+              label="Order reference"
+              optional
+              hint={`A job or purchase order number, up to ${LIMITS.reference} characters.`}
+              next="instructions"
+            />
+            <Field form={form} name="instructions" kind="paragraph" label="Instructions" optional />
+          </Card>
+        </Section>
+        <PaymentChoice
+          me={me}
+          methods={checkout.methods}
+          method={checkout.method}
+          onChoose={(method) => form.setValue('paymentMethod', method)}
+        />
+        <Card title="Items">
+          {lines.map((line) => (
+            <LineSummary key={line.variantId} line={line} withQty />
+          ))}
+        </Card>
+        {totals && <Totals totals={totals} />}
+      </Scroller>
+      <PinnedBar>
+        <Refusal error={form.busy ? null : (form.error ?? earlierError)} checkout={checkout} />
+        {!online && <OfflineReason action="place your order" />}
+        <Button
+          label={totals ? `${action} · ${formatMoney(totals.totalCents)}` : action}
+          busy={form.busy}
+          disabled={!online || !checkout.ready}
+          onPress={() => form.submit()}
+        />
+      </PinnedBar>
+    </>
+  );
+}

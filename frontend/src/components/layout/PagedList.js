@@ -1,0 +1,40 @@
+import { FlatList } from 'react-native';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { Button } from '../ui/Button';
+import { pageStyles } from './Scroller';
+
+/** The rows of an infinite query. More load on nearing the end; the button is for when that fails. */
+export function PagedList({ query, renderItem, header, empty }) {
+  const refreshControl = usePullToRefresh(query.refetch);
+  // A row can move to the next page between two reads.
+  const rows = [
+    ...new Map(query.data.pages.flatMap((page) => page.items).map((row) => [row.id, row])).values(),
+  ];
+  return (
+    <FlatList
+      data={rows}
+      keyExtractor={(row) => row.id}
+      renderItem={renderItem}
+      initialNumToRender={6}
+      maxToRenderPerBatch={6}
+      windowSize={9}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={refreshControl}
+      onEndReached={() => query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage()}
+      contentContainerStyle={pageStyles.content}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      ListFooterComponent={
+        query.hasNextPage && (
+          <Button
+            kind="outline"
+            label="Show more"
+            busy={query.isFetchingNextPage}
+            onPress={() => query.fetchNextPage()}
+          />
+        )
+      }
+    />
+  );
+}

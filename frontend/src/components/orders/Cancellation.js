@@ -1,0 +1,40 @@
+import { hasOpenCancelRequest } from '#rules/orderStatus';
+import { useConfirm } from '../../context/confirm';
+import { useAction } from '../../hooks/useAction';
+import { useOnline } from '../../hooks/useOnline';
+import { requestCancellation } from '../../services/orders';
+import { Button } from '../ui/Button';
+import { Failure, Notice } from '../ui/Notice';
+
+/** Asks to cancel a placed order, and says what became of the request. */
+export function Cancellation({ order }) {
+  const confirm = useConfirm();
+  const online = useOnline();
+  const action = useAction(async () => {
+    const question = {
+      title: `Ask to cancel ${order.number}?`,
+      message: 'We will cancel it if we have not started on it. A card payment is refunded.',
+      action: 'Send the request',
+      cancel: 'Keep the order',
+    };
+    if (await confirm(question)) await requestCancellation(order);
+  });
+  if (hasOpenCancelRequest(order))
+    return <Notice tone="progress" message="Cancellation requested. Our answer will show here." announce />;
+  if (order.cancelDeclinedAt && order.status !== 'cancelled')
+    return <Notice tone="plain" message="We couldn’t cancel this order. Contact us if you need help." />;
+  return (
+    <>
+      <Failure error={action.error} />
+      {order.status === 'placed' && (
+        <Button
+          kind="outline"
+          label="Request cancellation"
+          busy={action.busy}
+          disabled={!online}
+          onPress={action.run}
+        />
+      )}
+    </>
+  );
+}

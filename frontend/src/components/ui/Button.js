@@ -1,0 +1,100 @@
+import { ActivityIndicator, Pressable, View } from 'react-native';
+import { RADIUS, SPACE, TOUCH } from '../../constants/theme';
+import { themedStyles, useColours } from '../../context/theme';
+import { Icon } from './Icon';
+import { Tap } from './Tap';
+import { colourOfTone, Text } from './Text';
+
+const TONES = { main: 'onBrand', danger: 'onBrand', outline: 'brand', link: 'brand' };
+
+/** `kind` is 'main' or 'danger' (keys that sink), 'outline' or 'link'. `spoken` replaces the label for screen readers. */
+export function Button({
+  label,
+  spoken,
+  icon,
+  kind = 'main',
+  tone,
+  compact,
+  busy,
+  disabled,
+  onPress,
+  style,
+}) {
+  const styles = useStyles();
+  const colours = useColours();
+  const isKey = kind === 'main' || kind === 'danger';
+  const ink = disabled ? 'muted' : (tone ?? TONES[kind]);
+  return (
+    <Pressable
+      role="button"
+      aria-label={spoken ?? label}
+      aria-busy={busy}
+      disabled={Boolean(disabled || busy)}
+      onPress={onPress}
+      style={[styles.slot, style]}
+    >
+      {({ pressed }) => (
+        <View
+          style={[
+            styles.face,
+            styles[kind],
+            compact && styles.compact,
+            disabled && kind !== 'link' && styles.off,
+            pressed && (isKey ? [styles.sunk, compact && styles.compactSunk] : styles.dimmed),
+          ]}
+        >
+          {busy ? (
+            <ActivityIndicator color={colourOfTone(colours, ink)} aria-hidden />
+          ) : (
+            icon && <Icon name={icon} tone={ink} size={18} />
+          )}
+          <Text kind={compact || kind === 'link' ? 'strong' : 'button'} tone={ink} centred={kind !== 'link'}>
+            {label}
+          </Text>
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+/** An icon alone. `disc` sets it on a dark circle, to stand over a picture. */
+export function IconButton({ icon, label, tone = 'muted', disc, children, style, ...props }) {
+  const styles = useStyles();
+  return (
+    <Tap label={label} style={[styles.round, disc && styles.disc, style]} {...props}>
+      <Icon name={icon} tone={disc ? 'onBrand' : tone} size={22} />
+      {children}
+    </Tap>
+  );
+}
+
+const KEY_HEIGHT = 54;
+const SINK = 3;
+
+const useStyles = themedStyles((colours) => {
+  const key = (backgroundColor, borderColor) => ({ backgroundColor, borderColor, borderBottomWidth: 4 });
+  return {
+    slot: { maxWidth: '100%' },
+    face: {
+      minHeight: KEY_HEIGHT,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: SPACE.sm,
+      paddingHorizontal: SPACE.md,
+      paddingVertical: SPACE.xs,
+      borderRadius: RADIUS.button,
+    },
+    main: key(colours.brand, colours.brandLip),
+    danger: key(colours.dangerFill, colours.dangerLip),
+    outline: { minHeight: 48, borderWidth: 1.5, borderColor: colours.brandText },
+    link: { minHeight: TOUCH, minWidth: TOUCH, paddingHorizontal: 0 },
+    compact: { minHeight: TOUCH },
+    off: { backgroundColor: colours.inset, borderColor: colours.divider },
+    sunk: { marginTop: SINK, minHeight: KEY_HEIGHT - SINK, borderBottomWidth: 1 },
+    compactSunk: { minHeight: TOUCH - SINK },
+    dimmed: { opacity: 0.7 },
+    round: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+    disc: { backgroundColor: colours.scrim },
+  };
+});

@@ -1,0 +1,48 @@
+import { Image } from 'expo-image';
+import { View } from 'react-native';
+import { onServer } from '../../constants/server';
+import { themedStyles } from '../../context/theme';
+import { Icon } from './Icon';
+
+/** A picture from the server, over a plain tile that stays if there is none. `preview` shows while it loads. */
+export function Picture({
+  url,
+  preview,
+  label = '',
+  fit = 'cover',
+  icon = 'cube-outline',
+  iconSize = 28,
+  style,
+}) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, style]}>
+      {url ? (
+        <Image
+          source={{ uri: onServer(url) }}
+          placeholder={preview && { uri: onServer(preview) }}
+          placeholderContentFit={fit}
+          contentFit={fit}
+          alt={label}
+          accessibilityLabel={label}
+          cachePolicy="memory-disk"
+          recyclingKey={url}
+          draggable={false}
+          style={styles.image}
+        />
+      ) : (
+        <Icon name={icon} tone="brand" size={iconSize} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  frame: {
+    backgroundColor: colours.wash,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+  image: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+}));

@@ -1,0 +1,101 @@
+import { useEffect, useMemo, useState } from 'react';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  PanResponder,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { themedStyles, useReducedMotion } from '../../context/theme';
+import { IconButton } from './Button';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+const RISE = 48;
+const DISMISS_AFTER = 100;
+const useNativeDriver = Platform.OS !== 'web';
+
+const settle = (offset) => Animated.timing(offset, { toValue: 0, duration: 140, useNativeDriver }).start();
+
+/**
+ * A bottom sheet, open for as long as it is rendered. It closes by its button, the back button, a tap
+ * outside or a pull on its handle. A `tall` sheet fills the screen, and its content does its own scrolling.
+ */
+export function Sheet({ title, onClose, tall, footer, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const still = useReducedMotion();
+  const [offset] = useState(() => new Animated.Value(still ? 0 : RISE));
+  useEffect(() => settle(offset), [offset]);
+  const pull = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponder: (_, { dy }) => dy > 8,
+        onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(0, dy)),
+        onPanResponderRelease: (_, { dy }) => (dy > DISMISS_AFTER ? onClose() : settle(offset)),
+        onPanResponderTerminate: () => settle(offset),
+      }),
+    [offset, onClose],
+  );
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + SPACE.lg }]}>
+        <Pressable onPress={onClose} accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} />
+        <Animated.View
+          style={[
+            styles.sheet,
+            tall && styles.tall,
+            { paddingBottom: insets.bottom, transform: [{ translateY: offset }] },
+          ]}
+        >
+          <View {...pull.panHandlers}>
+            <View style={styles.handle} />
+            <Row style={styles.heading}>
+              <Text kind="title" heading={2} grow>
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            </Row>
+          </View>
+          {tall ? children : <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>}
+          {footer && <View style={styles.content}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colours.scrim },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: colours.page,
+    borderTopLeftRadius: RADIUS.band,
+    borderTopRightRadius: RADIUS.band,
+    borderTopWidth: 1,
+    borderColor: colours.divider,
+  },
+  tall: { flex: 1 },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: SPACE.sm,
+    borderRadius: 2,
+    backgroundColor: colours.outline,
+  },
+  heading: { paddingLeft: SPACE.md, paddingRight: SPACE.xs },
+  content: { padding: SPACE.md, paddingTop: SPACE.sm },
+}));

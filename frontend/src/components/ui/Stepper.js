@@ -1,0 +1,76 @@
+import { useEffect, useState } from 'react';
+import { LIMITS } from '#rules/limits';
+import { typeStyle } from '../../constants/fonts';
+import { RADIUS } from '../../constants/theme';
+import { themedStyles } from '../../context/theme';
+import { useRevealOnFocus } from '../layout/Scroller';
+import { IconButton } from './Button';
+import { Input } from './Input';
+import { Row } from './Stack';
+
+const SETTLE_MS = 700;
+
+/** Two circles round a typed number. It reports what was asked for; the owner decides what `qty` becomes. */
+export function Stepper({ qty, onAsk, label = 'Quantity', disabled }) {
+  const styles = useStyles();
+  const reveal = useRevealOnFocus();
+  // Digits stay as typed for a moment, or a cap of 3 would turn "120" into "30" half way through.
+  const [typed, setTyped] = useState(null);
+  useEffect(() => {
+    const timer = Number(typed) > 0 && setTimeout(() => setTyped(null), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+
+  function type(text) {
+    // A pasted "2.5" or "-3" is not a quantity, and must not become 25 or 3.
+    if (!/^\d*$/.test(text)) return;
+    setTyped(text);
+    if (Number(text) > 0) onAsk(Number(text));
+  }
+  const step = (icon, verb, to) => {
+    const off = disabled || to < 1 || to > LIMITS.qty;
+    const press = () => {
+      setTyped(null);
+      onAsk(to);
+    };
+    return (
+      <IconButton
+        icon={icon}
+        label={`${verb} ${label.replace(/^./, (first) => first.toLowerCase())}`}
+        tone={off ? 'muted' : 'brand'}
+        disabled={off}
+        onPress={press}
+        style={[styles.circle, off && styles.off]}
+      />
+    );
+  };
+  return (
+    <Row gap="xs" {...reveal}>
+      {step('remove', 'Decrease', qty - 1)}
+      <Input
+        aria-label={label}
+        value={typed ?? String(qty)}
+        onChangeText={type}
+        onBlur={() => setTyped(null)}
+        readOnly={disabled}
+        inputMode="numeric"
+        enterKeyHint="done"
+        maxLength={String(LIMITS.qty).length}
+        maxFontSizeMultiplier={1.5}
+        selectTextOnFocus
+        boxStyle={styles.box}
+        style={styles.number}
+      />
+      {step('add', 'Increase', qty + 1)}
+    </Row>
+  );
+}
+
+const { fontFamily, fontSize } = typeStyle('button', 1.5);
+
+const useStyles = themedStyles((colours) => ({
+  circle: { borderWidth: 1.5, borderColor: colours.brandText },
+  off: { borderColor: colours.divider },
+  box: { width: 64, borderRadius: RADIUS.tile },
+  number: { fontFamily, fontSize, textAlign: 'center', paddingHorizontal: 0 },
+}));

@@ -1,0 +1,22 @@
+import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { server } from '../services/server';
+import { session } from '../services/session';
+import { useRefetchOnFocus } from './useRefetchOnFocus';
+
+export const useSignedIn = () => useStore(session, (state) => state.signedIn);
+
+/** The signed-in buyer's profile; `data` is undefined for a guest. */
+export function useMe() {
+  const enabled = useSignedIn();
+  // A guest watches another key, so nothing of the last profile lingers in a screen that stays mounted.
+  return useRefetchOnFocus(
+    useQuery({ queryKey: enabled ? ['me'] : ['guest'], queryFn: () => server.getMe(), enabled }),
+  );
+}
+
+/** The supplier's name, phone and GST number, and whether it takes cards. */
+export const useSupplierQuery = () =>
+  useQuery({ queryKey: ['store'], queryFn: () => server.getStore(), staleTime: 60_000 });
+
+export const useSupplier = () => useSupplierQuery().data;

@@ -1,0 +1,80 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { lineProblem, qtyInCart } from '#rules/cart';
+import { variantTitle } from '#rules/options';
+import { qtyFor } from '#rules/stock';
+import { cartStore, readVariants } from '../services/cart';
+import { useRefetchOnFocus } from './useRefetchOnFocus';
+import { useCentres, useLevels, useStockRead } from './useStock';
+
+export const useCartCount = () => useStore(cartStore, ({ cart }) => cart.lines.length);
+
+export const useQtyInCart = (variantId) => useStore(cartStore, ({ cart }) => qtyInCart(cart, variantId));
+
+/** The remembered `{ deliveryType, centreId }`. */
+export const useFulfilment = () =>
+  useStore(
+    cartStore,
+    useShallow(({ cart: { deliveryType, centreId } }) => ({
+      deliveryType,
+      centreId: deliveryType === 'pickup' ? centreId : null,
+    })),
+  );
+
+/** The fulfilment with its `centre`, a `label` ("Pickup at Hornby") and a `where` phrase ("at Hornby"). */
+export function useNamedFulfilment() {
+  const fulfilment = useFulfilment();
+  const centre = useCentres().data?.items.find(({ id }) => id === fulfilment.centreId);
+  const where = fulfilment.deliveryType === 'pickup' ? `at ${centre?.name ?? 'your centre'}` : 'by courier';
+  return {
+    ...fulfilment,
+    centre,
+    where,
+    label: fulfilment.deliveryType === 'pickup' ? `Pickup ${where}` : 'Courier',
+  };
+}
+
+/**
+ * The cart's lines with their details, `levels`, `available` stock and any `problem`, kept fresh.
+ * `needs` are those still sold. A line from another phone has no details until they are read; `complete` is false until then.
+ */
+export function useCartLines() {
+  const { cart, details } = useStore(
+    cartStore,
+    useShallow(({ cart, details }) => ({ cart, details })),
+  );
+  const variantIds = useMemo(() => cart.lines.map((line) => line.variantId), [cart.lines]);
+  const variants = useRefetchOnFocus(
+    useQuery({
+      queryKey: ['variants', variantIds],
+      queryFn: () => readVariants(variantIds),
+      enabled: variantIds.length > 0,
+      gcTime: 0,
+    }),
+  );
+  const stock = useStockRead({ variantIds });
+  const allLevels = useLevels(variantIds);
+  const lines = useMemo(
+    () =>
+      cart.lines.map((stored, at) => {
+        const known = details[stored.variantId] ?? {
+          name: 'Item from your saved cart',
+          options: {},
+          active: true,
+        };
+        const line = { ...stored, ...known, unitCents: known.priceCents, levels: allLevels[at] };
+        const available = qtyFor(line.levels, cart);
+        return { ...line, title: variantTitle(line), available, problem: lineProblem(line, available) };
+      }),
+    [cart, details, allLevels],
+  );
+  const needs = useMemo(() => lines.filter((line) => line.active), [lines]);
+  return {
+    lines,
+    needs,
+    complete: lines.every((line) => line.unitCents !== undefined),
+    refresh: () => variantIds.length > 0 && Promise.all([variants.refetch(), stock.refetch()]),
+  };
+}

@@ -1,0 +1,31 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { server } from '../services/server';
+import { useFulfilment } from './useCart';
+import { paged } from './paged';
+import { useRefetchOnFocus } from './useRefetchOnFocus';
+
+export const useCategories = () =>
+  useQuery({
+    queryKey: ['categories'],
+    queryFn: async () => (await server.getCategories()).items,
+    staleTime: 60_000,
+  });
+
+export const childrenOf = (categories, parentId) =>
+  categories.filter((category) => category.parentId === parentId);
+
+/** Products for `{ categoryId, q, brand, inStock, sort }`, with stock at the buyer's fulfilment. */
+export function useProducts(filters) {
+  const centreId = useFulfilment().centreId ?? undefined;
+  const params = { ...filters, centreId };
+  return useRefetchOnFocus(
+    useInfiniteQuery({
+      ...paged('products', params, server.getProducts),
+      // The old rows stay while new ones load, unless their badges are for somewhere else.
+      placeholderData: (rows, query) => (query?.queryKey[1].centreId === centreId ? rows : undefined),
+    }),
+  );
+}
+
+export const useProduct = (id) =>
+  useQuery({ queryKey: ['product', id], queryFn: () => server.getProduct(id) });

@@ -1,0 +1,8 @@
+import { useMemo } from 'react';
+import { orderCentres, withCoverage } from '#rules/centres';
+
+/** The directory in display order, each centre with its distance and its cover of the `needs`. */
+export function useCentreRows(directory, here, needs) {
+  const ordered = useMemo(() => orderCentres(directory?.items ?? [], here), [directory?.items, here]);
+  return useMemo(() => withCoverage(ordered, needs), [ordered, needs]);
+}

@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import { CartCount, cartLabel } from '../components/cart/CartCount';
+import { Icon } from '../components/ui/Icon';
+import { Tap } from '../components/ui/Tap';
+import { Text } from '../components/ui/Text';
+import { RADIUS, SPACE } from '../constants/theme';
+import { themedStyles } from '../context/theme';
+import { useCartCount } from '../hooks/useCart';
+
+/** The floating capsule. It takes its own room below the screen, so it never covers content. */
+export function TabBar({ state, descriptors, navigation, insets }) {
+  const styles = useStyles();
+  const count = useCartCount();
+  return (
+    <View style={[styles.room, { paddingBottom: Math.max(insets.bottom, SPACE.sm) }]}>
+      <View role="tablist" style={styles.capsule}>
+        {state.routes.map((route, index) => {
+          const { title, icon } = descriptors[route.key].options;
+          const selected = index === state.index;
+          const isCart = route.name === 'Cart';
+          function press() {
+            const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            if (!selected && !event.defaultPrevented) navigation.navigate(route.name);
+          }
+          return (
+            <Tap
+              key={route.key}
+              role="tab"
+              label={isCart ? cartLabel(count) : title}
+              aria-selected={selected}
+              onPress={press}
+              style={[styles.tab, selected && styles.selected]}
+            >
+              <Icon name={selected ? icon : `${icon}-outline`} tone="onBrand" size={22} />
+              <Text kind="label" tone="onBrand" frame>
+                {title}
+              </Text>
+              {isCart && <CartCount count={count} style={styles.count} />}
+            </Tap>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  room: { paddingHorizontal: SPACE.between, backgroundColor: colours.page },
+  capsule: {
+    flexDirection: 'row',
+    padding: 6,
+    borderRadius: RADIUS.band,
+    backgroundColor: colours.tabBar,
+    boxShadow: colours.cardShadow,
+  },
+  tab: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: RADIUS.band - 6 },
+  selected: { backgroundColor: colours.activeTab },
+  count: { top: 0, left: '56%' },
+}));

@@ -1,0 +1,129 @@
+import { counted } from '#rules/text';
+import { AccountBand } from '../../components/account/AccountBand';
+import { TRADING_WORDS } from '../../components/account/tradingWords';
+import { Screen } from '../../components/layout/Screen';
+import { Scroller } from '../../components/layout/Scroller';
+import { Loaded } from '../../components/layout/States';
+import { Button } from '../../components/ui/Button';
+import { Card, RowsCard, Section } from '../../components/ui/Card';
+import { MenuRow } from '../../components/ui/MenuRow';
+import { Text } from '../../components/ui/Text';
+import { useConfirm } from '../../context/confirm';
+import { useMe, useSignedIn } from '../../hooks/useAccount';
+import { useUnansweredOrder } from '../../hooks/useCheckout';
+import { signOut } from '../../services/session';
+
+function useSignOut() {
+  const confirm = useConfirm();
+  const unanswered = useUnansweredOrder()
+    ? ' We haven’t heard back about your last order, so check My Orders before ordering it again.'
+    : '';
+  const message = `Your details, orders and cart are removed from this phone.${unanswered}`;
+  return async () => (await confirm({ title: 'Sign out?', message, action: 'Sign out' })) && signOut();
+}
+
+const centresRow = (go) => (
+  <MenuRow
+    icon="storefront-outline"
+    tone="moving"
+    title="Trade centres"
+    note="Addresses, hours and phone numbers"
+    onPress={go('Centres')}
+  />
+);
+
+function Guest({ go }) {
+  return (
+    <Scroller>
+      <Card title="Sign in to order">
+        <Text kind="input" tone="muted">
+          Pay by card or on account, follow your orders and save your site addresses.
+        </Text>
+        <Button label="Sign in" onPress={go('SignIn')} />
+        <Button kind="outline" label="Create an account" onPress={go('Register')} />
+      </Card>
+      <RowsCard>{centresRow(go)}</RowsCard>
+    </Scroller>
+  );
+}
+
+function Member({ go }) {
+  const query = useMe();
+  const askToSignOut = useSignOut();
+  const menu = (me) => {
+    const trading = TRADING_WORDS[me.tradingStatus];
+    const addresses =
+      me.addresses.length > 0
+        ? `${counted(me.addresses.length, 'address', 'addresses')}. Default: ${me.addresses[0].label}`
+        : 'None yet';
+    return (
+      <Scroller onRefresh={query.refetch}>
+        <AccountBand me={me} />
+        <RowsCard>
+          <MenuRow
+            icon="receipt-outline"
+            tone="progress"
+            title="My Orders"
+            note="Track, cancel or reorder"
+            onPress={go('Orders')}
+          />
+          <MenuRow
+            icon="business-outline"
+            tone={trading.tone}
+            title={['Trading account', me.tradingAccountNo].filter(Boolean).join(' ')}
+            note={trading.next}
+            onPress={go('TradingAccount')}
+          />
+        </RowsCard>
+        <Section title="Your details">
+          <RowsCard>
+            <MenuRow
+              icon="person-outline"
+              title="Edit Details"
+              note="Name, phone, company and addresses"
+              onPress={go('EditDetails')}
+            />
+            <MenuRow
+              icon="location-outline"
+              title="Saved addresses"
+              note={addresses}
+              onPress={go('Addresses')}
+            />
+            <MenuRow icon="mail-outline" title="Change email" onPress={go('ChangeEmail')} />
+            <MenuRow icon="key-outline" title="Change password" onPress={go('ChangePassword')} />
+          </RowsCard>
+        </Section>
+        <Section title="Help">
+          <RowsCard>
+            <MenuRow
+              icon="chatbubble-outline"
+              tone="caution"
+              title="Contact us"
+              note="Send a message, or phone a centre"
+              onPress={go('Contact')}
+            />
+            {centresRow(go)}
+          </RowsCard>
+        </Section>
+        <RowsCard>
+          <MenuRow icon="log-out-outline" tone="plain" title="Sign out" onPress={askToSignOut} />
+          <MenuRow icon="trash-outline" tone="bad" title="Delete account" onPress={go('DeleteAccount')} />
+        </RowsCard>
+      </Scroller>
+    );
+  };
+  return (
+    <Loaded query={query} heights={[160, 140, 260]} otherwise={{ label: 'Sign out', onPress: askToSignOut }}>
+      {menu}
+    </Loaded>
+  );
+}
+
+export function AccountScreen({ navigation }) {
+  const go = (screen) => () => navigation.navigate(screen);
+  return (
+    <Screen title="Account" root>
+      {useSignedIn() ? <Member go={go} /> : <Guest go={go} />}
+    </Screen>
+  );
+}

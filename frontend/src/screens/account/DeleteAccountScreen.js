@@ -1,0 +1,71 @@
+import { deleteAccountSchema } from '#rules/schemas/account';
+import { Field } from '../../components/forms/Field';
+import { FormPage } from '../../components/forms/FormPage';
+import { SignedInOnly } from '../../components/layout/SignedInOnly';
+import { Card } from '../../components/ui/Card';
+import { Icon } from '../../components/ui/Icon';
+import { Row } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
+import { useConfirm } from '../../context/confirm';
+import { useToast } from '../../context/toast';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { showTab } from '../../navigation/moves';
+import { deleteAccount } from '../../services/account';
+
+const GOES = [
+  'Your profile, saved addresses, cart and messages to us.',
+  'Your sign-in on every phone, and your details on this one.',
+  'A card order that is awaiting payment is cancelled.',
+];
+const STAYS = [
+  'Your orders and their totals, for our records, without your name, contact, address, reference or instructions.',
+  'An order that is still on its way, or still owed for, keeps those details until it is finished and paid.',
+  'Orders on account keep the account number. Anything owing is still owed.',
+];
+const LAST_CHANCE = {
+  title: 'Delete your account for good?',
+  message: 'This cannot be undone.',
+  action: 'Delete for good',
+  cancel: 'Keep my account',
+};
+const BLANK = { values: { password: '' } };
+
+function Points({ title, points, icon, tone }) {
+  return (
+    <Card title={title}>
+      {points.map((point) => (
+        <Row key={point} top>
+          <Icon name={icon} tone={tone} size={18} />
+          <Text grow>{point}</Text>
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+function DeleteAccount({ navigation }) {
+  const confirm = useConfirm();
+  const toast = useToast();
+  async function onSubmit(details) {
+    if (!(await confirm(LAST_CHANCE))) return;
+    await deleteAccount(details);
+    toast('Your account has been deleted');
+    showTab(navigation, 'ShopTab');
+  }
+  const form = useDraftForm({ schema: deleteAccountSchema, saved: BLANK, onSubmit });
+  return (
+    <FormPage form={{ ...form, canSubmit: form.dirty }} kind="danger" action="Delete my account">
+      <Points title="What goes" points={GOES} icon="close-circle-outline" tone="bad" />
+      <Points title="What stays" points={STAYS} icon="archive-outline" tone="muted" />
+      <Card>
+        <Field form={form} name="password" kind="password" label="Current password" last />
+      </Card>
+    </FormPage>
+  );
+}
+
+export function DeleteAccountScreen({ navigation }) {
+  return (
+    <SignedInOnly title="Delete account">{() => <DeleteAccount navigation={navigation} />}</SignedInOnly>
+  );
+}

@@ -1,0 +1,79 @@
+import { FlatList } from 'react-native';
+import { formatMoney, orderTotals } from '#rules/money';
+import { CartLine } from '../../components/cart/CartLine';
+import { LeftOut, NoWayToPay } from '../../components/cart/CartNotices';
+import { CheckoutBar } from '../../components/cart/CheckoutBar';
+import { DeliveryChoice } from '../../components/cart/DeliveryChoice';
+import { Totals } from '../../components/cart/Totals';
+import { FulfilmentSheet } from '../../components/centres/FulfilmentSheet';
+import { UNANSWERED_TITLE } from '../../components/checkout/UnansweredOrder';
+import { Screen } from '../../components/layout/Screen';
+import { pageStyles, Scroller } from '../../components/layout/Scroller';
+import { EmptyState } from '../../components/layout/States';
+import { Notice } from '../../components/ui/Notice';
+import { Column } from '../../components/ui/Stack';
+import { useCartLines, useNamedFulfilment } from '../../hooks/useCart';
+import { useUnansweredOrder } from '../../hooks/useCheckout';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useSheet } from '../../hooks/useSheet';
+import { mirrorCart } from '../../services/cartMirror';
+
+export function CartScreen({ navigation }) {
+  const { lines, complete, refresh } = useCartLines();
+  const { deliveryType, where } = useNamedFulfilment();
+  const unanswered = Boolean(useUnansweredOrder());
+  const sheet = useSheet();
+  const pull = () => Promise.all([refresh(), mirrorCart({ pull: true })]);
+  const refreshControl = usePullToRefresh(pull);
+  const totals = complete && lines.length > 0 ? orderTotals(lines, deliveryType) : undefined;
+
+  if (lines.length === 0 && !unanswered) {
+    return (
+      <Screen title="Cart" root>
+        <Scroller onRefresh={pull}>
+          <EmptyState
+            icon="cart-outline"
+            title="Your cart is empty"
+            message="Browse the shop, or search for what you need."
+            action="Shop"
+            onPress={() => navigation.navigate('ShopTab')}
+          />
+        </Scroller>
+      </Screen>
+    );
+  }
+  return (
+    <Screen title="Cart" root>
+      <FlatList
+        data={lines}
+        keyExtractor={(line) => line.variantId}
+        renderItem={({ item }) => <CartLine line={item} where={where} onChooseCentre={sheet.open} />}
+        initialNumToRender={4}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={pageStyles.content}
+        ListHeaderComponent={
+          <Column gap="between">
+            {unanswered && (
+              <Notice
+                title={UNANSWERED_TITLE}
+                message="Tap Checkout to finish it. It will not be placed twice."
+              />
+            )}
+            <LeftOut />
+            <NoWayToPay />
+            <DeliveryChoice onChooseCentre={sheet.open} />
+          </Column>
+        }
+        ListFooterComponent={totals && <Totals totals={totals} estimate />}
+      />
+      <CheckoutBar
+        lines={lines}
+        complete={complete}
+        unanswered={unanswered}
+        total={totals && !unanswered && formatMoney(totals.totalCents)}
+      />
+      {sheet.isOpen && <FulfilmentSheet onClose={sheet.close} />}
+    </Screen>
+  );
+}

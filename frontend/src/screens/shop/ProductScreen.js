@@ -1,0 +1,139 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { formatPrice } from '#rules/money';
+import { CartCount, cartLabel } from '../../components/cart/CartCount';
+import { AddToCartBar } from '../../components/catalogue/AddToCartBar';
+import { Gallery } from '../../components/catalogue/Gallery';
+import { OptionPicker } from '../../components/catalogue/OptionPicker';
+import { ProductFacts } from '../../components/catalogue/ProductFacts';
+import { StockPanel } from '../../components/catalogue/StockPanel';
+import { Screen } from '../../components/layout/Screen';
+import { pageStyles, Scroller } from '../../components/layout/Scroller';
+import { Loaded } from '../../components/layout/States';
+import { StockBadge } from '../../components/ui/Badge';
+import { IconButton } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Column, Row } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
+import { SPACE } from '../../constants/theme';
+import { useCartCount } from '../../hooks/useCart';
+import { useProduct } from '../../hooks/useCatalogue';
+import { useProductChoice } from '../../hooks/useProductChoice';
+import { useStockRead } from '../../hooks/useStock';
+import { showTab } from '../../navigation/moves';
+
+function Heading({ product, buying: { variant, available, fulfilment } }) {
+  const prices = (variant ? [variant] : product.variants).map(({ priceCents }) => priceCents);
+  const lowest = Math.min(...prices);
+  return (
+    <Column gap="xs">
+      <Text kind="hero" tone="brand">
+        {prices.some((price) => price > lowest) && 'From '}
+        {formatPrice(lowest)}
+        <Text kind="note" tone="muted">
+          {' incl. GST'}
+        </Text>
+      </Text>
+      <Text kind="title" heading={1}>
+        {product.name}
+      </Text>
+      <Text tone="muted" selectable>
+        {product.brand}
+        {variant && ` · SKU ${variant.sku}`}
+      </Text>
+      {variant && (
+        <Row wrap gap="xs">
+          <StockBadge qty={available} />
+          <Text kind="note" tone="muted">
+            {fulfilment.where}
+          </Text>
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+function Product({ product, variantId, onRefresh }) {
+  const buying = useProductChoice(product, variantId);
+  return (
+    <>
+      <Scroller bare onRefresh={onRefresh}>
+        <Gallery product={product} />
+        <View style={pageStyles.content}>
+          <Card>
+            <Heading product={product} buying={buying} />
+            <OptionPicker product={product} choice={buying.choice} onChoose={buying.choose} />
+          </Card>
+          <StockPanel product={product} buying={buying} onRefresh={onRefresh} />
+          <ProductFacts product={product} />
+        </View>
+      </Scroller>
+      <AddToCartBar buying={buying} />
+    </>
+  );
+}
+
+function Discs({ navigation }) {
+  const count = useCartCount();
+  return (
+    <Row spread style={styles.discs}>
+      <IconButton disc icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
+      <IconButton
+        disc
+        icon="cart-outline"
+        label={cartLabel(count)}
+        onPress={() => showTab(navigation, 'Cart')}
+      >
+        <CartCount count={count} style={styles.count} />
+      </IconButton>
+    </Row>
+  );
+}
+
+/** With no band here, the status bar sits on the page and takes the page's contrast. */
+function StatusBarSpace() {
+  return (
+    <View style={{ height: useSafeAreaInsets().top }}>{useIsFocused() && <StatusBar style="auto" />}</View>
+  );
+}
+
+export function ProductScreen({ navigation, route }) {
+  const { productId, variantId } = route.params;
+  const query = useProduct(productId);
+  const stock = useStockRead({ productId });
+  const missing = {
+    title: 'No longer sold',
+    message: 'This product has left our range.',
+    action: 'Go back',
+    onPress: () => navigation.goBack(),
+  };
+  return (
+    <Screen header={<StatusBarSpace />}>
+      <Discs navigation={navigation} />
+      <Loaded query={query} missing={missing} heights={[250, 180, 140]}>
+        {(product) => (
+          <Product
+            key={`${productId} ${variantId}`}
+            product={product}
+            variantId={variantId}
+            onRefresh={() => Promise.all([query.refetch(), stock.refetch()])}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  discs: {
+    position: 'absolute',
+    zIndex: 1,
+    top: SPACE.between,
+    left: SPACE.md,
+    right: SPACE.md,
+    pointerEvents: 'box-none',
+  },
+  count: { top: -2, right: -4 },
+});
