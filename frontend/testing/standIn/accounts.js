@@ -44,11 +44,12 @@ function endSessions(user, keptToken) {
 }
 
 function checkEmailFree(email, user) {
-  if ((userByEmail(email) ?? user) !== user) throw invalid({ email: 'That email already has an account' });
+  if ((userByEmail(email) ?? user) !== user)
+    throw invalid({ email: 'An account already uses this email. Sign in with it, or use another' });
 }
 
 function checkPassword(user, field, body) {
-  if (body[field] !== user.password) throw invalid({ [field]: 'That password is not right' });
+  if (body[field] !== user.password) throw invalid({ [field]: 'That is not your current password' });
 }
 
 export function register(_, body) {
@@ -72,7 +73,7 @@ export function login(_, body) {
   const { email, password } = parsed(loginSchema, body);
   const user = userByEmail(email);
   if (user?.password !== password)
-    throw refusal(422, 'bad_credentials', 'That email and password do not match.');
+    throw refusal(422, 'bad_credentials', 'That email and password do not match. Check them and try again.');
   return startSession(user);
 }
 
@@ -83,27 +84,28 @@ export function logout({ token }) {
 export function resetPassword(_, body) {
   const { email, code, newPassword } = parsed(resetSchema, body);
   const user = userByEmail(email);
-  if (user?.resetCode !== code) throw invalid({ code: 'That code is not right' });
+  if (user?.resetCode !== code)
+    throw invalid({ code: 'That code did not work. Check it, or phone us for a new one' });
   Object.assign(user, { password: newPassword, resetCode: null });
   endSessions(user);
   return startSession(user);
 }
 
 export function updateMe({ user }, body) {
-  const { revision = user.revision, ...changes } = parsed(updateMeSchema, body);
-  if (revision !== user.revision) throw stale('details', getMe({ user }));
+  const { revision, ...changes } = parsed(updateMeSchema, body);
   if (changes.tradingAccountNo !== undefined) {
     changes.tradingStatus = tradingStatusAfter(user, changes.tradingAccountNo);
     if (accountKey(changes.tradingAccountNo) === accountKey(user.tradingAccountNo))
       delete changes.tradingAccountNo;
   }
-  change(user, changes);
+  revise(user, changes, revision, () => stale('profile', getMe({ user })));
   return getMe({ user });
 }
 
-/** Saving what is already there does not move the revision. */
-export function change(record, changes) {
+/** Saving what is already there is never stale, and does not move the revision. */
+function revise(record, changes, revision, staleError) {
   if (Object.entries(changes).every(([field, value]) => record[field] === value)) return;
+  if (revision !== undefined && revision !== record.revision) throw staleError();
   Object.assign(record, changes, { revision: record.revision + 1 });
 }
 
@@ -118,7 +120,7 @@ export function changeEmail({ user }, body) {
   const details = parsed(changeEmailSchema, body);
   checkPassword(user, 'password', details);
   checkEmailFree(details.email, user);
-  change(user, { email: details.email });
+  user.email = details.email;
   return getMe({ user });
 }
 
@@ -136,11 +138,23 @@ function makeDefault(user, chosen) {
 export function addAddress({ user }, body, key) {
   const { isDefault, ...fields } = parsed(addressSchema, body);
   const earlier = key && user.addresses.find((address) => address.key === key);
-  if (earlier) return showAddress(earlier);
+  if (earlier) return updateAddress({ user }, earlier.id, { line2: null, ...body });
   if (user.addresses.length >= LIMITS.addresses) {
-    throw refusal(422, 'too_many_addresses', `You can save up to ${LIMITS.addresses} addresses.`);
+    throw refusal(
+      422,
+      'too_many_addresses',
+      `You can save ${LIMITS.addresses} addresses. Delete one to add another.`,
+    );
   }
-  const address = { id: nextId('addresses'), line2: null, ...fields, isDefault: false, revision: 1, key };
+  const address = {
+    id: nextId('addresses'),
+    userId: user.id,
+    line2: null,
+    ...fields,
+    isDefault: false,
+    revision: 1,
+    key,
+  };
   user.addresses.push(address);
   if (isDefault || user.addresses.length === 1) makeDefault(user, address);
   return showAddress(address);
@@ -149,9 +163,12 @@ export function addAddress({ user }, body, key) {
 export function updateAddress({ user }, id, body) {
   const { revision, isDefault, ...changes } = parsed(updateAddressSchema, body);
   const address = found(byId(user.addresses, id), 'address');
-  if ((revision ?? address.revision) !== address.revision) throw stale('address', showAddress(address));
-  change(address, isDefault ? { ...changes, isDefault } : changes);
-  if (isDefault) makeDefault(user, address);
+  // A lone address stays the default whatever is asked.
+  const moves = isDefault !== undefined && isDefault !== address.isDefault && user.addresses.length > 1;
+  revise(address, moves ? { ...changes, isDefault } : changes, revision, () =>
+    stale('address', showAddress(address)),
+  );
+  if (moves) makeDefault(user, isDefault ? address : user.addresses.find((other) => other !== address));
   return showAddress(address);
 }
 

@@ -1,6 +1,7 @@
 import { OPEN_PERIOD_DAYS } from '#rules/hours';
 import { nzDayNumber } from '#rules/nzTime';
-import { compareText, squash } from '#rules/text';
+import { ProductSearch } from '#rules/search';
+import { compareText } from '#rules/text';
 import { WAREHOUSE } from './fixtures';
 import { availableAt } from './shelves';
 import { byId, found, now, pageOf, state, timestamp } from './state';
@@ -28,19 +29,21 @@ export const getStore = () => state.store;
 export const getCategories = () => ({
   items: state.categories.map((category) => ({
     ...category,
-    sortOrder: Number(category.id),
+    sortOrder: Number(category.id) - 1,
     imageUrl: thumbnail(onSale().find((product) => isUnder(product.categoryId, category.id))),
   })),
 });
 
-/** Plain substring matching. Only the real server forgives slips of spelling or ranks by relevance. */
-function matches(product, q) {
-  const texts = [product.name, product.brand, ...variantsOf(product.id).map(({ sku }) => sku)].map(squash);
-  return q.split(/\s+/).every((word) => texts.some((text) => text.includes(squash(word))));
+function search(q) {
+  const products = onSale().map((product) => ({ ...product, variants: variantsOf(product.id) }));
+  if (!q?.trim()) return { products, variantIds: new Map() };
+  const index = new ProductSearch();
+  for (const product of products) index.add(product);
+  return index.find(q);
 }
 
-function listRow(product, { q = '', centreId }) {
-  const variants = variantsOf(product.id);
+function listRow(product, centreId, matchedVariantId) {
+  const { variants } = product;
   return {
     id: product.id,
     name: product.name,
@@ -48,7 +51,7 @@ function listRow(product, { q = '', centreId }) {
     imageUrl: thumbnail(product),
     fromPriceCents: Math.min(...variants.map((variant) => variant.priceCents)),
     qty: variants.reduce((sum, variant) => sum + availableAt(variant.id, centreId || WAREHOUSE), 0),
-    matchedVariantId: variants.find(({ sku }) => squash(sku) === squash(q))?.id,
+    matchedVariantId,
   };
 }
 
@@ -56,14 +59,15 @@ const byName = (a, b) => compareText(a.name, b.name);
 const SORTS = {
   name: byName,
   price: (a, b) => a.fromPriceCents - b.fromPriceCents || byName(a, b),
-  relevance: byName,
+  relevance: () => 0,
 };
 
 export function getProducts(_, params = {}) {
-  const { categoryId, q = '', brand, inStock, sort = 'relevance', page } = params;
-  const rows = onSale()
-    .filter((product) => (!categoryId || isUnder(product.categoryId, categoryId)) && matches(product, q))
-    .map((product) => listRow(product, params))
+  const { categoryId, q, brand, inStock, centreId, sort = 'relevance', page } = params;
+  const { products, variantIds } = search(q);
+  const rows = products
+    .filter((product) => !categoryId || isUnder(product.categoryId, categoryId))
+    .map((product) => listRow(product, centreId, variantIds.get(product)))
     .filter((row) => String(inStock) !== 'true' || row.qty > 0);
   return {
     ...pageOf(rows.filter((row) => !brand || row.brand === brand).sort(SORTS[sort]), page),
@@ -115,7 +119,7 @@ export function getCentres(_, { variantIds = [], productId } = {}) {
     items: state.centres
       .map((centre) => ({
         ...centre,
-        hours: `Mon–Fri ${centre.weekdays}, Sat ${centre.saturday}, Sun ${centre.sunday}`,
+        hours: `Mon-Fri ${centre.weekdays}, Sat ${centre.saturday}, Sun ${centre.sunday}`,
         openPeriods: openPeriods(centre),
         stock: stockAt(centre.id),
       }))

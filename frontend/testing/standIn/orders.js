@@ -1,10 +1,16 @@
 import { combineLines } from '#rules/cart';
 import { accountKey, CREDIT_REFUSAL, withinCredit } from '#rules/credit';
 import { orderTotals } from '#rules/money';
-import { isAwaitingPayment, LEAVING_STATUSES, nextStatuses, PAYMENT_WINDOW_MS } from '#rules/orderStatus';
+import {
+  isAwaitingPayment,
+  LEAVING_STATUSES,
+  nextStatuses,
+  PAYMENT_WINDOW_MS,
+  statusLabel,
+} from '#rules/orderStatus';
 import { enquirySchema, orderSchema } from '#rules/schemas/order';
 import { changeReason } from '#rules/stock';
-import { fold } from '#rules/text';
+import { squash } from '#rules/text';
 import { removeOrderedLines } from './cart';
 import { describeVariant } from './catalogue';
 import { availableAt, locationOf, takeOffShelf } from './shelves';
@@ -15,14 +21,16 @@ const ownOrder = (user, id) => found(byId(ordersOf(user), id), 'order');
 
 export function creditOf(user) {
   const key = accountKey(user.tradingAccountNo);
-  const owed = state.orders.filter((order) => order.accountKey === key && order.status !== 'cancelled');
+  const owed = state.orders.filter(
+    (order) => accountKey(order.tradingAccountNo) === key && order.status !== 'cancelled',
+  );
   return {
     limit: state.creditLimits[key] ?? 0,
     owing: owed.reduce((sum, order) => sum + order.totalCents, 0),
   };
 }
 
-export function showOrder({ key, request, accountKey: _, ...order }) {
+export function showOrder({ key, request, ...order }) {
   const expiresAt = isAwaitingPayment(order) ? Date.parse(order.createdAt) + PAYMENT_WINDOW_MS : null;
   return {
     ...order,
@@ -68,19 +76,34 @@ function checkLines(request, lines) {
       : [];
   });
   if (changedLines.length > 0)
-    throw refusal(409, 'lines_changed', 'Some items have changed.', { changedLines });
+    throw refusal(
+      409,
+      'lines_changed',
+      'Some prices or stock have changed. Check your order and confirm again.',
+      { changedLines },
+    );
 }
 
 function checkPaymentMethod(user, method) {
   if (method === 'account') {
     if (user.tradingStatus !== 'verified')
-      throw refusal(422, 'account_not_verified', 'Your trading account is not verified.');
+      throw refusal(422, 'account_not_verified', 'Your trading account has not been verified yet.');
     return;
   }
-  if (!state.store.cardPayments) throw refusal(422, 'card_unavailable', 'Card payment is not available.');
+  if (!state.store.cardPayments)
+    throw refusal(
+      422,
+      'card_unavailable',
+      `We cannot take cards in the app. Please phone us on ${state.store.phone} to order.`,
+    );
   const unpaid = ordersOf(user).find(isAwaitingPayment);
   if (unpaid)
-    throw refusal(422, 'payment_pending', 'You have an order awaiting payment.', { orderId: unpaid.id });
+    throw refusal(
+      422,
+      'payment_pending',
+      `Order ${unpaid.number} is waiting for payment. Pay or cancel it first.`,
+      { orderId: unpaid.id },
+    );
 }
 
 function snapshotLine({ variantId, qty, unitCents }) {
@@ -90,7 +113,7 @@ function snapshotLine({ variantId, qty, unitCents }) {
 
 function snapshotCentre(centreId) {
   const centre = byId(state.centres, centreId);
-  if (!centre) throw invalid({ centreId: 'Choose a trade centre' });
+  if (!centre) throw invalid({ centreId: 'Choose a trade centre from the list' });
   const { id, code, name, address, phone } = centre;
   return { id, code, name, address, phone };
 }
@@ -134,7 +157,7 @@ function createOrder(user, request, key) {
     settledAt: null,
     key,
     request: JSON.stringify(request),
-    accountKey: onAccount ? accountKey(user.tradingAccountNo) : null,
+    tradingAccountNo: onAccount ? user.tradingAccountNo : null,
   };
   state.orders.push(order);
   removeOrderedLines(user, lines);
@@ -145,7 +168,7 @@ export function placeOrder({ user }, body, key) {
   const request = parsed(orderSchema, body);
   const earlier = ordersOf(user).find((order) => order.key === key);
   if (earlier && earlier.request !== JSON.stringify(request))
-    throw refusal(422, 'key_reused', 'That key was used for another order.');
+    throw refusal(422, 'key_reused', `That checkout already made order ${earlier.number}. Start a new one.`);
   const order = earlier ?? createOrder(user, request, key);
   return {
     order: showOrder(order),
@@ -157,7 +180,7 @@ export function getOrders({ user }, { status, q = '', page } = {}) {
   const listed = ordersOf(user)
     .filter((order) => !status || order.status === status)
     .filter((order) =>
-      [order.number, order.reference ?? ''].some((text) => fold(text).includes(fold(q.trim()))),
+      [order.number, order.reference ?? ''].some((text) => squash(text).includes(squash(q))),
     );
   return pageOf(listed.reverse().map(showOrder), page);
 }
@@ -166,14 +189,18 @@ export const getOrder = ({ user }, id) => showOrder(ownOrder(user, id));
 
 export function openPaymentSession({ user }, id) {
   const order = ownOrder(user, id);
-  if (!isAwaitingPayment(order))
-    throw refusal(409, 'not_awaiting_payment', 'This order is not awaiting payment.');
+  if (!isAwaitingPayment(order)) throw refusal(409, 'wrong_status', 'This order is not waiting for payment.');
   return newPaymentSession(order);
 }
 
 export function requestCancellation({ user }, id) {
   const order = ownOrder(user, id);
-  if (order.status !== 'placed') throw refusal(409, 'too_late', 'This order can no longer be cancelled.');
+  if (order.status !== 'placed')
+    throw refusal(
+      409,
+      'wrong_status',
+      `This order is already ${statusLabel(order).toLowerCase()}, so it cannot be cancelled here.`,
+    );
   if (isAwaitingPayment(order)) moveOrder(order, 'cancelled');
   else order.cancelRequestedAt ??= timestamp();
   return showOrder(order);
@@ -182,9 +209,10 @@ export function requestCancellation({ user }, id) {
 export function sendEnquiry({ user }, body, key) {
   const { topic, orderNumber = null, message } = parsed(enquirySchema, body);
   if (orderNumber && !ordersOf(user).some((order) => order.number === orderNumber)) {
-    throw invalid({ orderNumber: 'That is not one of your order numbers' });
+    throw invalid({ orderNumber: 'None of your orders has this number. Check it in My Orders' });
   }
-  const sent = key && state.enquiries.find((other) => other.key === key && other.enquiry.userId === user.id);
+  const attempt = JSON.stringify([user.id, key, topic, orderNumber, message]);
+  const sent = key && state.enquiries.find((other) => other.attempt === attempt);
   if (sent) return sent.enquiry;
   const enquiry = {
     id: nextId('enquiries'),
@@ -195,6 +223,6 @@ export function sendEnquiry({ user }, body, key) {
     createdAt: timestamp(),
     status: 'open',
   };
-  state.enquiries.push({ key, enquiry });
+  state.enquiries.push({ attempt, enquiry });
   return enquiry;
 }
