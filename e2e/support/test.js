@@ -1,0 +1,31 @@
+import { test as base, expect } from '@playwright/test';
+import { buyerOn } from './buyer.js';
+import { openShop } from './shop.js';
+
+/**
+ * `shop` is a real server on a fresh copy of the demo store, and `app` is a buyer's phone.
+ * Every test also fails if the app throws, or contacts any host but that server.
+ */
+export const test = base.extend({
+  shopSettings: [{}, { option: true }],
+
+  async shop({ shopSettings }, use) {
+    const shop = await openShop(shopSettings);
+    await use(shop);
+    await shop.close();
+  },
+
+  async app({ shop, page }, use) {
+    const faults = [];
+    page.on('pageerror', (error) => faults.push(error.stack));
+    page.on('request', (request) => {
+      const url = request.url();
+      if (url.startsWith('http') && !url.startsWith(`${shop.url}/`)) faults.push(`Contacted ${url}`);
+    });
+    await use(buyerOn(page, shop));
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    expect(faults).toEqual([]);
+  },
+});
+
+export { expect };
