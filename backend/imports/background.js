@@ -8,6 +8,8 @@ import { startRun, updateRun } from './runs.js';
 import { dropUpload, hasUpload, keepUpload } from './uploads.js';
 
 const KEEP_UPLOADS_MS = 7 * DAY;
+const CRASHED =
+  'The import stopped unexpectedly. If the file is a very large workbook, save it as CSV UTF-8.';
 
 const workersOf = (store) => remembered(store, 'importWorkers', () => new Map());
 
@@ -20,8 +22,7 @@ function startWorker(store, runId, state) {
       () => false,
     )
     .then(async (cleanly) => {
-      const failure =
-        'The import stopped unexpectedly. A very large workbook can do this; save it as CSV UTF-8.';
+      const failure = worker.killed ? 'The server stopped.' : CRASHED;
       if (!cleanly) await updateRun(store, runId, { state: 'interrupted', failure }, { state });
     })
     .catch((err) => store.log.error({ err }, 'Could not record a failed import'))

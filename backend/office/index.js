@@ -6,8 +6,9 @@ import formbody from '@fastify/formbody';
 import serveFiles from '@fastify/static';
 import view from '@fastify/view';
 import { Eta } from 'eta';
-import { isDuplicate, isOutage } from '../core/database/failures.js';
-import { notFound, Refusal } from '../core/errors.js';
+import { isDuplicate } from '../core/database/failures.js';
+import { notFound } from '../core/errors.js';
+import { refusalFor } from '../core/http/failures.js';
 import { guardPages } from './guard.js';
 import { acceptUploads } from './multipart.js';
 import activity from './pages/activity.js';
@@ -57,22 +58,22 @@ const TEMPLATES = {
 
 const here = (folder) => fileURLToPath(new URL(folder, import.meta.url));
 
-function explain(error) {
-  if (error instanceof Refusal) return [error.status, error.message];
-  if (error.code?.startsWith?.('FST_CSRF'))
-    return [403, 'That form has expired. Go back, reload the page and try again.'];
-  if (error.statusCode === 413) return [413, 'That is too much to send at once.'];
-  if (error.statusCode >= 400 && error.statusCode < 500)
-    return [error.statusCode, 'That request could not be read.'];
-  if (isDuplicate(error))
-    return [409, 'Someone else has just saved the same thing. Go back and reload the page.'];
-  if (isOutage(error)) return [503, 'The database is not answering. Try again in a moment.'];
-  return [500, 'Something went wrong on the server.'];
+function explain(error, log) {
+  if (/^FST_CSRF/.test(error.code)) {
+    return { status: 403, message: 'That form has expired. Go back, reload the page and try again.' };
+  }
+  if (isDuplicate(error)) {
+    return {
+      status: 409,
+      message: 'Someone else has just saved the same thing. Go back and reload the page.',
+    };
+  }
+  if (error.statusCode === 415) return { status: 415, message: 'That request could not be read.' };
+  return refusalFor(error, log);
 }
 
 function showFailure(error, request, reply) {
-  const [status, message] = explain(error);
-  if (status >= 500) request.log.error({ err: error }, 'A back-office page failed');
+  const { status, message } = explain(error, request.log);
   return render(reply.code(status), 'failure', {
     title: status === 404 ? 'Not found' : 'That did not work',
     message,

@@ -6,6 +6,7 @@ import writeWorkbook from 'write-excel-file/node';
 import { exportCsv } from '../imports/exporter.js';
 import { importBytes } from '../imports/importer.js';
 import { FileRefused } from '../imports/report.js';
+import { startTestServer } from './server.js';
 
 export const csv = (...lines) => `${lines.join('\n')}\n`;
 
@@ -81,3 +82,12 @@ export const picture = (background = 'orange', side = 40) =>
   sharp({ create: { width: side, height: side, channels: 3, background } })
     .png()
     .toBuffer();
+
+/** A server with the sample centres and catalogue, and those as rows: `variants` by SKU, `centres` by code. */
+export async function startSampleShop(t, options) {
+  const server = await startTestServer(t, options);
+  const { db } = await withSamples(server.store);
+  const rowsBy = async (table, key) =>
+    Object.fromEntries((await db.selectFrom(table).selectAll().execute()).map((row) => [row[key], row]));
+  return { ...server, variants: await rowsBy('variants', 'sku'), centres: await rowsBy('centres', 'code') };
+}

@@ -30,7 +30,7 @@ export const columns = {
 
 export const unit = 'Trading accounts';
 
-/** Settling is not undone, so a date typed month first, or in the wrong year, must not get through. */
+/** A date still to come, typed month first or in the wrong year, would settle orders that nobody paid for. */
 export const settledThroughFault = (store, day) =>
   day > nzDay(store.clock.now()) ? `${day} has not come yet. Dates are read day first.` : null;
 

@@ -13,7 +13,8 @@ import { expireUnpaidOrders } from '../../orders/expiry.js';
 import { settleOrder } from '../../orders/settlement.js';
 import { declineCancelRequest, moveOrder } from '../../orders/status.js';
 import { readOrder } from '../../orders/views.js';
-import { logged, recentChanges, recordChange } from '../changeLog.js';
+import { sendRefunds } from '../../payments/reconcile.js';
+import { logged } from '../changeLog.js';
 import { formHandler, rowOf } from '../forms.js';
 import { asked, chosen, paged, searched } from '../lists.js';
 import { finish, render } from '../render.js';
@@ -133,12 +134,9 @@ export default function orders(app, store) {
     const steps = events
       .sort((a, b) => ORDER_STATUSES.indexOf(a.status) - ORDER_STATUSES.indexOf(b.status))
       .map(({ status, at, by }) => ({ summary: STATUS_LABELS[status], at, by }));
-    const declines = (await recentChanges(store, `order:${order.id}`)).filter(({ summary }) =>
-      summary.startsWith('Declined'),
-    );
     const others = [
       { summary: 'Cancellation requested', at: order.cancelRequestedAt, by: 'buyer' },
-      { summary: 'Cancellation declined', at: order.cancelDeclinedAt, by: declines[0]?.by },
+      { summary: 'Cancellation declined', at: order.cancelDeclinedAt, by: order.cancelDeclinedBy },
       { summary: 'Refunded', at: order.refundedAt },
       { summary: 'Settled', at: order.settledAt, by: order.settledBy },
     ].filter(({ at }) => at);
@@ -159,36 +157,36 @@ export default function orders(app, store) {
   }
   app.get('/orders/:id', show);
 
-  app.post(
-    '/orders/:id/status',
-    formHandler(show, async (request, reply) => {
-      const { id, number } = await rowOf(store, request, 'orders', 'order');
-      const { status } = request.body;
-      if (!ORDER_STATUSES.includes(status)) throw refused('invalid', 'Choose one of the steps offered.');
-      // A refund calls the card processor, so this cannot share a transaction with the log.
-      await moveOrder(store, id, status, request.staff.email);
-      const summary = `${number} is now ${STATUS_LABELS[status].toLowerCase()}`;
-      await recordChange(store, request.staff.email, `order:${id}`, summary);
-      return finish(reply, `/orders/${id}`, `${summary}.`);
-    }),
-  );
-
-  const action = (path, service, describe) =>
+  /** `work(tx, order, request)` makes the change, and says what it did. */
+  const action = (path, work) =>
     app.post(
       `/orders/:id/${path}`,
       formHandler(show, async (request, reply) => {
-        const { id, number } = await rowOf(store, request, 'orders', 'order');
-        await logged(store, request, async (tx) => {
-          await service(tx, id, request.staff.email);
-          return { subject: `order:${id}`, summary: describe(number) };
-        });
-        return finish(reply, `/orders/${id}`, `${describe(number)}.`);
+        await expireUnpaidOrders(store);
+        const order = await rowOf(store, request, 'orders', 'order');
+        const { summary } = await logged(store, request, async (tx) => ({
+          subject: `order:${order.id}`,
+          summary: await work(tx, order, request),
+        }));
+        // The card processor is never called inside a transaction.
+        await sendRefunds(store, order.id);
+        return finish(reply, `/orders/${order.id}`, `${summary}.`);
       }),
     );
-  action(
-    'decline-cancellation',
-    declineCancelRequest,
-    (number) => `Declined the request to cancel ${number}`,
-  );
-  action('settle', settleOrder, (number) => `Marked ${number} settled`);
+
+  action('status', async (tx, { id, number }, { body: { status }, staff }) => {
+    if (!ORDER_STATUSES.includes(status)) throw refused('invalid', 'Choose one of the steps offered.');
+    await moveOrder(tx, id, status, staff.email);
+    return `${number} is now ${STATUS_LABELS[status].toLowerCase()}`;
+  });
+
+  action('decline-cancellation', async (tx, { id, number }, { staff }) => {
+    await declineCancelRequest(tx, id, staff.email);
+    return `Declined the request to cancel ${number}`;
+  });
+
+  action('settle', async (tx, { id, number }, { staff }) => {
+    await settleOrder(tx, id, staff.email);
+    return `Marked ${number} settled`;
+  });
 }

@@ -1,5 +1,6 @@
 import { LIMITS } from '#rules/limits';
 import { refused } from '../../core/errors.js';
+import { addressOf, limitFailures } from '../../core/http/limits.js';
 import { formHandler } from '../forms.js';
 import { SESSION_COOKIE } from '../guard.js';
 import { finish, render } from '../render.js';
@@ -29,10 +30,13 @@ export default function signIn(app, store) {
     PUBLIC,
     formHandler(show, async (request, reply) => {
       const { email = '', password = '', next } = request.body;
-      await limitAddress(request.ip);
       // With the address in the key, a stranger's guesses cannot lock a member of staff out.
-      await limitEmail(`${request.ip} ${staffEmail(email)}`);
-      const token = await startSession(store, email, password.slice(0, LIMITS.passwordMax));
+      const limits = [
+        [limitAddress, addressOf(request)],
+        [limitEmail, `${addressOf(request)} ${staffEmail(email)}`],
+      ];
+      const attempt = () => startSession(store, email, password.slice(0, LIMITS.passwordMax));
+      const token = await limitFailures(limits, attempt, Boolean);
       if (!token) throw refused('bad_credentials', 'That email and password do not match a staff sign-in.');
       reply.setCookie(SESSION_COOKIE, token, { maxAge: SESSION_MS / 1000 });
       return finish(reply, destination(next));

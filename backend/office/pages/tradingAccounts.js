@@ -1,4 +1,5 @@
 import { accountKey, availableCredit } from '#rules/credit';
+import { owingOn, readTradingAccount } from '../../accounts/trading.js';
 import { saveTradingAccount } from '../../accounts/tradingEditing.js';
 import { columns, settledThroughFault } from '../../imports/kinds/accounts.js';
 import { describeFields } from '../../imports/records.js';
@@ -12,16 +13,12 @@ const { trading_account_no, name, phone, ...figures } = columns;
 const blanks = { name: null, phone: null, credit_limit: 0, other_balance: 0, settled_through: null };
 
 function withCredit(account) {
-  const owingCents = account.openOrderCents + account.otherBalanceCents;
+  const owingCents = owingOn(account);
   return { ...account, owingCents, availableCents: availableCredit(account.creditLimitCents, owingCents) };
 }
 
 export async function readAccount(store, number) {
-  const row = await store.db
-    .selectFrom('tradingAccounts')
-    .selectAll()
-    .where('accountKey', '=', accountKey(number))
-    .executeTakeFirst();
+  const row = await readTradingAccount(store, accountKey(number));
   return row && withCredit(row);
 }
 
