@@ -1,16 +1,19 @@
 import { realpathSync, statSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { sqliteFile } from '../core/database/index.js';
 import { openStore } from '../core/store.js';
 import { inFolderBeside, inspect, publish, withDatabase } from './storeFile.js';
 
 /** Only an earlier backup is replaced. Orders are never deleted, so one with more of them is not earlier. */
 function checkReplaceable(file, live, counts) {
+  const refusal = (reason) => new Error(`${file} ${reason}. Choose another file name.`);
+  const target = join(realpathSync(dirname(file)), basename(file));
+  if (['', '-wal', '-shm'].some((suffix) => target === realpathSync(live) + suffix)) {
+    throw refusal('is part of the store itself');
+  }
   const existing = statSync(file, { throwIfNoEntry: false });
   if (!existing) return;
-  const refusal = (reason) => new Error(`${file} ${reason}. Choose another file name.`);
   if (!existing.isFile()) throw refusal('is not a file');
-  if (realpathSync(file).startsWith(realpathSync(live))) throw refusal('is part of the store itself');
   if (existing.size === 0) return;
 
   let earlier;

@@ -1,0 +1,130 @@
+// What the shop should do, written from the business rules with no database, for model.test.js to compare with.
+const MINUTE = 60_000;
+const DAY = 24 * 60 * MINUTE;
+const NEXT = {
+  pickup: { placed: 'processing', processing: 'ready_for_pickup', ready_for_pickup: 'collected' },
+  courier: { placed: 'processing', processing: 'dispatched', dispatched: 'delivered' },
+};
+
+const sum = (amounts) => amounts.reduce((total, amount) => total + amount, 0);
+export const isUnpaid = (order) => order.status === 'placed' && order.paymentStatus === 'pending';
+
+export class ShopModel {
+  orders = [];
+  departures = [];
+
+  /** `onHand[variant][place]`, `prices[variant]` and `limits[account]`. Place 0 is the warehouse. */
+  constructor({ onHand, prices, limits, now }) {
+    Object.assign(this, { onHand, prices, limits, now, active: prices.map(() => true) });
+  }
+
+  available(variant, place) {
+    const holding = this.orders.filter(
+      (order) => order.place === place && ['placed', 'processing', 'ready_for_pickup'].includes(order.status),
+    );
+    const held = sum(
+      holding.flatMap(({ lines }) => lines.filter((line) => line.variant === variant).map(({ qty }) => qty)),
+    );
+    return Math.max(0, this.onHand[variant][place] - held);
+  }
+
+  owing(account) {
+    const owed = this.orders.filter(
+      (order) => order.account === account && order.status !== 'cancelled' && !order.settled,
+    );
+    return sum(owed.map((order) => order.totalCents));
+  }
+
+  /** Creates the order and returns no reasons, or returns every reason that it could be refused for. */
+  place({ buyer, account, place, lines }) {
+    const subtotal = sum(lines.map(({ qty, unitCents }) => qty * unitCents));
+    const taxable = subtotal + (place === 0 && subtotal < 20_000 ? 1200 : 0);
+    const totalCents = taxable + Math.floor((taxable * 15 + 50) / 100);
+    const wanted = (variant) => sum(lines.filter((line) => line.variant === variant).map(({ qty }) => qty));
+    const own = this.orders.filter((order) => order.buyer === buyer);
+    const byCard = account === null;
+
+    const refusals = Object.entries({
+      lines_changed: lines.some(
+        ({ variant, unitCents }) =>
+          !this.active[variant] ||
+          unitCents !== this.prices[variant] ||
+          wanted(variant) > this.available(variant, place),
+      ),
+      credit_exceeded: !byCard && this.owing(account) + totalCents > this.limits[account],
+      payment_pending: byCard && own.some(isUnpaid),
+      too_many_expired: byCard && own.filter((order) => order.expiredAt > this.now - DAY).length >= 3,
+    }).flatMap(([code, applies]) => (applies ? code : []));
+
+    if (refusals.length === 0) {
+      const paymentStatus = byCard ? 'pending' : 'on_account';
+      this.orders.push({
+        buyer,
+        account,
+        place,
+        lines,
+        totalCents,
+        status: 'placed',
+        paymentStatus,
+        payBy: this.now + 30 * MINUTE,
+        refunded: false,
+      });
+    }
+    return refusals;
+  }
+
+  pay(order) {
+    if (isUnpaid(order)) order.paymentStatus = 'paid';
+  }
+
+  passTime(minutes) {
+    this.now += minutes * MINUTE;
+    for (const order of this.orders.filter((each) => isUnpaid(each) && each.payBy <= this.now)) {
+      this.move(order, 'cancelled');
+      order.expiredAt = order.payBy;
+    }
+  }
+
+  stepAfter = (order) => NEXT[order.place === 0 ? 'courier' : 'pickup'][order.status];
+
+  /** This and the methods after it return whether the action is allowed. */
+  move(order, status) {
+    if (status === 'cancelled') {
+      if (!['placed', 'processing'].includes(order.status)) return false;
+      if (isUnpaid(order)) order.paymentStatus = 'failed';
+      order.refunded = order.paymentStatus === 'paid';
+    } else if (status !== this.stepAfter(order) || isUnpaid(order) || order.askedToCancel) return false;
+
+    order.status = status;
+    if (status === 'dispatched' || status === 'collected') {
+      for (const { variant, qty } of order.lines) {
+        this.onHand[variant][order.place] = Math.max(0, this.onHand[variant][order.place] - qty);
+        this.departures.push({ variant, place: order.place, qty, at: this.now });
+      }
+    }
+    return true;
+  }
+
+  askToCancel(order) {
+    if (order.status !== 'placed') return false;
+    return isUnpaid(order) ? this.move(order, 'cancelled') : (order.askedToCancel = true);
+  }
+
+  declineCancelling(order) {
+    if (order.status !== 'placed' || !order.askedToCancel) return false;
+    order.askedToCancel = false;
+    return true;
+  }
+
+  settle(order) {
+    if (order.account === null || order.status === 'cancelled' || order.settled) return false;
+    return (order.settled = true);
+  }
+
+  count(variant, place, qty, countedAt) {
+    const since = this.departures.filter(
+      (left) => left.variant === variant && left.place === place && left.at > countedAt,
+    );
+    this.onHand[variant][place] = Math.max(0, qty - sum(since.map((left) => left.qty)));
+  }
+}
