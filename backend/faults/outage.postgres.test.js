@@ -14,8 +14,9 @@ const APP_TIMEOUT_MS = 15_000;
 
 async function shopOnOwnPostgres(t) {
   const postgres = await startPostgres();
-  t.after(postgres.remove);
-  return { postgres, shop: await openShop(t, { env: { DATABASE_URL: postgres.url } }) };
+  const opening = openShop(t, { env: { DATABASE_URL: postgres.url } });
+  // After the shop's own clean-up, which ends the servers.
+  return { postgres, shop: await opening.finally(() => t.after(postgres.remove)) };
 }
 
 async function assertUnavailable(shop, server) {
