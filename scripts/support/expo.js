@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
-import { brotliCompressSync, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 import { filesUnder, FRONTEND, ROOT, tool } from './run.js';
 
 export const WEB_BUILD = join(FRONTEND, 'dist');
@@ -10,15 +11,16 @@ const STAMP = join(WEB_BUILD, '.built-from');
 const NOT_SOURCE = /^(\..*|node_modules|dist|android|ios|testing|.*\.test\.js)$/;
 const COMPRESSIBLE = /\.(js|css|html|json|ttf)$/;
 
-export const expoExport = (args, env) =>
+export const expoExport = (args) =>
   tool(['expo', 'export', ...args], {
     cwd: FRONTEND,
+    // `npm pack` runs the build, and scripts read the tarball's name from its standard output.
+    stdio: ['ignore', process.stderr, process.stderr],
     env: {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       NODE_ENV: 'production',
-      ...env,
     },
   });
 
@@ -34,20 +36,24 @@ async function hashOfSources() {
   return hash.digest('hex');
 }
 
-async function precompress() {
-  for (const file of (await filesUnder(WEB_BUILD, /^\./)).filter((name) => COMPRESSIBLE.test(name))) {
-    const bytes = await readFile(file);
-    await writeFile(`${file}.br`, brotliCompressSync(bytes));
-    await writeFile(`${file}.gz`, gzipSync(bytes, { level: 9 }));
-  }
+// Brotli's highest quality would save a tenth more, and take twenty times as long.
+const COMPRESSORS = {
+  br: (bytes) => promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+  gz: (bytes) => promisify(gzip)(bytes, { level: 9 }),
+};
+
+async function precompress(file) {
+  const bytes = await readFile(file);
+  for (const [suffix, compress] of Object.entries(COMPRESSORS))
+    await writeFile(`${file}.${suffix}`, await compress(bytes));
 }
 
 /** Builds the web app into frontend/dist, unless it was built from these very sources. */
 export async function ensureWebBuild() {
   const sources = await hashOfSources();
   if (existsSync(STAMP) && (await readFile(STAMP, 'utf8')) === sources) return;
-  console.log('Building the web app.');
+  console.error('Building the web app.');
   await expoExport(['--platform', 'web', '--output-dir', WEB_BUILD]);
-  await precompress();
+  await Promise.all((await filesUnder(WEB_BUILD)).filter((file) => COMPRESSIBLE.test(file)).map(precompress));
   await writeFile(STAMP, sources);
 }
