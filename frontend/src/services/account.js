@@ -50,16 +50,12 @@ export const updateAddress = (id, changes) => change(server.updateAddress(id, ch
 export const deleteAddress = (id) =>
   change(server.deleteAddress(id), () => showAddresses((all) => all.filter((address) => address.id !== id)));
 
-/** If an earlier try went unanswered and the buyer has edited since, that address is corrected, not added again. */
-export async function addAddress(formName, fields) {
-  const { address, sent } = await sendOnce(formName, fields, server.addAddress, (address, sent) => ({
-    address,
-    sent,
-  }));
-  if (!sameData(sent, fields)) return updateAddress(address.id, fields);
-  showAddress(address);
-  return address;
-}
+/** Under an unanswered try's key, the server corrects the address it already added instead of adding another. */
+export const addAddress = (formName, fields) =>
+  change(
+    sendOnce(formName, fields, (_, key) => server.addAddress(fields, key)),
+    showAddress,
+  );
 
 export function sendEnquiry(formName, enquiry) {
   if (!sameData(unansweredAttempt(formName)?.body, enquiry)) forgetAttempt(formName);

@@ -12,7 +12,7 @@ export const forgetAttempt = (name) =>
 
 /**
  * Saves the body with a new idempotency key, then sends it. If an earlier attempt of this name got no
- * answer, that one is sent again unchanged instead. `onReply(reply, bodySent)` runs before the attempt is
+ * answer, that one is sent again unchanged instead. `onReply(reply)` runs before the attempt is
  * forgotten, so a crash in between repeats the request and not the purchase.
  */
 export async function sendOnce(name, body, send, onReply = (reply) => reply) {
@@ -26,7 +26,7 @@ export async function sendOnce(name, body, send, onReply = (reply) => reply) {
     throw new Error('Nothing was sent, because this phone’s storage is full. Free some space and try again.');
   }
   try {
-    const result = await onReply(await send(attempt.body, attempt.key), attempt.body);
+    const result = await onReply(await send(attempt.body, attempt.key));
     forgetAttempt(name);
     return result;
   } catch (error) {

@@ -4,6 +4,7 @@ import { formatPhone } from '#rules/phone';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../context/theme';
 import { initialsOf } from '../../utils/format';
+import { TitleBand } from '../layout/Screen';
 import { Badge } from '../ui/Badge';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -20,7 +21,7 @@ export function AccountBand({ me }) {
   const styles = useStyles();
   const { short, tone } = TRADING_WORDS[me.tradingStatus];
   return (
-    <Column gap="md" style={styles.band}>
+    <TitleBand title="Account" root scrolls>
       <Row gap="between" top>
         <View style={styles.avatar} aria-hidden>
           <Text kind="title" tone="onBrand" frame>
@@ -51,17 +52,11 @@ export function AccountBand({ me }) {
           ))}
         </Row>
       )}
-    </Column>
+    </TitleBand>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  band: {
-    padding: SPACE.md,
-    borderRadius: RADIUS.card,
-    backgroundColor: colours.brand,
-    boxShadow: colours.brandShadow,
-  },
   avatar: {
     width: 56,
     height: 56,

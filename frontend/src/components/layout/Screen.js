@@ -4,27 +4,32 @@ import { useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE, TOUCH } from '../../constants/theme';
-import { themedStyles } from '../../context/theme';
+import { themedStyles, useColours } from '../../context/theme';
 import { IconButton } from '../ui/Button';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { OfflineBanner } from './OfflineBanner';
 
-/** The brand band that hangs from the top of a screen. */
-export function Band({ children }) {
+/** The brand band that hangs from the top of a screen. One that `scrolls` sits under a fixed BandTop. */
+export function Band({ scrolls, children }) {
   const styles = useStyles();
+  const { top } = useSafeAreaInsets();
   return (
-    <Column gap="between" style={[styles.band, { paddingTop: useSafeAreaInsets().top + SPACE.sm }]}>
+    <Column gap="between" style={[styles.band, { paddingTop: (scrolls ? 0 : top) + SPACE.sm }]}>
       {children}
     </Column>
   );
 }
 
-export function TitleBand({ title, root, children }) {
+export function BandTop() {
+  return <View style={{ height: useSafeAreaInsets().top, backgroundColor: useColours().brand }} />;
+}
+
+export function TitleBand({ title, root, scrolls, children }) {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
-    <Band>
+    <Band scrolls={scrolls}>
       <Row style={root ? styles.rootTitle : styles.title}>
         {!root && (
           <IconButton icon="arrow-back" label="Back" tone="onBrand" onPress={() => navigation.goBack()} />
@@ -46,13 +51,13 @@ function useBottomInset() {
 }
 
 /** A band (from `title`, or any `header`), the offline banner, then content that shrinks for the keyboard. */
-export function Screen({ title, root, header, children }) {
+export function Screen({ title, root, header, ownBanner, children }) {
   const styles = useStyles();
   const paddingBottom = useBottomInset();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {header ?? <TitleBand title={title} root={root} />}
-      <OfflineBanner />
+      {!ownBanner && <OfflineBanner />}
       <View style={[styles.body, { paddingBottom }]}>{children}</View>
     </KeyboardAvoidingView>
   );

@@ -17,6 +17,17 @@ export function Picture({
   const styles = useStyles();
   return (
     <View style={[styles.frame, style]}>
+      {url && fit === 'contain' && (
+        <View style={styles.ground} aria-hidden>
+          <Image
+            source={{ uri: onServer(preview ?? url) }}
+            contentFit="fill"
+            alt=""
+            accessibilityLabel=""
+            style={styles.image}
+          />
+        </View>
+      )}
       {url ? (
         <Image
           source={{ uri: onServer(url) }}
@@ -43,6 +54,14 @@ const useStyles = themedStyles((colours) => ({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
+  },
+  // A picture that does not fill its frame is set on the colour of its own corner, so it shows no edges.
+  ground: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    transformOrigin: 'top left',
+    transform: [{ scale: 60 }],
   },
   image: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
 }));

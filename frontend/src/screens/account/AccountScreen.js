@@ -1,8 +1,10 @@
+import { View } from 'react-native';
 import { counted } from '#rules/text';
 import { AccountBand } from '../../components/account/AccountBand';
 import { TRADING_WORDS } from '../../components/account/tradingWords';
-import { Screen } from '../../components/layout/Screen';
-import { Scroller } from '../../components/layout/Scroller';
+import { OfflineBanner } from '../../components/layout/OfflineBanner';
+import { BandTop, Screen } from '../../components/layout/Screen';
+import { pageStyles, Scroller } from '../../components/layout/Scroller';
 import { Loaded } from '../../components/layout/States';
 import { Button } from '../../components/ui/Button';
 import { Card, RowsCard, Section } from '../../components/ui/Card';
@@ -47,8 +49,7 @@ function Guest({ go }) {
   );
 }
 
-function Member({ go }) {
-  const query = useMe();
+function Member({ go, query }) {
   const askToSignOut = useSignOut();
   const menu = (me) => {
     const trading = TRADING_WORDS[me.tradingStatus];
@@ -57,58 +58,61 @@ function Member({ go }) {
         ? `${counted(me.addresses.length, 'address', 'addresses')}. Default: ${me.addresses[0].label}`
         : 'None yet';
     return (
-      <Scroller onRefresh={query.refetch}>
+      <Scroller bare onRefresh={query.refetch}>
         <AccountBand me={me} />
-        <RowsCard>
-          <MenuRow
-            icon="receipt-outline"
-            tone="progress"
-            title="My Orders"
-            note="Track, cancel or reorder"
-            onPress={go('Orders')}
-          />
-          <MenuRow
-            icon="business-outline"
-            tone={trading.tone}
-            title={['Trading account', me.tradingAccountNo].filter(Boolean).join(' ')}
-            note={trading.next}
-            onPress={go('TradingAccount')}
-          />
-        </RowsCard>
-        <Section title="Your details">
+        <OfflineBanner />
+        <View style={pageStyles.content}>
           <RowsCard>
             <MenuRow
-              icon="person-outline"
-              title="Edit Details"
-              note="Name, phone, company and addresses"
-              onPress={go('EditDetails')}
+              icon="receipt-outline"
+              tone="progress"
+              title="My Orders"
+              note="Track, cancel or reorder"
+              onPress={go('Orders')}
             />
             <MenuRow
-              icon="location-outline"
-              title="Saved addresses"
-              note={addresses}
-              onPress={go('Addresses')}
+              icon="business-outline"
+              tone={trading.tone}
+              title={['Trading account', me.tradingAccountNo].filter(Boolean).join(' ')}
+              note={trading.next}
+              onPress={go('TradingAccount')}
             />
-            <MenuRow icon="mail-outline" title="Change email" onPress={go('ChangeEmail')} />
-            <MenuRow icon="key-outline" title="Change password" onPress={go('ChangePassword')} />
           </RowsCard>
-        </Section>
-        <Section title="Help">
+          <Section title="Your details">
+            <RowsCard>
+              <MenuRow
+                icon="person-outline"
+                title="Edit Details"
+                note="Name, phone, company and addresses"
+                onPress={go('EditDetails')}
+              />
+              <MenuRow
+                icon="location-outline"
+                title="Saved addresses"
+                note={addresses}
+                onPress={go('Addresses')}
+              />
+              <MenuRow icon="mail-outline" title="Change email" onPress={go('ChangeEmail')} />
+              <MenuRow icon="key-outline" title="Change password" onPress={go('ChangePassword')} />
+            </RowsCard>
+          </Section>
+          <Section title="Help">
+            <RowsCard>
+              <MenuRow
+                icon="chatbubble-outline"
+                tone="caution"
+                title="Contact us"
+                note="Send a message, or phone a centre"
+                onPress={go('Contact')}
+              />
+              {centresRow(go)}
+            </RowsCard>
+          </Section>
           <RowsCard>
-            <MenuRow
-              icon="chatbubble-outline"
-              tone="caution"
-              title="Contact us"
-              note="Send a message, or phone a centre"
-              onPress={go('Contact')}
-            />
-            {centresRow(go)}
+            <MenuRow icon="log-out-outline" tone="plain" title="Sign out" onPress={askToSignOut} />
+            <MenuRow icon="trash-outline" tone="bad" title="Delete account" onPress={go('DeleteAccount')} />
           </RowsCard>
-        </Section>
-        <RowsCard>
-          <MenuRow icon="log-out-outline" tone="plain" title="Sign out" onPress={askToSignOut} />
-          <MenuRow icon="trash-outline" tone="bad" title="Delete account" onPress={go('DeleteAccount')} />
-        </RowsCard>
+        </View>
       </Scroller>
     );
   };
@@ -121,9 +125,12 @@ function Member({ go }) {
 
 export function AccountScreen({ navigation }) {
   const go = (screen) => () => navigation.navigate(screen);
+  const query = useMe();
+  // The profile's band is too tall to stay fixed on a small phone, so it scrolls with the page.
+  const band = query.data && { header: <BandTop />, ownBanner: true };
   return (
-    <Screen title="Account" root>
-      {useSignedIn() ? <Member go={go} /> : <Guest go={go} />}
+    <Screen title="Account" root {...band}>
+      {useSignedIn() ? <Member go={go} query={query} /> : <Guest go={go} />}
     </Screen>
   );
 }

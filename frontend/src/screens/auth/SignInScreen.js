@@ -6,7 +6,6 @@ import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
-import { Text } from '../../components/ui/Text';
 import { useSignInForm } from '../../hooks/useSignInForm';
 import { server } from '../../services/server';
 import { lapse } from '../../services/session';
@@ -39,12 +38,9 @@ export function SignInScreen({ navigation, route }) {
             onPress={() => navigation.navigate('ForgotPassword', { then })}
           />
         </Card>
-        <Text tone="muted" centred>
-          New here?
-        </Text>
         <Button
-          kind="outline"
-          label="Create an account"
+          kind="link"
+          label="New here? Create an account"
           onPress={() => navigation.navigate('Register', { then })}
         />
       </FormPage>

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FulfilmentButton } from '../../components/centres/FulfilmentButton';
 import { Band, Screen } from '../../components/layout/Screen';
 import { Scroller } from '../../components/layout/Scroller';
@@ -39,6 +39,8 @@ function Greeting({ onSearch }) {
 export function ShopScreen({ navigation }) {
   const query = useCategories();
   const supplier = useSupplier();
+  // Two to a row, or one when the text is large.
+  const flexBasis = useWindowDimensions().fontScale > 1.3 ? '100%' : '45%';
   const grid = (categories) => (
     <Scroller onRefresh={query.refetch}>
       <Text kind="section" heading={2}>
@@ -52,7 +54,7 @@ export function ShopScreen({ navigation }) {
             shrink
             label={category.name}
             onPress={() => openCategory(navigation, categories, category)}
-            style={styles.tile}
+            style={{ flexGrow: 1, flexBasis }}
           >
             <Picture url={category.imageUrl} fit="contain" style={styles.picture} iconSize={36} />
             <Text kind="strong" centred style={styles.name}>
@@ -97,8 +99,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   grid: { alignItems: 'stretch' },
-  // Two to a row, or one when large text makes a name wider than half.
-  tile: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
-  picture: { height: 104 },
+  picture: { height: 116 },
   name: { padding: SPACE.between },
 });
