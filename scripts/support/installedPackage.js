@@ -44,7 +44,9 @@ async function checkOrder(url, password) {
 export const checkInstalledFrom = (source) =>
   inTemporaryFolder(async (cwd) => {
     await writeFile(join(cwd, 'package.json'), '{ "private": true }\n');
-    await npm(['install', '--no-audit', '--no-fund', '--prefer-offline', source], { cwd });
+    // Where SQLite has to be compiled, optimising this throwaway copy would take most of the stage's time.
+    const env = { JOBS: 'max', CFLAGS: '-O0', CXXFLAGS: '-O0' };
+    await npm(['install', '--no-audit', '--no-fund', '--prefer-offline', source], { cwd, env });
     const cli = join(cwd, 'node_modules/.bin/industrial-supplies');
     const demo = await serveWith(
       { PORT: '0', HOST: '', DATA_DIR: '', WEB_APP: '' },
@@ -53,6 +55,8 @@ export const checkInstalledFrom = (source) =>
     try {
       await checkWebApp(demo.url);
       await checkOrder(demo.url, demo.output().match(/with the password (\S+)/)[1]);
+    } catch (error) {
+      throw new Error(`${error.message}\nThe installed demo printed:\n${demo.output()}`, { cause: error });
     } finally {
       await demo.signal('SIGTERM');
     }
