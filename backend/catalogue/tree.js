@@ -4,14 +4,14 @@ import { pictureUrl } from '../media/urls.js';
 import { currentCatalogue, derive } from './snapshot.js';
 
 // The supplier's five ranges keep this order unless staff give them another.
-const RANGES = ['Safety', 'Engineering', 'Workwear', 'Uniforms', 'Packaging'];
+const RANGES = ['safety', 'engineering', 'workwear', 'uniforms', 'packaging'];
 
 function rangeRank({ parentId, name }) {
-  const rank = parentId === null ? RANGES.indexOf(name) : -1;
+  const rank = parentId === null ? RANGES.indexOf(name.toLowerCase()) : -1;
   return rank < 0 ? RANGES.length : rank;
 }
 
-const inShopOrder = (a, b) =>
+export const inShopOrder = (a, b) =>
   a.sortOrder - b.sortOrder || rangeRank(a) - rangeRank(b) || compareText(a.name, b.name);
 
 /** The id of a category and of everything below it. */

@@ -1,9 +1,12 @@
 import { buildServer } from './http/app.js';
 import { openStore } from './store.js';
 
+// Well inside the app's 15 seconds, so that a buyer gets a 503 rather than a timeout.
+const LONGEST_DATABASE_SILENCE_MS = 5000;
+
 /** Opens a store and listens. `overrides` are those of `openStore`. */
 export async function startServer(settings, overrides) {
-  const store = await openStore(settings, overrides);
+  const store = await openStore(settings, { longestSilenceMs: LONGEST_DATABASE_SILENCE_MS, ...overrides });
   let app;
   let closing;
   const close = () =>

@@ -8,8 +8,8 @@ const consoleLog = { error: (details, message) => console.error(message, details
  * Opens the store that every service takes as its first argument.
  * `clock` and `processor` replace the system's clock and the CARD_PROCESSOR setting.
  */
-export async function openStore(settings, { clock = systemClock, processor } = {}) {
-  const { db, engine } = await openDatabase(settings);
+export async function openStore(settings, { clock = systemClock, processor, longestSilenceMs } = {}) {
+  const { db, engine } = await openDatabase(settings, { longestSilenceMs });
   const store = {
     db,
     engine,

@@ -12,24 +12,27 @@ const MIGRATIONS = {
 
 export const sqliteFile = (dataDir) => join(dataDir, 'store.sqlite');
 
-/** Opens the database that the settings name, creating or migrating it as needed. */
-export async function openDatabase({ databaseUrl, dataDir }) {
-  const engine = databaseUrl ? 'postgres' : 'sqlite';
+async function connect({ databaseUrl, dataDir }, options) {
   const dialect = databaseUrl
-    ? (await import('./postgres.js')).postgresDialect(databaseUrl)
+    ? (await import('./postgres.js')).postgresDialect(databaseUrl, options)
     : (await import('./sqlite.js')).sqliteDialect(sqliteFile(dataDir));
-  const db = new Kysely({ dialect });
+  return new Kysely({ dialect });
+}
 
+/** Opens the database that the settings name, creating or migrating it as needed. */
+export async function openDatabase(settings, { longestSilenceMs } = {}) {
+  const engine = settings.databaseUrl ? 'postgres' : 'sqlite';
   const kit = columnKit(engine);
   const getMigrations = async () =>
     Object.fromEntries(Object.entries(MIGRATIONS).map(([name, up]) => [name, { up: (trx) => up(trx, kit) }]));
+
+  // A migration may take as long as it needs, so it has a connection of its own.
+  const db = await connect(settings);
   const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+  await db.destroy();
   if (error) {
-    await db.destroy();
-    const place = databaseUrl ? 'at DATABASE_URL' : `in ${dataDir}`;
-    throw new Error(`Cannot open the database ${place}: ${error.message || error.code}`, {
-      cause: error,
-    });
+    const place = settings.databaseUrl ? 'at DATABASE_URL' : `in ${settings.dataDir}`;
+    throw new Error(`Cannot open the database ${place}: ${error.message || error.code}`, { cause: error });
   }
-  return { db, engine };
+  return { db: await connect(settings, { longestSilenceMs }), engine };
 }

@@ -9,7 +9,8 @@ const types = {
     type === INT8 || type === NUMERIC ? Number : pg.types.getTypeParser(type, format),
 };
 
-export function postgresDialect(connectionString) {
+/** With `longestSilenceMs`, a connection in use that hears nothing for that long is given up as lost. */
+export function postgresDialect(connectionString, { longestSilenceMs = 0 } = {}) {
   const pool = new pg.Pool({
     connectionString,
     types,
@@ -21,6 +22,12 @@ export function postgresDialect(connectionString) {
   // A lost connection fails the query that is using it, and the pool then opens another.
   // Without these listeners it would end the process as well.
   pool.on('error', () => {});
-  pool.on('connect', (client) => client.on('error', () => {}));
+  pool.on('connect', (client) => {
+    client.on('error', () => {});
+    client.connection.stream.on('timeout', () => client.connection.stream.destroy());
+  });
+  // pg's own query timeout would hand the stuck connection, and its open transaction, to the next caller.
+  pool.on('acquire', (client) => client.connection.stream.setTimeout(longestSilenceMs));
+  pool.on('release', (_error, client) => client.connection.stream.setTimeout(0));
   return new PostgresDialect({ pool });
 }

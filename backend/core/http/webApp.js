@@ -7,7 +7,7 @@ import { notFound } from '../errors.js';
 import { pageHeaders } from './headers.js';
 
 const BUILD_DIR = fileURLToPath(new URL('../../../frontend/dist', import.meta.url));
-const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?(\.\w+)+$/;
 const SERVER_PATHS = /^\/(api|media|pay|office)(\/|\?|$)/;
 
 /** The phone app's web build, for trying it in a browser. */
@@ -22,10 +22,11 @@ export default async function webApp(app, { root = BUILD_DIR }) {
   );
   await app.register(files, {
     root,
+    preCompressed: true,
     cacheControl: false,
     suppressWarning: true,
-    setHeaders: (response, path) =>
-      response.setHeader(
+    setHeaders: (reply, path) =>
+      reply.header(
         'cache-control',
         HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
       ),
