@@ -4,7 +4,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
-import { filesUnder, FRONTEND, ROOT, tool } from './run.js';
+import { filesUnder, FRONTEND, ROOT, TO_STDERR, tool } from './run.js';
 
 export const WEB_BUILD = join(FRONTEND, 'dist');
 const STAMP = join(WEB_BUILD, '.built-from');
@@ -14,8 +14,7 @@ const COMPRESSIBLE = /\.(js|css|html|json|ttf)$/;
 export const expoExport = (args) =>
   tool(['expo', 'export', ...args], {
     cwd: FRONTEND,
-    // `npm pack` runs the build, and scripts read the tarball's name from its standard output.
-    stdio: ['ignore', process.stderr, process.stderr],
+    stdio: TO_STDERR,
     env: {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',

@@ -21,9 +21,22 @@ export async function run(program, args, { cwd = ROOT, env, ...options } = {}) {
 
 export const node = (args, options) => run(process.execPath, args, options);
 
+// npm hands its own flags down to scripts. An outer `install --global` or `pack --dry-run` is not meant for us.
+const NO_OUTER_FLAGS = {
+  npm_config_global: 'false',
+  npm_config_location: 'project',
+  npm_config_dry_run: 'false',
+};
+
 /** The npm that started this script, if one did: on Windows, `npm` itself cannot be run without a shell. */
-export const npm = (args, options) =>
-  process.env.npm_execpath ? node([process.env.npm_execpath, ...args], options) : run('npm', args, options);
+export function npm(args, { env, ...rest } = {}) {
+  const options = { ...rest, env: { ...NO_OUTER_FLAGS, ...env } };
+  const script = process.env.npm_execpath;
+  return script ? node([script, ...args], options) : run('npm', args, options);
+}
+
+/** `npm pack` installs and builds, and scripts read the tarball's name from its standard output. */
+export const TO_STDERR = ['ignore', process.stderr, process.stderr];
 
 /** Runs a command that one of the project's packages provides. */
 export const tool = (args, options) => npm(['exec', '--no', '--', ...args], options);
