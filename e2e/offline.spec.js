@@ -124,7 +124,7 @@ test('signing out clears the phone, and the saved cart comes back on signing in'
   await expect.poll(() => savedLines(otherPhone)).toEqual([5, 2]);
   await app.open('/account');
   await app.tap('Sign out');
-  await app.sheet().getByRole('button', { name: 'Sign out' }).click();
+  await app.tap('Yes, sign out');
   await app.see('Sign in to order');
   await expect(app.tab('Cart')).toHaveAccessibleName('Cart');
 

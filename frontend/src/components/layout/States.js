@@ -51,7 +51,7 @@ export function Skeleton({ heights = [96, 96, 96, 96] }) {
  * `missing` is the EmptyState for a 404, which outranks saved data. `otherwise` is a second way out of a failure.
  */
 export function Loaded({ query, heights, missing, otherwise, children }) {
-  if (missing && query.error?.status === 404) return <EmptyState icon="help-outline" {...missing} />;
+  if (missing && query.error?.status === 404) return <EmptyState {...missing} />;
   if (query.data !== undefined) return children(query.data);
   if (!query.isError) return <Skeleton heights={heights} />;
   return (

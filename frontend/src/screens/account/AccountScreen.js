@@ -21,7 +21,7 @@ function useSignOut() {
     ? ' We haven’t heard back about your last order, so check My Orders before ordering it again.'
     : '';
   const message = `Your details, orders and cart are removed from this phone.${unanswered}`;
-  return async () => (await confirm({ title: 'Sign out?', message, action: 'Sign out' })) && signOut();
+  return async () => (await confirm({ title: 'Sign out?', message, action: 'Yes, sign out' })) && signOut();
 }
 
 const centresRow = (go) => (

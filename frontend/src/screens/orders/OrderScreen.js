@@ -68,6 +68,7 @@ function Order({ query, navigation, unpaidFirst }) {
 function LoadedOrder({ navigation, route }) {
   const query = useOrder(route.params.orderId);
   const missing = {
+    icon: 'receipt-outline',
     title: 'Order not found',
     message: 'It is not one of your orders.',
     action: 'My Orders',

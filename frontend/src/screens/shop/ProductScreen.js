@@ -11,7 +11,7 @@ import { ProductFacts } from '../../components/catalogue/ProductFacts';
 import { StockPanel } from '../../components/catalogue/StockPanel';
 import { Screen } from '../../components/layout/Screen';
 import { pageStyles, Scroller } from '../../components/layout/Scroller';
-import { Loaded } from '../../components/layout/States';
+import { EmptyState, Loaded } from '../../components/layout/States';
 import { StockBadge } from '../../components/ui/Badge';
 import { IconButton } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -104,6 +104,7 @@ export function ProductScreen({ navigation, route }) {
   const query = useProduct(productId);
   const stock = useStockRead({ productId });
   const missing = {
+    icon: 'cube-outline',
     title: 'No longer sold',
     message: 'This product has left our range.',
     action: 'Go back',
@@ -113,14 +114,18 @@ export function ProductScreen({ navigation, route }) {
     <Screen header={<StatusBarSpace />}>
       <Discs navigation={navigation} />
       <Loaded query={query} missing={missing} heights={[250, 180, 140]}>
-        {(product) => (
-          <Product
-            key={`${productId} ${variantId}`}
-            product={product}
-            variantId={variantId}
-            onRefresh={() => Promise.all([query.refetch(), stock.refetch()])}
-          />
-        )}
+        {(product) =>
+          product.variants.length === 0 ? (
+            <EmptyState {...missing} />
+          ) : (
+            <Product
+              key={`${productId} ${variantId}`}
+              product={product}
+              variantId={variantId}
+              onRefresh={() => Promise.all([query.refetch(), stock.refetch()])}
+            />
+          )
+        }
       </Loaded>
     </Screen>
   );
