@@ -2,6 +2,7 @@ import { LIMITS } from '#rules/limits';
 import { compareText } from '#rules/text';
 import { requireCentre } from '../centres/centres.js';
 import { parseId } from '../core/ids.js';
+import { readVersions } from '../core/versions.js';
 import { productTotals } from '../stock/levels.js';
 import { WAREHOUSE } from '../stock/locations.js';
 import { currentCatalogue, derive } from './snapshot.js';
@@ -32,8 +33,9 @@ function matching(catalogue, { categoryId = '', q = '', sort = 'relevance' }) {
 export async function listProducts(store, query) {
   const { centreId, brand, inStock, page = 1 } = query;
   const { pageSize } = LIMITS;
-  const locationId = centreId ? (await requireCentre(store, centreId)).id : WAREHOUSE;
-  const found = matching(await currentCatalogue(store), query);
+  const versions = await readVersions(store);
+  const locationId = centreId ? (await requireCentre(store, centreId, versions)).id : WAREHOUSE;
+  const found = matching(await currentCatalogue(store, versions), query);
 
   let { products, brands } = found;
   let totals;

@@ -5,7 +5,7 @@ import { ProductSearch } from '#rules/search';
 import { fold } from '#rules/text';
 import { prepared } from '../core/database/prepared.js';
 import { remembered } from '../core/store.js';
-import { readVersion } from '../core/versions.js';
+import { readVersions } from '../core/versions.js';
 import { pictureUrl } from '../media/urls.js';
 
 const PRODUCTS_PER_TURN = 250;
@@ -44,9 +44,9 @@ const emptyCatalogue = () => ({
 });
 
 /** The catalogue as of this moment, whichever process last changed it. */
-export async function currentCatalogue(store) {
+export async function currentCatalogue(store, versions) {
   const catalogue = remembered(store, 'catalogue', emptyCatalogue);
-  const version = await readVersion(store, 'catalogue');
+  const { catalogue: version } = versions ?? (await readVersions(store));
   while (catalogue.version < version) {
     catalogue.refresh ??= startRefresh(store, catalogue, version);
     if ((await catalogue.refresh) === 'slow') break;

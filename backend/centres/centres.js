@@ -1,12 +1,12 @@
 import { compareText } from '#rules/text';
 import { invalid } from '../core/errors.js';
 import { remembered } from '../core/store.js';
-import { readVersion } from '../core/versions.js';
+import { readVersions } from '../core/versions.js';
 
 /** Every centre's row by its id as text, in alphabetical order. The same map until a centre changes. */
-export async function currentCentres(store) {
+export async function currentCentres(store, versions) {
   const known = remembered(store, 'centres', () => ({ version: -1 }));
-  const version = await readVersion(store, 'centres');
+  const { centres: version } = versions ?? (await readVersions(store));
   if (known.version !== version) {
     const rows = await store.db.selectFrom('centres').selectAll().execute();
     rows.sort((a, b) => compareText(a.name, b.name));
@@ -15,8 +15,8 @@ export async function currentCentres(store) {
   return known.centres;
 }
 
-export async function requireCentre(store, centreId) {
-  const centre = (await currentCentres(store)).get(centreId);
+export async function requireCentre(store, centreId, versions) {
+  const centre = (await currentCentres(store, versions)).get(centreId);
   if (!centre) throw invalid({ centreId: 'Choose a trade centre from the list' });
   return centre;
 }

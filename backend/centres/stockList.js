@@ -46,17 +46,16 @@ export async function centreStockJson(store, variantIds) {
   const now = store.clock.now();
   const parts = jsonOpenings(await currentCentres(store), now);
 
-  const locationIds = [WAREHOUSE, ...parts.map(({ id }) => id)];
-  const levels = new Map(locationIds.map((id) => [id, new Map()]));
+  const levels = new Map();
   for (const { locationId, variantId, qty } of await stockEverywhere(store, variantIds)) {
-    levels.get(locationId)?.set(variantId, qty);
+    if (!levels.has(locationId)) levels.set(locationId, new Map());
+    levels.get(locationId).set(variantId, qty);
   }
   const stockAt = (id) =>
-    `{${variantIds.map((variantId) => `"${variantId}":${levels.get(id).get(variantId) ?? 0}`)}}`;
+    `{${variantIds.map((variantId) => `"${variantId}":${levels.get(id)?.get(variantId) ?? 0}`).join()}}`;
 
-  return Buffer.concat([
-    Buffer.from(`{"asOf":"${showTime(now)}","warehouse":${stockAt(WAREHOUSE)},"items":[`),
-    ...parts.flatMap(({ id, bytes }) => [bytes, Buffer.from(`${stockAt(id)}}`)]),
-    Buffer.from(']}'),
-  ]);
+  const chunks = [Buffer.from(`{"asOf":"${showTime(now)}","warehouse":${stockAt(WAREHOUSE)},"items":[`)];
+  for (const { id, bytes } of parts) chunks.push(bytes, Buffer.from(`${stockAt(id)}}`));
+  chunks.push(Buffer.from(']}'));
+  return Buffer.concat(chunks);
 }

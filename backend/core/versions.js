@@ -11,8 +11,11 @@ export async function bumpVersion(store, name) {
   return version;
 }
 
-const selectVersion = prepared((db, slot) =>
-  db.selectFrom('versions').select('version').where('name', '=', slot('name')),
-);
+const selectVersions = prepared((db) => db.selectFrom('versions').selectAll());
 
-export const readVersion = async (store, name) => (await selectVersion(store, { name }))[0].version;
+/** `{ catalogue, centres }` */
+export async function readVersions(store) {
+  const versions = {};
+  for (const { name, version } of await selectVersions(store)) versions[name] = version;
+  return versions;
+}

@@ -16,25 +16,30 @@ const selectEverywhere = prepared((db, _slot, oneOf) =>
 /** `{ variantId, locationId, qty }` for each location that has any of these variants. */
 export const stockEverywhere = (store, variantIds) => selectEverywhere(store, { variantIds });
 
-const sellableAt = (query, slot, oneOf) =>
-  query
-    .where('locationId', '=', slot('locationId'))
-    .where(hasSome)
-    .where((eb) => eb.not(oneOf('variantId', 'withdrawnIds')));
-
-const selectProductTotals = prepared((db, slot, oneOf) =>
-  sellableAt(db.selectFrom('stock'), slot, oneOf)
-    .select((eb) => ['productId', eb.fn.sum(available).as('qty')])
-    .where(oneOf('productId', 'productIds'))
-    .groupBy('productId'),
-);
+const totalsQuery = (leaveOutWithdrawn) =>
+  prepared((db, slot, oneOf) =>
+    db
+      .selectFrom('stock')
+      .select((eb) => ['productId', eb.fn.sum(available).as('qty')])
+      .where('locationId', '=', slot('locationId'))
+      .where(oneOf('productId', 'productIds'))
+      .where(hasSome)
+      .$if(leaveOutWithdrawn, (query) => query.where((eb) => eb.not(oneOf('variantId', 'withdrawnIds'))))
+      .groupBy('productId'),
+  );
+const [selectTotals, selectActiveTotals] = [totalsQuery(false), totalsQuery(true)];
 
 /** Each catalogue entry's quantity at a location, summed over its active variants. Zeros are left out. */
 export async function productTotals(store, products, locationId) {
-  const rows = await selectProductTotals(store, {
-    locationId,
-    productIds: products.map((product) => product.id),
-    withdrawnIds: products.flatMap((product) => product.withdrawnIds),
-  });
-  return new Map(rows.map((row) => [row.productId, row.qty]));
+  const productIds = [];
+  const withdrawnIds = [];
+  for (const product of products) {
+    productIds.push(product.id);
+    withdrawnIds.push(...product.withdrawnIds);
+  }
+  const select = withdrawnIds.length > 0 ? selectActiveTotals : selectTotals;
+  const totals = new Map();
+  for (const { productId, qty } of await select(store, { locationId, productIds, withdrawnIds }))
+    totals.set(productId, qty);
+  return totals;
 }

@@ -1,11 +1,22 @@
 import { mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 const LONGEST_WAIT_MS = 10_000;
+
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  // Deleted personal details are overwritten, rather than left in the file's free pages.
+  'secure_delete = ON',
+  'temp_store = MEMORY',
+  'cache_size = -48000',
+  'wal_autocheckpoint = 4000',
+];
 
 /**
  * A Kysely dialect for SQLite that never blocks the process on a lock. Writers queue for one
@@ -54,11 +65,7 @@ class Handle {
   }
 
   async configure() {
-    for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON']) {
-      await whenUnlocked(() => this.database.pragma(pragma));
-    }
-    // Deleted personal details are overwritten, rather than left in the file's free pages.
-    this.database.pragma('secure_delete = ON');
+    for (const pragma of PRAGMAS) await whenUnlocked(() => this.database.pragma(pragma));
     return this;
   }
 
@@ -79,6 +86,7 @@ class Driver {
   #file;
   #writer;
   #reader;
+  #batch;
   #lastInQueue = Promise.resolve();
 
   constructor(file) {
@@ -107,8 +115,14 @@ class Driver {
     });
     if (read) return read;
 
-    const endTurn = await this.#takeTurn();
-    return whenUnlocked(() => this.#writer.run(query)).finally(endTurn);
+    for (;;) {
+      const endTurn = await this.#takeTurn();
+      // Some statements, such as VACUUM, cannot be part of a batch, so a lone write waits for a gap.
+      if (!this.#writer.database.inTransaction)
+        return whenUnlocked(() => this.#writer.run(query)).finally(endTurn);
+      endTurn();
+      await this.#batch.committed.catch(() => {});
+    }
   }
 
   async #takeTurn() {
@@ -121,23 +135,65 @@ class Driver {
 
   async beginTransaction(connection) {
     connection.endTurn = await this.#takeTurn();
-    await whenUnlocked(() => this.#writer.run({ sql: 'begin immediate' }));
+    if (!this.#writer.database.inTransaction) {
+      await whenUnlocked(() => this.#writer.run({ sql: 'begin immediate' }));
+      this.#startBatch();
+    }
+    connection.batch = this.#batch;
+    this.#writer.run({ sql: 'savepoint one' });
   }
 
-  async commitTransaction() {
-    this.#writer.run({ sql: 'commit' });
+  /**
+   * Flushing to disk costs more than the rest of an order, so the transactions that arrive in one turn of
+   * the event loop run as savepoints and share a commit. None of them returns until it is on disk.
+   */
+  #startBatch() {
+    const batch = (this.#batch = {});
+    batch.committed = nextTurn().then(async () => {
+      const endTurn = await this.#takeTurn();
+      try {
+        // A full or failing disk makes SQLite roll back the whole batch, and another may have begun since.
+        if (this.#batch !== batch)
+          throw Object.assign(new Error('The write was lost.'), { code: 'SQLITE_IOERR' });
+        this.#commit();
+      } finally {
+        endTurn();
+      }
+    });
+    batch.committed.catch(() => {});
   }
 
-  async rollbackTransaction() {
-    if (this.#writer.database.inTransaction) this.#writer.run({ sql: 'rollback' });
+  #commit() {
+    try {
+      this.#writer.run({ sql: 'commit' });
+    } finally {
+      if (this.#writer.database.inTransaction) this.#writer.run({ sql: 'rollback' });
+    }
+  }
+
+  async commitTransaction(connection) {
+    this.#writer.run({ sql: 'release one' });
+    await this.releaseConnection(connection);
+    await connection.batch.committed;
+  }
+
+  async rollbackTransaction(connection) {
+    if (!connection.endTurn || !connection.batch || !this.#writer.database.inTransaction) return;
+    this.#writer.run({ sql: 'rollback to one' });
+    this.#writer.run({ sql: 'release one' });
+    await this.releaseConnection(connection);
+    // A refusal may rest on what others in the batch wrote, so it too waits until that can be read.
+    await connection.batch.committed;
   }
 
   async releaseConnection(connection) {
     connection.endTurn?.();
+    connection.endTurn = null;
   }
 
   async destroy() {
     await this.#lastInQueue;
+    await this.#batch?.committed.catch(() => {});
     this.#reader?.database.close();
     this.#writer?.database.close();
   }

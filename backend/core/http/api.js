@@ -8,7 +8,7 @@ import centreRoutes from '../../centres/routes.js';
 import enquiryRoutes from '../../enquiries/routes.js';
 import orderRoutes from '../../orders/routes.js';
 import { invalidInput, signInRequired } from '../errors.js';
-import { readVersion } from '../versions.js';
+import { readVersions } from '../versions.js';
 import { PUBLIC } from './fields.js';
 import { DATA_HEADERS } from './headers.js';
 import { addOpenApi } from './openApi.js';
@@ -67,7 +67,7 @@ async function storeRoutes(app, { store }) {
       summary: 'Whether the server and its database are ready',
       response: { 200: z.object({ status: z.literal('ok') }) },
     },
-    handler: () => readVersion(store, 'catalogue').then(() => ({ status: 'ok' })),
+    handler: () => readVersions(store).then(() => ({ status: 'ok' })),
   });
 
   app.get('/store', {

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import zlib from 'node:zlib';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import Fastify, { LogController } from 'fastify';
@@ -20,6 +21,16 @@ import webApp from './webApp.js';
 
 const JSON_BODY_BYTES = 100 * 1024;
 const LONGEST_DRAIN = 20 * SECOND;
+
+// Replies are small and never the same twice, so the quickest settings win: slower ones save a few
+// hundred bytes for three times the work.
+const COMPRESSION = {
+  encodings: ['br', 'gzip'],
+  brotliOptions: { chunkSize: 4000, params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 1 } },
+  zlibOptions: { chunkSize: 4000, level: 1, memLevel: 5 },
+  syncThreshold: 128 * 1024,
+  globalDecompression: false,
+};
 
 /**
  * Builds the server without listening. `logStream` replaces standard output, `webRoot` the folder of the
@@ -45,11 +56,7 @@ export async function buildServer(store, { logStream, webRoot, beforeRoutes } = 
   beforeRoutes?.(app);
 
   await addLimits(app, settings);
-  await app.register(compress, {
-    encodings: ['gzip'],
-    globalDecompression: false,
-    syncThreshold: 128 * 1024,
-  });
+  await app.register(compress, COMPRESSION);
 
   await app.register(api, { prefix: '/api', store });
   await app.register(mediaRoutes, { prefix: '/media', store });
