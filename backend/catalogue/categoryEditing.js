@@ -1,6 +1,7 @@
-import { compareText, fold } from '#rules/text';
+import { fold } from '#rules/text';
 import { conflict, invalid, notFound } from '../core/errors.js';
 import { catalogueChanged } from './changes.js';
+import { inShopOrder } from './tree.js';
 
 export const MOST_LEVELS = 5;
 
@@ -45,7 +46,7 @@ export class CategoryTree {
   /** Each category with its `path`, parents before their children. */
   list = (parentId = null) =>
     this.children(parentId)
-      .sort((a, b) => a.sortOrder - b.sortOrder || compareText(a.name, b.name))
+      .sort(inShopOrder)
       .flatMap((category) => [{ ...category, path: this.path(category.id) }, ...this.list(category.id)]);
 }
 

@@ -2,7 +2,7 @@
 import { groupThousands as count } from '#rules/text';
 
 const MOST_PROBLEMS = 200;
-const MOST_EXAMPLES = 200;
+const MOST_EXAMPLES = 500;
 
 /** The file cannot be imported, and nothing was changed. `report.problems` says why. */
 export class FileRefused extends Error {
@@ -31,6 +31,7 @@ export class Report {
   skips = { items: [], more: 0 };
   notes = { items: [], more: 0 };
   changes = { items: [], more: 0 };
+  #skippedSkus = new Set();
 
   /** `unit` is what the counts count, such as "variants". */
   constructor(unit) {
@@ -49,12 +50,15 @@ export class Report {
     keep(this.notes, row, column, () => message);
   }
 
-  // These take a function, since a file may have millions of rows and only the first are shown.
-  skip(row, describe) {
+  /** A SKU that is skipped at every centre is listed once, with its first row. */
+  skip(row, sku, describe) {
     this.skipped += 1;
+    if (this.#skippedSkus.has(sku)) return;
+    this.#skippedSkus.add(sku);
     keep(this.skips, row, null, describe);
   }
 
+  // `describe` is a function, since a file may have millions of rows and only the first are shown.
   change(outcome, row, describe) {
     this[outcome] += 1;
     this.mention(row, describe);

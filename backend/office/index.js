@@ -115,9 +115,8 @@ async function pages(app, { store }) {
   await acceptUploads(app);
   await guardPages(app, store);
   app.setErrorHandler(showFailure);
-  app.setNotFoundHandler(() => {
-    throw notFound('page');
-  });
+  // A route, since the web app's own catch-all would come before a not-found handler here.
+  app.get('/*', () => Promise.reject(notFound('page')));
   for (const addPages of PAGES) addPages(app, store);
 }
 

@@ -48,21 +48,24 @@ function spellCategory(tree, names, row, report) {
 async function readRows(table, stored, report) {
   const lookalikes = new SkuLookalikes(stored.variants);
   const [products, variants] = [new Map(), new Map()];
+  const productCodeOf = ({ key, values }) => values.product_code ?? stored.variants.get(key)?.productCode;
   await table.eachRow((row) => {
     table.read(row, 'sku', (cell) => lookalikes.refuseIfUnclear(cell), table.cell(row, 'sku'));
     const values = table.values(row);
     if (!values) return;
-    const isFirst = !variants.has(values.sku);
     const variant = gather(variants, values.sku, row.number);
     variant.add(row.number, values, report, VARIANT_NAMES);
 
-    const code = variant.values.product_code ?? stored.variants.get(values.sku)?.productCode;
+    const code = productCodeOf(variant);
     if (code === undefined) return hasNeeded(variant, variantColumns, 'SKU', report);
     const product = gather(products, code, row.number);
     if (values.category) values.category = spellCategory(stored.tree, values.category, row.number, report);
     product.add(row.number, values, report, PRODUCT_NAMES);
-    if (isFirst) (product.variants ??= []).push(variant);
   });
+  // A faulty row may be the one that names a product, so further checks would only mislead.
+  report.refuseIfFaulty();
+  for (const variant of variants.values())
+    (products.get(productCodeOf(variant)).variants ??= []).push(variant);
   return { products, variants };
 }
 
@@ -170,8 +173,6 @@ export async function check(bytes, job) {
   table.noteIgnored();
   const stored = await readStored(store);
   const { products, variants } = await readRows(table, stored, report);
-  // A faulty row may be the one that names a product, so what follows would only mislead.
-  report.refuseIfFaulty();
 
   const pictures = new CataloguePictures(job);
   const pictured = [...products.values()].filter(({ values }) => values.images);

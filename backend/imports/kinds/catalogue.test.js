@@ -176,7 +176,7 @@ test('a SKU may repeat with the same values, replace an inactive one, or move to
     'catalogue',
     csv(`${HEADER},active`, 'GLV-L,,,,,,,no', 'GLV-L2,GLV,,,,5,Size: L,', 'GLV-L2,GLV,,,,5.00,Size: L,'),
   );
-  await load(store, 'catalogue', csv(HEADER, 'GLV-M,MITT,Mitt,Kauri,Safety,,Hand: Left'));
+  await load(store, 'catalogue', csv(HEADER, 'GLV-M,,,,,7,', 'GLV-M,MITT,Mitt,Kauri,Safety,,Hand: Left'));
   const rows = await bySku(store);
   assert.deepEqual([rows['GLV-L'].active, rows['GLV-L2'].active, rows['GLV-M'].name], ['no', 'yes', 'Mitt']);
   assert.equal((await onHand(store))['GLV-M@warehouse'], 10);

@@ -17,7 +17,11 @@ import { openTable } from '../table.js';
 
 const VARIANTS_AT_ONCE = 100;
 
-export const columns = { sku: {}, location: {}, qty: { aliases: ['quantity', 'on hand', 'qty on hand'] } };
+export const columns = {
+  sku: {},
+  location: { aliases: ['centre', 'branch'] },
+  qty: { aliases: ['quantity', 'on hand', 'qty on hand'] },
+};
 
 export const unit = 'Stock figures';
 
@@ -139,7 +143,7 @@ async function readRows(table, grid, report) {
     const text = table.read(row, 'sku', sku, table.cell(row, 'sku'));
     if (text === null) return;
     const firstSlot = grid.firstSlots.get(text);
-    if (firstSlot === undefined) return report.skip(row.number, () => whySkipped(text));
+    if (firstSlot === undefined) return report.skip(row.number, text, () => whySkipped(text));
     matched += 1;
     if (table.fits(row)) readQuantities(row, firstSlot);
   });

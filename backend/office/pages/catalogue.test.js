@@ -94,7 +94,7 @@ test('saving a form changes only what was typed, and can clear a field', async (
   );
 });
 
-test('a variant or a product is taken off sale', async (t) => {
+test('a variant or a product is deactivated', async (t) => {
   const shop = await startOffice(t);
   await edit(shop.office, '/products/1', '/variants', { 'v1.active': 'no' });
   assert.deepEqual(
@@ -103,7 +103,7 @@ test('a variant or a product is taken off sale', async (t) => {
   );
   await edit(shop.office, '/products/1', '', { active: 'no' });
   assert.equal((await asBuyersSee(shop, '/products/1')).status, 404);
-  assert.match((await shop.office.get('/products?q=totara')).text, /Rigger Glove Tōtara Not on sale/);
+  assert.match((await shop.office.get('/products?q=totara')).text, /Rigger Glove Tōtara Inactive/);
 });
 
 test('pictures are resized, ordered and removed, and a bad one is refused', async (t) => {

@@ -2,7 +2,7 @@ import { issueResetCode } from '../../accounts/resetCodes.js';
 import { rejectTradingAccount, verifyTradingAccount } from '../../accounts/trading.js';
 import { logged, recentChanges, recordChange } from '../changeLog.js';
 import { formHandler, rowOf } from '../forms.js';
-import { asked, chosen, paged, searched } from '../lists.js';
+import { asked, chosen, countOf, paged, searched } from '../lists.js';
 import { finish, render } from '../render.js';
 import { withFlags } from './orders.js';
 import { readAccount } from './tradingAccounts.js';
@@ -12,10 +12,7 @@ const FILTERS = { pending: 'To verify', verified: 'Verified', rejected: 'Rejecte
 export default function customers(app, store) {
   app.get('/customers', async (request, reply) => {
     const users = store.db.selectFrom('users');
-    const { count } = await users
-      .select((eb) => eb.fn.countAll().as('count'))
-      .where('tradingStatus', '=', 'pending')
-      .executeTakeFirst();
+    const count = await countOf(users.where('tradingStatus', '=', 'pending'));
     const current = chosen(request, 'status', FILTERS, count > 0 && !asked(request, 'q') ? 'pending' : 'all');
     const query = users
       .select(['id', 'name', 'email', 'phone', 'company', 'tradingAccountNo', 'tradingStatus', 'createdAt'])

@@ -6,8 +6,10 @@ import {
   ORDER_STATUSES,
   STATUS_LABELS,
 } from '#rules/orderStatus';
+import { counted } from '#rules/text';
 import { readLocations } from '../../centres/editing.js';
 import { refused } from '../../core/errors.js';
+import { parseId } from '../../core/ids.js';
 import { DAY } from '../../core/time.js';
 import { expireUnpaidOrders } from '../../orders/expiry.js';
 import { settleOrder } from '../../orders/settlement.js';
@@ -16,7 +18,7 @@ import { readOrder } from '../../orders/views.js';
 import { sendRefunds } from '../../payments/reconcile.js';
 import { logged } from '../changeLog.js';
 import { formHandler, rowOf } from '../forms.js';
-import { asked, chosen, paged, searched } from '../lists.js';
+import { asked, chosen, countOf, paged, searched } from '../lists.js';
 import { finish, render } from '../render.js';
 
 const PICKUP_PATIENCE_DAYS = 14;
@@ -40,6 +42,8 @@ const MOVES = {
   delivered: 'Mark delivered',
   collected: 'Mark collected',
 };
+
+const orderIdOf = (text) => /^W\d{7}$/i.test(text) && parseId(text.slice(1) - 1_000_000);
 
 const overdueBefore = (store) => store.clock.now() - PICKUP_PATIENCE_DAYS * DAY;
 
@@ -88,6 +92,16 @@ export const withFlags = (store) => (order) => ({
     Math.floor((store.clock.now() - order.statusAt) / DAY),
 });
 
+/** The queue is where staff spend the day, so it points to the other work that is waiting. */
+async function otherWork({ db }) {
+  const customers = await countOf(db.selectFrom('users').where('tradingStatus', '=', 'pending'));
+  const enquiries = await countOf(db.selectFrom('enquiries').where('status', '=', 'open'));
+  return [
+    customers > 0 && ['/customers', `${counted(customers, 'customer')} to verify`, 'quiet'],
+    enquiries > 0 && ['/enquiries', counted(enquiries, 'open enquiry', 'open enquiries'), 'quiet'],
+  ].filter(Boolean);
+}
+
 export default function orders(app, store) {
   app.get('/', (_request, reply) => finish(reply, '/orders'));
 
@@ -104,17 +118,20 @@ export default function orders(app, store) {
       .narrow(here, store)
       .selectAll()
       .orderBy('id', QUEUES[current].work ? 'asc' : 'desc');
-    const list = await paged(request, searched(query, request, SEARCHED), ['status', 'centre']);
+    // A whole order number is found by its key, without reading every order.
+    const id = orderIdOf(asked(request, 'q'));
+    const found = id ? query.where('id', '=', id) : searched(query, request, SEARCHED);
+    const list = await paged(request, found, ['status', 'centre']);
 
     const tabs = [];
     for (const [status, { label, work, alert, narrow }] of Object.entries(QUEUES)) {
-      const counting = work && narrow(here, store).select((eb) => eb.fn.countAll().as('count'));
-      const count = counting ? (await counting.executeTakeFirst()).count : 0;
+      const count = work ? await countOf(narrow(here, store)) : 0;
       if (alert && count === 0 && status !== current) continue;
       tabs.push({ label, count, alert, href: list.link({ status, q: '' }), current: status === current });
     }
     return render(reply, 'orders/list', {
       title: 'Orders',
+      links: await otherWork(store),
       list,
       tabs,
       locations,

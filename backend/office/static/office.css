@@ -1,5 +1,6 @@
 :root {
   color-scheme: light dark;
+  scroll-padding-bottom: 96px; /* clear of a pinned Save button */
   --brand: light-dark(#0f766e, #c2410c);
   --lip: light-dark(#0a524d, #9a3412);
   --wash: light-dark(#e5f5ea, #3d1505);
@@ -284,6 +285,14 @@ textarea {
   background: var(--card);
   color: inherit;
   font: inherit;
+}
+select {
+  padding-right: 36px;
+  appearance: none;
+  background:
+    linear-gradient(45deg, transparent 50%, currentColor 50%) right 21px center / 5px 5px no-repeat,
+    linear-gradient(135deg, currentColor 50%, transparent 50%) right 16px center / 5px 5px no-repeat,
+    var(--card);
 }
 textarea {
   resize: vertical;
