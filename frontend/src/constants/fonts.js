@@ -3,7 +3,7 @@ import { Montserrat_500Medium } from '@expo-google-fonts/montserrat/500Medium';
 import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
 import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { Platform } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
 import { TYPE } from './theme';
 
 export const FONT_FILES = {
@@ -17,6 +17,10 @@ export const FONT_FILES = {
 /** Phones scale text by themselves. A browser does so only for sizes in rem. */
 const scalable = (size, maxScale) =>
   Platform.OS === 'web' ? `min(${size / 16}rem, ${size * maxScale}px)` : size;
+
+/** A width that grows with the text size. */
+export const textWidth = (width) =>
+  Platform.OS === 'web' ? `${width / 16}rem` : width * PixelRatio.getFontScale();
 
 export function typeStyle(kind, maxScale = 10) {
   const [size, weight] = TYPE[kind];

@@ -1,6 +1,9 @@
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { suggestCentre } from '#rules/centres';
+import { variantTitle } from '#rules/options';
 import { counted, groupThousands } from '#rules/text';
+import { textWidth } from '../../constants/fonts';
 import { useCentreRows } from '../../hooks/useCentreRows';
 import { useNow } from '../../hooks/useNow';
 import { useSheet } from '../../hooks/useSheet';
@@ -12,7 +15,7 @@ import { placeText } from '../centres/describeCentre';
 import { Button } from '../ui/Button';
 import { Card, Fact } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
 import { OptionPicker } from './OptionPicker';
@@ -64,23 +67,29 @@ export function StockPanel({ product, buying, onRefresh }) {
   const sheet = useSheet();
   const { variant, levels, wanted, unchosen } = buying;
   const needs = useMemo(() => (levels ? [{ qty: wanted, levels }] : []), [levels, wanted]);
-  const prompt = unchosen && <Text tone="muted">Choose a {unchosen} to see stock.</Text>;
   const intro = () => (
-    <Card>
-      <Text kind="strong">{product.name}</Text>
-      <OptionPicker product={product} choice={buying.choice} onChoose={buying.choose} />
+    <Column>
       <Row spread wrap>
-        <Text kind="label" tone="muted" aria-hidden>
-          You need
-        </Text>
+        <Column gap={null} style={styles.wanted}>
+          <Text kind="strong">
+            {variant ? variantTitle({ ...variant, name: product.name }) : product.name}
+          </Text>
+          <Text kind="note" tone="muted">
+            {unchosen ? `Choose a ${unchosen} to see stock` : 'How many do you need?'}
+          </Text>
+        </Column>
         <Stepper label="Quantity needed" qty={wanted} onAsk={buying.want} />
       </Row>
-      {prompt}
-    </Card>
+      <OptionPicker inline product={product} choice={buying.choice} onChoose={buying.choose} />
+    </Column>
   );
   return (
     <Card title="Stock">
-      {variant ? <Figures buying={buying} needs={needs} /> : prompt}
+      {variant ? (
+        <Figures buying={buying} needs={needs} />
+      ) : (
+        <Text tone="muted">Choose a {unchosen} to see stock.</Text>
+      )}
       <Button
         kind="outline"
         icon="storefront-outline"
@@ -99,3 +108,5 @@ export function StockPanel({ product, buying, onRefresh }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ wanted: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(110) } });

@@ -61,7 +61,11 @@ export function CheckoutForm({ me, supplier, sender, earlierError }) {
   const action = sender.changes.length > 0 ? 'Confirm and place order' : 'Place order';
   return (
     <>
-      <Scroller toTopOn={`${changedLines(lines).length} ${sender.changes.length}`}>
+      <Scroller
+        toTopOn={changedLines(lines)
+          .map((line) => `${line.variantId} ${line.unitCents}`)
+          .join()}
+      >
         <ChangedLines lines={lines} />
         <Section title="Your details">
           <Card>

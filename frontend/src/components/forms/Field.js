@@ -1,5 +1,6 @@
 import { useId, useLayoutEffect, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRevealOnFocus } from '../layout/Scroller';
 import { IconButton } from '../ui/Button';
@@ -21,7 +22,10 @@ const KINDS = {
   line1: words('address-line1'),
   line2: words('address-line2'),
   suburb: { ...words('off'), textContentType: 'sublocality' },
-  city: { ...words('postal-address-locality'), textContentType: 'addressCity' },
+  city: {
+    ...words(Platform.OS === 'web' ? 'address-level2' : 'postal-address-locality'),
+    textContentType: 'addressCity',
+  },
   postcode: { autoComplete: 'postal-code', inputMode: 'numeric' },
   phone: { autoComplete: 'tel', inputMode: 'tel' },
   email: { ...exact, autoComplete: 'email', inputMode: 'email' },

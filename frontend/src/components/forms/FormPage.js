@@ -30,9 +30,11 @@ export function FormPage({ form, action = 'Save', kind, labels, children }) {
   const online = useOnline();
   return (
     <>
-      <Scroller>{children}</Scroller>
-      <PinnedBar>
+      <Scroller toTopOn={form.conflict}>
         {form.conflict && <Conflict changes={form.conflict} labels={labels} />}
+        {children}
+      </Scroller>
+      <PinnedBar>
         <Failure error={form.error} />
         {!online && <OfflineReason action={action.toLowerCase()} />}
         <Button

@@ -17,14 +17,14 @@ export function useRevealOnFocus() {
   };
 }
 
-/** A scrolling page of cards. With `onRefresh` it can be pulled; `bare` drops the gutters; it returns to the top when `toTopOn` changes. */
+/** A scrolling page of cards. With `onRefresh` it can be pulled; `bare` drops the gutters; it returns to the top whenever there is a new `toTopOn`. */
 export function Scroller({ onRefresh, bare, toTopOn, children }) {
   const scrollView = useRef(null);
   const content = useRef(null);
   const view = useRef({ top: 0, height: 0, target: null });
   const refreshControl = usePullToRefresh(onRefresh);
   useEffect(() => {
-    if (view.current.top > 0) scrollView.current.scrollTo({ y: 0 });
+    if (toTopOn && view.current.top > 0) scrollView.current.scrollTo({ y: 0 });
   }, [toTopOn]);
 
   const scroller = useMemo(() => {

@@ -63,7 +63,7 @@ export function Sheet({ title, onClose, tall, footer, children }) {
           <View {...pull.panHandlers}>
             <View style={styles.handle} />
             <Row style={styles.heading}>
-              <Text kind="title" heading={2} grow>
+              <Text kind="title" heading={2} frame grow>
                 {title}
               </Text>
               <IconButton icon="close" label="Close" onPress={onClose} />

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { FulfilmentButton } from '../../components/centres/FulfilmentButton';
 import { Band, Screen } from '../../components/layout/Screen';
 import { Scroller } from '../../components/layout/Scroller';
@@ -9,6 +9,7 @@ import { Picture } from '../../components/ui/Picture';
 import { Column, Row } from '../../components/ui/Stack';
 import { Tap } from '../../components/ui/Tap';
 import { Text } from '../../components/ui/Text';
+import { textWidth } from '../../constants/fonts';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { useColours } from '../../context/theme';
 import { useMe, useSupplier } from '../../hooks/useAccount';
@@ -39,8 +40,6 @@ function Greeting({ onSearch }) {
 export function ShopScreen({ navigation }) {
   const query = useCategories();
   const supplier = useSupplier();
-  // Two to a row, or one when the text is large.
-  const flexBasis = useWindowDimensions().fontScale > 1.3 ? '100%' : '45%';
   const grid = (categories) => (
     <Scroller onRefresh={query.refetch}>
       <Text kind="section" heading={2}>
@@ -54,7 +53,7 @@ export function ShopScreen({ navigation }) {
             shrink
             label={category.name}
             onPress={() => openCategory(navigation, categories, category)}
-            style={{ flexGrow: 1, flexBasis }}
+            style={styles.tile}
           >
             <Picture url={category.imageUrl} fit="contain" style={styles.picture} iconSize={36} />
             <Text kind="strong" centred style={styles.name}>
@@ -99,6 +98,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   grid: { alignItems: 'stretch' },
+  // Two to a row, or one when the text is large.
+  tile: { flexGrow: 1, flexBasis: textWidth(120), minWidth: '45%', flexShrink: 1 },
   picture: { height: 116 },
   name: { padding: SPACE.between },
 });
