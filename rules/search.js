@@ -7,6 +7,8 @@ const FIELD_WEIGHTS = { name: 4, brand: 3, sku: 2 };
 const PARTIAL = 0.6;
 const SHORTEST_PREFIX = 3;
 const SHORTEST_SLIP = 4;
+// A start shared by more SKUs than this is not naming any of them, and would be slow to check.
+const MOST_SKUS_TO_A_START = 1000;
 
 // A dot or slash between digits is part of the number: 1.5 is not 15, and 3/8 is not 38.
 const WORD = /(?:[\p{L}\p{M}\p{N}]|(?<=\d)[./](?=\d))+/gu;
@@ -140,6 +142,7 @@ export class ProductSearch {
       }
     } else take(this.#words.get(word), 1);
     take(this.#pairs.get(word), 1);
+    if (hasDigit(word)) found.push([this.#skuStarts(word), 1]);
     // "gloves" finds a glove.
     if (word.length >= SHORTEST_SLIP && word.endsWith('s')) take(this.#words.get(word.slice(0, -1)), 1);
     return found;
@@ -147,8 +150,7 @@ export class ProductSearch {
 
   /** Only for a word that matches nothing as typed, so "boot" never finds a bolt. Numbers are never guessed. */
   #guessesFor(word) {
-    if (hasDigit(word)) return [[this.#skuStarts(word), 1]];
-    if (word.length < SHORTEST_SLIP) return [];
+    if (word.length < SHORTEST_SLIP || hasDigit(word)) return [];
     const guesses = [...this.#pairs.atPrefix(word).values()];
     const otherNumber = word.endsWith('s') ? word.slice(0, -1) : `${word}s`;
     for (const tree of [this.#words, this.#pairs]) {
@@ -163,7 +165,13 @@ export class ProductSearch {
   #skuStarts(key) {
     const weights = new Map();
     if (key.length <= SHORTEST_PREFIX) return weights;
-    for (const product of new Set([...this.#skus.atPrefix(key).values()].flat())) {
+    const owners = new Set();
+    let count = 0;
+    for (const products of this.#skus.atPrefix(key).values()) {
+      if (++count > MOST_SKUS_TO_A_START) return weights;
+      for (const product of products) owners.add(product);
+    }
+    for (const product of owners) {
       const starts = ({ sku }) => partsOf(sku).join('').startsWith(key) && stopsCleanly(key, sku);
       if (product.variants.some(starts)) weights.set(product, FIELD_WEIGHTS.sku);
     }

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'];
@@ -42,5 +43,8 @@ function readDatabaseUrl(value) {
 /** `on` believes a proxy on this machine only. Believing everyone would let callers forge addresses. */
 function readTrustedProxy(value) {
   if (value.toLowerCase() === 'off') return false;
-  return value.toLowerCase() === 'on' ? 'loopback' : value;
+  if (value.toLowerCase() === 'on') return 'loopback';
+  const isProxy = (entry) => entry === 'loopback' || isIP(entry.replace(/\/\d+$/, ''));
+  if (value.split(/\s*,\s*/).every(isProxy)) return value;
+  throw new Error(`TRUST_PROXY must be off, on, or the proxy's addresses or ranges, not "${value}".`);
 }
