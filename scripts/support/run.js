@@ -21,7 +21,7 @@ export async function run(program, args, { cwd = ROOT, env, ...options } = {}) {
 
 export const node = (args, options) => run(process.execPath, args, options);
 
-// npm hands its own flags down to scripts. An outer `install --global` or `pack --dry-run` is not meant for us.
+// npm hands its own flags down to scripts. An outer `install -g .` or `pack --dry-run` is not meant for us.
 const NO_OUTER_FLAGS = {
   npm_config_global: 'false',
   npm_config_location: 'project',
