@@ -9,6 +9,7 @@ import { recordCounts } from '../stock/counts.js';
 import { WAREHOUSE } from '../stock/locations.js';
 import { addBuyer, orderRequest, submitCard } from '../testing/buyers.js';
 import { addVariant } from '../testing/fixtures.js';
+import { shownValues, signedInStaff } from '../testing/office.js';
 import { freshEnvironment } from '../testing/store.js';
 import { allRows, checkBooks, tally } from './books.js';
 import { runCommand, serveWith } from './processes.js';
@@ -105,7 +106,17 @@ test('two servers on one database', async (t) => {
     );
   });
 
-  await t.test('a catalogue change is seen by both, and the old price is refused', async () => {
+  await t.test('a product edited in the back office of one is seen by the other', async () => {
+    const path = `/products/${shop.scarce.productId}`;
+    const name = async () => (await servers[1].api.get(path)).body.name;
+    assert.equal(await name(), 'Rigger Glove');
+    const office = await shop.look((store) => signedInStaff({ url: servers[0].url, store }));
+    await office.post(path, { ...shownValues(await office.get(path)), name: 'Drover Glove' });
+    await eventually('the other server shows it', async () => (await name()) === 'Drover Glove');
+    assert.equal((await servers[1].api.get('/products?q=drover')).body.total, 1);
+  });
+
+  await t.test('an imported catalogue change is seen by both, and the old price is refused', async () => {
     const [variant] = shop.variants;
     const found = async (server) => (await server.api.get('/products?q=stockman')).body.items;
     for (const server of servers) assert.deepEqual(await found(server), []);
