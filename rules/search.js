@@ -124,12 +124,14 @@ export class ProductSearch {
       const halves = this.#pairs.get(word)?.halves;
       return halves && !hasDigit(word) ? halves : word;
     });
-    return words.map((word, at) => {
+    return [...new Set(words)].map((word) => {
+      const at = words.indexOf(word);
       const found = this.#matchesFor(word, at === words.length - 1);
-      for (const pair of [joined(words[at - 1], word), joined(word, words[at + 1])]) {
-        if (pair && this.#words.has(pair)) found.push([this.#words.get(pair).weights, 1]);
-      }
-      return found.length > 0 ? found : this.#guessesFor(word);
+      const pairs = [joined(words[at - 1], word), joined(word, words[at + 1])].filter(Boolean);
+      for (const pair of pairs) found.push(...this.#matchesFor(pair));
+      if (found.length > 0) return found;
+      // A short word is too easy to mistake for another, but not beside its neighbour: "hi viz".
+      return (word.length < SHORTEST_SLIP ? pairs : [word]).flatMap((text) => this.#guessesFor(text));
     });
   }
 
@@ -142,9 +144,11 @@ export class ProductSearch {
       }
     } else take(this.#words.get(word), 1);
     take(this.#pairs.get(word), 1);
-    if (hasDigit(word)) found.push([this.#skuStarts(word), 1]);
-    // "gloves" finds a glove.
-    if (word.length >= SHORTEST_SLIP && word.endsWith('s')) take(this.#words.get(word.slice(0, -1)), 1);
+    const skus = hasDigit(word) && this.#skuStarts(word);
+    if (skus.size > 0) found.push([skus, 1]);
+    // "gloves" finds a glove, and "boxes" a box.
+    const singular = word.replace(/(?<=\p{L}{3})s$/u, '').replace(/(?<=x|ch|sh|ss)e$/, '');
+    if (singular !== word) take(this.#words.get(singular), 1);
     return found;
   }
 

@@ -17,6 +17,8 @@ const CATALOGUE = [
   ['Nitrile Gloves, fits WOR 10010 S NVY', 'Kea', '907-50'],
   ['Drill Bit 1.5mm', 'Weka', 'ENG-A'],
   ['Drill Bit 15 mm', 'Weka', 'ENG-B'],
+  ['Foam Earplugs', 'Rimu', 'SAF-D'],
+  ['Archive Box', 'Rimu', 'PAC-E'],
   ['3-in-1 Coat', 'Kea', 'WOR-C'],
 ].map(([name, brand, ...skus], id) => ({ id, name, brand, variants: skus.map((sku) => ({ id: sku, sku })) }));
 
@@ -39,6 +41,7 @@ test('case, macrons and punctuation are ignored', () => {
   finds('totara', 'Hi Vis Polo');
   finds('TŌTARA', 'Hi Vis Polo');
   finds('mens boot', 'Men’s Safety Boot');
+  finds('ear plug', 'Foam Earplugs');
   finds('halfface', 'Half-Face Respirator');
   finds('3in1', '3-in-1 Coat');
 });
@@ -53,10 +56,14 @@ test('a one-letter slip is forgiven, but a real word is taken at its word', () =
   for (const query of ['resperator', 'respirtor', 'respiraator', 'repsirator', 'resperators', 'resp'])
     finds(query, 'Half-Face Respirator');
   finds('resperater');
+  assert.ok(names('hi viz').includes('Hi-Vis Vest'));
+  finds('hax bolt m12', 'Hex Bolt M12 x 10mm');
+  finds('hax');
   finds('boot', 'Men’s Safety Boot');
 });
 
 test('a plural finds the singular and the singular the plural', () => {
+  finds('boxes', 'Archive Box');
   for (const query of ['glove', 'gloves'])
     finds(query, 'Rigger Glove', 'Nitrile Gloves, fits WOR 10010 S NVY');
 });

@@ -5,10 +5,10 @@ import { findOrder } from '../orders/rows.js';
 import { requireProcessor } from '../orders/terms.js';
 import { readCard } from './card.js';
 import { chargesIn, startCharge } from './charges.js';
-import { isUnderWay, reconcilePayments, recordOutcome, withProcessor } from './reconcile.js';
+import { callProcessor, isBeingCharged, reconcilePayments, recordOutcome } from './reconcile.js';
 import { orderOfSession } from './sessions.js';
 
-const POLL_MS = 100;
+const POLL_MS = 250;
 const PATIENCE_MS = 5000;
 
 /**
@@ -22,16 +22,19 @@ export async function payByCard(store, token, form) {
   const card = readCard(store, form);
 
   const charge = await awaitTurn(store, order.id);
-  const outcome =
-    charge &&
-    (await withProcessor(store, charge, async (processor) => {
-      const { reference, amountCents } = charge;
-      const result = await processor.charge({ reference, amountCents, orderNumber: order.number, card });
-      await recordOutcome(store, charge, result);
-      return result;
-    }));
+  const outcome = charge && (await chargeCard(store, charge, order, card));
   await reconcilePayments(store, order.id);
   return { order: await findOrder(store, order.id), outcome };
+}
+
+function chargeCard(store, charge, order, card) {
+  const request = {
+    reference: charge.reference,
+    amountCents: charge.amountCents,
+    orderNumber: order.number,
+    card,
+  };
+  return callProcessor(store, charge, 'charge', request, (outcome) => recordOutcome(store, charge, outcome));
 }
 
 /**
@@ -47,7 +50,7 @@ async function awaitTurn(store, orderId) {
       if (!isAwaitingPayment(order)) return { charge: null };
       const [open] = await chargesIn(tx, 'started', orderId);
       if (!open) return { charge: await startCharge(tx, order) };
-      return performance.now() > giveUpAt && !isUnderWay(store, open) ? { charge: open } : null;
+      return performance.now() > giveUpAt && !isBeingCharged(store, open) ? { charge: open } : null;
     });
     if (turn) return turn.charge;
     await sleep(POLL_MS);

@@ -11,22 +11,25 @@ const ABANDON_AFTER = HOUR;
 
 const callsUnderWay = (store) => remembered(store, 'processor calls', () => new Set());
 
-export const isUnderWay = (store, charge) => callsUnderWay(store).has(charge.reference);
+export const isBeingCharged = (store, charge) => callsUnderWay(store).has(`charge ${charge.reference}`);
 
 /**
- * Talks to the processor about a charge, unless this process already is. A failure is logged and leaves
- * the charge as it was, for `reconcilePayments` to take up.
+ * Calls one of the processor's methods about a charge and gives the answer to `record`, unless this process
+ * is already doing so. A failure is logged and leaves the charge as it was, for `reconcilePayments`.
  */
-export async function withProcessor(store, charge, work) {
-  if (charge.processor !== store.processor?.name || isUnderWay(store, charge)) return undefined;
-  callsUnderWay(store).add(charge.reference);
+export async function callProcessor(store, charge, method, argument, record) {
+  const call = `${method} ${charge.reference}`;
+  if (charge.processor !== store.processor?.name || callsUnderWay(store).has(call)) return undefined;
+  callsUnderWay(store).add(call);
   try {
-    return await work(store.processor);
+    const answer = await store.processor[method](argument);
+    await record(answer);
+    return answer;
   } catch (err) {
-    store.log.error({ err, orderId: charge.orderId }, 'A card charge or refund was left unfinished');
+    store.log.error({ err, orderId: charge.orderId }, `The card processor's ${method} was left unfinished`);
     return undefined;
   } finally {
-    callsUnderWay(store).delete(charge.reference);
+    callsUnderWay(store).delete(call);
   }
 }
 
@@ -47,21 +50,21 @@ export const recordOutcome = (store, charge, outcome) =>
 /** Sends the refunds that are due, for one order or for all. */
 export async function sendRefunds(store, orderId) {
   for (const charge of await chargesIn(store, 'refund_due', orderId)) {
-    await withProcessor(store, charge, async (processor) => {
-      await processor.refund({ reference: charge.reference, amountCents: charge.amountCents });
-      await store.transact(async (tx) => {
+    const { reference, amountCents } = charge;
+    await callProcessor(store, charge, 'refund', { reference, amountCents }, () =>
+      store.transact(async (tx) => {
         const order = await lockOrder(tx, charge.orderId);
         if (await moveCharge(tx, charge, ['refund_due'], 'refunded')) await noteRefunded(tx, order);
-      });
-    });
+      }),
+    );
   }
 }
 
 /** Finishes whatever a crash or a lost reply left half done, by asking the processor what happened. */
 export async function reconcilePayments(store, orderId) {
   for (const charge of await chargesIn(store, 'started', orderId)) {
-    await withProcessor(store, charge, async (processor) => {
-      const outcome = await processor.outcome(charge.reference);
+    if (isBeingCharged(store, charge)) continue;
+    await callProcessor(store, charge, 'outcome', charge.reference, async (outcome) => {
       if (outcome !== 'none') await recordOutcome(store, charge, outcome);
       else if (store.clock.now() - charge.startedAt > ABANDON_AFTER) {
         await moveCharge(store, charge, ['started'], 'abandoned');

@@ -45,8 +45,8 @@ class Compiler extends SqliteQueryCompiler {
 }
 
 /** SQLite's own busy timeout would stop every other request while it waited. */
-async function whenUnlocked(attempt) {
-  const deadline = performance.now() + LONGEST_WAIT_MS;
+async function whenUnlocked(attempt, waitingSince = performance.now()) {
+  const deadline = waitingSince + LONGEST_WAIT_MS;
   for (;;) {
     try {
       return attempt();
@@ -108,6 +108,7 @@ class Driver {
   }
 
   async #runAlone(query) {
+    const arrivedAt = performance.now();
     const read = await whenUnlocked(() => {
       // The writer's page cache is the warm one, so it serves reads too whenever it is free.
       const handle = this.#writer.database.inTransaction ? this.#reader : this.#writer;
@@ -119,7 +120,7 @@ class Driver {
       const endTurn = await this.#takeTurn();
       // Some statements, such as VACUUM, cannot be part of a batch, so a lone write waits for a gap.
       if (!this.#writer.database.inTransaction)
-        return whenUnlocked(() => this.#writer.run(query)).finally(endTurn);
+        return whenUnlocked(() => this.#writer.run(query), arrivedAt).finally(endTurn);
       endTurn();
       await this.#batch.committed.catch(() => {});
     }
@@ -134,9 +135,10 @@ class Driver {
   }
 
   async beginTransaction(connection) {
+    const arrivedAt = performance.now();
     connection.endTurn = await this.#takeTurn();
     if (!this.#writer.database.inTransaction) {
-      await whenUnlocked(() => this.#writer.run({ sql: 'begin immediate' }));
+      await whenUnlocked(() => this.#writer.run({ sql: 'begin immediate' }), arrivedAt);
       this.#startBatch();
     }
     connection.batch = this.#batch;

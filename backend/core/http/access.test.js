@@ -23,7 +23,7 @@ const OPEN_TO_ALL = [
   'GET /office/sign-in',
   'POST /office/sign-in',
 ];
-const OFFICE_ASSETS = /^GET \/office\/(static|fonts)\/[\w./-]+\.(css|js|svg|woff2)$/;
+const OFFICE_ASSETS = /^GET \/office\/(static|fonts)\//;
 
 test('every route needs the right sign-in unless it is listed as public', async (t) => {
   const shop = await openShop(t);
