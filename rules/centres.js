@@ -1,5 +1,5 @@
 // The trade centre list: its order, what each centre can supply, and which one to suggest.
-// A `need` is `{ title, qty, levels }`, where `levels` is one variant's stock, or undefined if never read.
+// A `need` is `{ variantId, title, qty, levels }`, where `levels` is one variant's stock, or undefined if never read.
 import { distanceKm } from './distance.js';
 import { qtyFor } from './stock.js';
 import { compareText, counted, groupThousands, squash } from './text.js';
@@ -15,7 +15,12 @@ export function orderCentres(centres, position) {
 
 /** What a fulfilment can supply: the needs it falls short of, and whether it is known to have everything. */
 export function coverage(needs, fulfilment) {
-  const found = needs.map((need) => ({ ...need, available: qtyFor(need.levels, fulfilment) }));
+  const found = needs.map(({ variantId, title, qty, levels }) => ({
+    variantId,
+    title,
+    qty,
+    available: qtyFor(levels, fulfilment),
+  }));
   const short = found.filter((need) => need.available < need.qty);
   const unknown = found.filter((need) => need.available === undefined).length;
   return { found, short, unknown, complete: needs.length > 0 && short.length === 0 && unknown === 0 };

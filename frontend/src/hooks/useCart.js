@@ -6,7 +6,7 @@ import { lineProblem, qtyInCart } from '#rules/cart';
 import { variantTitle } from '#rules/options';
 import { qtyFor } from '#rules/stock';
 import { cartStore, readVariants } from '../services/cart';
-import { useRefetchOnFocus } from './useRefetchOnFocus';
+import { refetchAll, useRefetchOnFocus } from './useRefetchOnFocus';
 import { useCentres, useLevels, useStockRead } from './useStock';
 
 export const useCartCount = () => useStore(cartStore, ({ cart }) => cart.lines.length);
@@ -75,6 +75,6 @@ export function useCartLines() {
     lines,
     needs,
     complete: lines.every((line) => line.unitCents !== undefined),
-    refresh: () => variantIds.length > 0 && Promise.all([variants.refetch(), stock.refetch()]),
+    refresh: () => variantIds.length > 0 && refetchAll(variants, stock),
   };
 }

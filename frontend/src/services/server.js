@@ -23,6 +23,8 @@ const PUBLIC_READS = [
 ];
 
 async function call(name, send) {
+  // A read starts once the screen that wants it has been drawn from the cache.
+  if (name.startsWith('get')) await new Promise((resolve) => setTimeout(resolve));
   const sentWith = token;
   try {
     const reply = await watchRequest(send);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { shortfallText } from '#rules/centres';
 import { roomFor, stepTo } from '#rules/stock';
 import { capMessage } from '../../hooks/useProductChoice';
@@ -37,7 +37,7 @@ function Problem({ line, where, onChooseCentre }) {
   );
 }
 
-export function CartLine({ line, where, onChooseCentre }) {
+export const CartLine = memo(function CartLine({ line, where, onChooseCentre }) {
   const navigation = useNavigation();
   const [cappedAt, setCappedAt] = useState(null);
   const { variantId, productId, available } = line;
@@ -73,4 +73,4 @@ export function CartLine({ line, where, onChooseCentre }) {
       )}
     </Card>
   );
-}
+});

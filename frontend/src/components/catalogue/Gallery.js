@@ -1,11 +1,9 @@
-import { useEffect, useState } from 'react';
+import { memo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../context/theme';
 import { Picture } from '../ui/Picture';
-
-const CAROUSEL_AFTER_MS = 250;
 
 /** Lets the page scroll when a swipe over the pictures is mostly vertical. */
 function leaveVerticalSwipes(gesture) {
@@ -13,16 +11,11 @@ function leaveVerticalSwipes(gesture) {
   gesture.config.touchAction = 'pan-y';
 }
 
-/** The product's pictures. The first shows at once; the carousel, which is slow to mount, follows. */
-export function Gallery({ product }) {
+/** The product's pictures. The first shows at once; the carousel, which is slow to mount, follows once `settled`. */
+export const Gallery = memo(function Gallery({ product, settled }) {
   const styles = useStyles();
   const window = useWindowDimensions();
   const [index, setIndex] = useState(0);
-  const [settled, setSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), CAROUSEL_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   const urls = product.imageUrls;
   const height = urls.length > 0 ? Math.round(Math.min(window.width * 0.72, window.height * 0.33)) : 140;
@@ -62,7 +55,7 @@ export function Gallery({ product }) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colours) => ({
   over: { position: 'absolute' },

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { Card, Fact } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 /** Description, specifications and standards, each only if the product has any. */
-export function ProductFacts({ product }) {
+export const ProductFacts = memo(function ProductFacts({ product }) {
   const specs = Object.entries(product.specs);
   return (
     <>
@@ -34,4 +35,4 @@ export function ProductFacts({ product }) {
       )}
     </>
   );
-}
+});

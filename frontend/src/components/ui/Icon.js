@@ -1,13 +1,24 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 import { RADIUS } from '../../constants/theme';
 import { useColours } from '../../context/theme';
 import { colourOfTone } from './Text';
 
 /** Decoration: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 20, tone = 'muted' }) {
-  return <Ionicons name={name} size={size} color={colourOfTone(useColours(), tone)} aria-hidden />;
-}
+export const Icon = memo(function Icon({ name, size = 20, tone = 'muted' }) {
+  // The font is loaded at start-up, so the glyph is drawn directly, without the library's two wrappers.
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={[styles.glyph, { fontSize: size, color: colourOfTone(useColours(), tone) }]}
+    >
+      {String.fromCodePoint(Ionicons.glyphMap[name])}
+    </Text>
+  );
+});
 
 /** An icon on a pastel tile, or on a disc if `round`. */
 export function IconTile({ name, tone = 'brand', size = 42, round }) {
@@ -24,4 +35,7 @@ export function IconTile({ name, tone = 'brand', size = 42, round }) {
   );
 }
 
-const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily() },
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { onServer } from '../../constants/server';
 import { themedStyles } from '../../context/theme';
 import { Icon } from './Icon';
 
 /** A picture from the server, over a plain tile that stays if there is none. `preview` shows while it loads. */
-export function Picture({
+export const Picture = memo(function Picture({
   url,
   preview,
   label = '',
@@ -46,7 +47,7 @@ export function Picture({
       )}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colours) => ({
   frame: {

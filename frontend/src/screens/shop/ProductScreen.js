@@ -21,6 +21,8 @@ import { SPACE } from '../../constants/theme';
 import { useCartCount } from '../../hooks/useCart';
 import { useProduct } from '../../hooks/useCatalogue';
 import { useProductChoice } from '../../hooks/useProductChoice';
+import { refetchAll } from '../../hooks/useRefetchOnFocus';
+import { useSettled } from '../../hooks/useSettled';
 import { useStockRead } from '../../hooks/useStock';
 import { showTab } from '../../navigation/moves';
 
@@ -56,18 +58,19 @@ function Heading({ product, buying: { variant, available, fulfilment } }) {
 }
 
 function Product({ product, variantId, onRefresh }) {
+  const settled = useSettled();
   const buying = useProductChoice(product, variantId);
   return (
     <>
       <Scroller bare onRefresh={onRefresh}>
-        <Gallery product={product} />
+        <Gallery product={product} settled={settled} />
         <View style={pageStyles.content}>
           <Card>
             <Heading product={product} buying={buying} />
             <OptionPicker product={product} choice={buying.choice} onChoose={buying.choose} />
           </Card>
           <StockPanel product={product} buying={buying} onRefresh={onRefresh} />
-          <ProductFacts product={product} />
+          {settled && <ProductFacts product={product} />}
         </View>
       </Scroller>
       <AddToCartBar buying={buying} />
@@ -122,7 +125,7 @@ export function ProductScreen({ navigation, route }) {
               key={`${productId} ${variantId}`}
               product={product}
               variantId={variantId}
-              onRefresh={() => Promise.all([query.refetch(), stock.refetch()])}
+              onRefresh={() => refetchAll(query, stock)}
             />
           )
         }
