@@ -1,7 +1,7 @@
 // Product search over name, brand and SKU. MiniSearch's radix tree supplies prefix and one-slip look-ups;
 // what counts as a match in a trade catalogue is decided here.
 import SearchableMap from 'minisearch/SearchableMap';
-import { fold } from './text.js';
+import { fold, squash } from './text.js';
 
 const FIELD_WEIGHTS = { name: 4, brand: 3, sku: 2 };
 const PARTIAL = 0.6;
@@ -79,7 +79,7 @@ export class ProductSearch {
     };
     eachTerm(product, addTo(this.#words), addTo(this.#pairs));
     for (const { sku } of product.variants) {
-      this.#skus.update(partsOf(sku).join(''), (owners) => (owners ? [...owners, product] : [product]));
+      this.#skus.update(squash(sku), (owners) => (owners ? [...owners, product] : [product]));
     }
   }
 
@@ -90,7 +90,7 @@ export class ProductSearch {
     };
     eachTerm(product, removeFrom(this.#words), removeFrom(this.#pairs));
     for (const { sku } of product.variants) {
-      const key = partsOf(sku).join('');
+      const key = squash(sku);
       const others = this.#skus.get(key)?.filter((owner) => owner !== product);
       if (others?.length) this.#skus.set(key, others);
       else if (others) this.#skus.delete(key);
@@ -101,21 +101,23 @@ export class ProductSearch {
   find(query) {
     const scores = scoreAll(this.#clausesFor(query));
     const variantIds = new Map();
-    const key = partsOf(query).join('');
+    const key = squash(query);
     if (hasDigit(key)) {
       for (const product of this.#skuStarts(key).keys()) scores.set(product, scores.get(product) ?? 1);
     }
     for (const product of (key && this.#skus.get(key)) || []) {
-      const alike = product.variants.filter(({ sku }) => partsOf(sku).join('') === key);
+      const alike = product.variants.filter(({ sku }) => squash(sku) === key);
       const asTyped = alike.find(({ sku }) => fold(sku) === fold(query.trim()));
       variantIds.set(product, (asTyped ?? alike[0]).id);
       scores.set(product, asTyped ? 2e6 : 1e6);
     }
     // Between equal matches, the shorter name has less in it that was not asked for.
-    const ranked = [...scores].sort(
-      ([a, aScore], [b, bScore]) => bScore - aScore || a.name.length - b.name.length || a.id - b.id,
+    const ranked = [];
+    scores.forEach((score, product) =>
+      ranked.push({ product, score, length: product.name.length, id: product.id }),
     );
-    return { products: ranked.map(([product]) => product), variantIds };
+    ranked.sort((a, b) => b.score - a.score || a.length - b.length || a.id - b.id);
+    return { products: ranked.map(({ product }) => product), variantIds };
   }
 
   /** For each word of the query, the `[weights, factor]` lists of which a product must be in one. */
@@ -176,7 +178,7 @@ export class ProductSearch {
       for (const product of products) owners.add(product);
     }
     for (const product of owners) {
-      const starts = ({ sku }) => partsOf(sku).join('').startsWith(key) && stopsCleanly(key, sku);
+      const starts = ({ sku }) => squash(sku).startsWith(key) && stopsCleanly(key, sku);
       if (product.variants.some(starts)) weights.set(product, FIELD_WEIGHTS.sku);
     }
     return weights;

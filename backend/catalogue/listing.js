@@ -3,7 +3,7 @@ import { compareText } from '#rules/text';
 import { requireCentre } from '../centres/centres.js';
 import { parseId } from '../core/ids.js';
 import { readVersions } from '../core/versions.js';
-import { productTotals } from '../stock/levels.js';
+import { onlyInStock, productTotals } from '../stock/levels.js';
 import { WAREHOUSE } from '../stock/locations.js';
 import { currentCatalogue, derive } from './snapshot.js';
 import { branchIds } from './tree.js';
@@ -38,16 +38,14 @@ export async function listProducts(store, query) {
   const found = matching(await currentCatalogue(store, versions), query);
 
   let { products, brands } = found;
-  let totals;
   if (inStock) {
-    totals = await productTotals(store, products, locationId);
-    products = products.filter((product) => totals.has(product.id));
+    products = await onlyInStock(store, products, locationId);
     brands = brandsOf(products);
   }
   if (brand) products = products.filter((product) => product.brand === brand);
 
   const shown = products.slice((page - 1) * pageSize, page * pageSize);
-  totals ??= await productTotals(store, shown, locationId);
+  const totals = await productTotals(store, shown, locationId);
   const items = shown.map((product) => ({
     id: String(product.id),
     name: product.name,

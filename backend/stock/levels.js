@@ -16,30 +16,58 @@ const selectEverywhere = prepared((db, _slot, oneOf) =>
 /** `{ variantId, locationId, qty }` for each location that has any of these variants. */
 export const stockEverywhere = (store, variantIds) => selectEverywhere(store, { variantIds });
 
-const totalsQuery = (leaveOutWithdrawn) =>
-  prepared((db, slot, oneOf) =>
-    db
-      .selectFrom('stock')
-      .select((eb) => ['productId', eb.fn.sum(available).as('qty')])
-      .where('locationId', '=', slot('locationId'))
-      .where(oneOf('productId', 'productIds'))
-      .where(hasSome)
-      .$if(leaveOutWithdrawn, (query) => query.where((eb) => eb.not(oneOf('variantId', 'withdrawnIds'))))
-      .groupBy('productId'),
+/**
+ * A prepared query about catalogue entries' stock at a location. `build` is given the rows of active
+ * variants that have any. Few lists include a withdrawn variant, and the rest run faster without the test.
+ */
+function productStockQuery(build) {
+  const [anyVariant, activeOnly] = [false, true].map((leaveOutWithdrawn) =>
+    prepared((db, slot, oneOf) => {
+      const rows = db
+        .selectFrom('stock')
+        .where('locationId', '=', slot('locationId'))
+        .where(hasSome)
+        .$if(leaveOutWithdrawn, (query) => query.where((eb) => eb.not(oneOf('variantId', 'withdrawnIds'))));
+      return build(rows, db, oneOf);
+    }),
   );
-const [selectTotals, selectActiveTotals] = [totalsQuery(false), totalsQuery(true)];
+  return (store, products, locationId) => {
+    const values = { locationId, productIds: [], withdrawnIds: [] };
+    for (const { id, withdrawnIds } of products) {
+      values.productIds.push(id);
+      if (withdrawnIds.length > 0) values.withdrawnIds.push(...withdrawnIds);
+    }
+    return (values.withdrawnIds.length > 0 ? activeOnly : anyVariant)(store, values);
+  };
+}
+
+const selectTotals = productStockQuery((rows, _db, oneOf) =>
+  rows
+    .select((eb) => ['productId', eb.fn.sum(available).as('qty')])
+    .where(oneOf('productId', 'productIds'))
+    .groupBy('productId'),
+);
 
 /** Each catalogue entry's quantity at a location, summed over its active variants. Zeros are left out. */
 export async function productTotals(store, products, locationId) {
-  const productIds = [];
-  const withdrawnIds = [];
-  for (const product of products) {
-    productIds.push(product.id);
-    withdrawnIds.push(...product.withdrawnIds);
-  }
-  const select = withdrawnIds.length > 0 ? selectActiveTotals : selectTotals;
   const totals = new Map();
-  for (const { productId, qty } of await select(store, { locationId, productIds, withdrawnIds }))
+  for (const { productId, qty } of await selectTotals(store, products, locationId))
     totals.set(productId, qty);
   return totals;
+}
+
+// One row of text, because thousands of rows cost more to hand over than to find.
+const selectStocked = productStockQuery((rows, db, oneOf) =>
+  db
+    .selectFrom('products')
+    .select(sql`string_agg(cast(id as text), ',')`.as('ids'))
+    .where(oneOf('id', 'productIds'))
+    .where((eb) => eb.exists(rows.select('productId').whereRef('productId', '=', 'products.id'))),
+);
+
+/** Those of these catalogue entries that a location has any of. */
+export async function onlyInStock(store, products, locationId) {
+  const [{ ids }] = await selectStocked(store, products, locationId);
+  const stocked = new Set(JSON.parse(`[${ids ?? ''}]`));
+  return products.filter((product) => stocked.has(product.id));
 }
