@@ -116,14 +116,11 @@ class Driver {
     });
     if (read) return read;
 
-    for (;;) {
-      const endTurn = await this.#takeTurn();
-      // Some statements, such as VACUUM, cannot be part of a batch, so a lone write waits for a gap.
-      if (!this.#writer.database.inTransaction)
-        return whenUnlocked(() => this.#writer.run(query), arrivedAt).finally(endTurn);
-      endTurn();
-      await this.#batch.committed.catch(() => {});
-    }
+    const endTurn = await this.#takeTurn();
+    const joined = this.#writer.database.inTransaction && this.#batch;
+    const result = await whenUnlocked(() => this.#writer.run(query), arrivedAt).finally(endTurn);
+    if (joined) await joined.committed;
+    return result;
   }
 
   async #takeTurn() {
