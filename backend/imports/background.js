@@ -8,13 +8,11 @@ import { startRun, updateRun } from './runs.js';
 import { dropUpload, hasUpload, keepUpload } from './uploads.js';
 
 const KEEP_UPLOADS_MS = 7 * DAY;
-const CRASHED =
-  'The import stopped unexpectedly. If the file is a very large workbook, save it as CSV UTF-8.';
 
 const workersOf = (store) => remembered(store, 'importWorkers', () => new Map());
 
 function startWorker(store, runId, state) {
-  const worker = fork(new URL('./worker.js', import.meta.url), { execArgv: ['--max-old-space-size=2048'] });
+  const worker = fork(new URL('./worker.js', import.meta.url), { execArgv: [] });
   worker.send({ settings: { ...store.settings, cardProcessor: null }, runId, now: store.clock.now() });
   const ended = once(worker, 'exit')
     .then(
@@ -22,7 +20,7 @@ function startWorker(store, runId, state) {
       () => false,
     )
     .then(async (cleanly) => {
-      const failure = worker.killed ? 'The server stopped.' : CRASHED;
+      const failure = worker.killed ? 'The server stopped.' : 'The import stopped unexpectedly.';
       if (!cleanly) await updateRun(store, runId, { state: 'interrupted', failure }, { state });
     })
     .catch((err) => store.log.error({ err }, 'Could not record a failed import'))

@@ -130,3 +130,9 @@ test('a file longer than one chunk loses no row, and stops at 200 problems', asy
     /Row 201.*\n.*stopped after 200/,
   );
 });
+
+test('a workbook that unpacks into more cells than memory holds is refused', async (t) => {
+  const strayCell = [...Array(16_000).fill(null), 'x'];
+  const file = await workbook([['sku', 'warehouse'], ...Array(30_000).fill(['GLV-M', 1]), strayCell]);
+  await assertRefused(await openTestStore(t), 'stock', file, /too many cells/);
+});

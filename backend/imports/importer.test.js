@@ -119,18 +119,18 @@ test('a killed import leaves whole products, is reported, and is finished by run
 
 test("finishing an interrupted stock file keeps the first try's count time", async (t) => {
   const store = await openTestStore(t);
-  await load(store, 'catalogue', largeCatalogue(700));
-  const file = csv('sku,warehouse', ...Array.from({ length: 2100 }, (_, at) => `S${at},10`));
+  await load(store, 'catalogue', largeCatalogue(2100));
+  const file = csv('sku,warehouse', ...Array.from({ length: 6300 }, (_, at) => `S${at},10`));
   await assert.rejects(
     load(store, 'stock', file, stoppingEarly()),
     /interrupted at \d+%: Stopped.\n.*same file again/,
   );
-  assert.equal((await onHand(store))['S2099@warehouse'], 5);
+  assert.equal((await onHand(store))['S6299@warehouse'], 5);
 
   const { id } = await store.db
     .selectFrom('variants')
     .select('id')
-    .where('sku', '=', 'S2099')
+    .where('sku', '=', 'S6299')
     .executeTakeFirst();
   await store.db
     .insertInto('stockDepartures')
@@ -138,7 +138,7 @@ test("finishing an interrupted stock file keeps the first try's count time", asy
     .execute();
   store.clock.advance(HOUR);
   await load(store, 'stock', file);
-  assert.equal((await onHand(store))['S2099@warehouse'], 7);
+  assert.equal((await onHand(store))['S6299@warehouse'], 7);
 });
 
 test('progress runs forward through checking and then importing', async (t) => {

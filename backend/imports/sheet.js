@@ -1,6 +1,8 @@
 // Turns a CSV file or a workbook into a header and rows, numbered as a spreadsheet shows them.
 import { isUtf8 } from 'node:buffer';
+import { once } from 'node:events';
 import { finished } from 'node:stream/promises';
+import { Worker } from 'node:worker_threads';
 import { Parser } from 'csv-parse';
 import { squash } from '#rules/text';
 import { FileProblem } from './report.js';
@@ -9,6 +11,7 @@ const DELIMITERS = [',', ';', '\t'];
 const HEADER_WITHIN_ROWS = 50;
 const CHUNK_BYTES = 64 * 1024;
 const WORKBOOK_CHUNK_ROWS = 5000;
+const WORKBOOK_HEAP_MB = 768;
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const SAVE_AS = 'In Excel choose File > Save As, then "CSV UTF-8" or "Excel Workbook (.xlsx)".';
 
@@ -40,11 +43,27 @@ function findHeader(rows, { key, isKnown }) {
   return best;
 }
 
-async function openWorkbook(bytes, layout) {
-  const { default: readWorkbook } = await import('read-excel-file/node');
-  const sheets = await readWorkbook(bytes).catch(() => {
-    throw new FileProblem(`The file is damaged, or is not an .xlsx workbook. ${SAVE_AS}`);
+async function readWorkbook(bytes) {
+  const copy = new Uint8Array(bytes);
+  const reader = new Worker(new URL('./workbookReader.js', import.meta.url), {
+    workerData: copy,
+    transferList: [copy.buffer],
+    resourceLimits: { maxOldGenerationSizeMb: WORKBOOK_HEAP_MB },
+    execArgv: [],
   });
+  const [sheets] = await once(reader, 'message').catch((error) => {
+    throw new FileProblem(
+      error.code === 'ERR_WORKER_OUT_OF_MEMORY'
+        ? 'The workbook has too many cells. Delete any stray ones far from the table, or save it as "CSV UTF-8".'
+        : `The file is damaged, or is not an .xlsx workbook. ${SAVE_AS}`,
+    );
+  });
+  await reader.terminate();
+  return sheets;
+}
+
+async function openWorkbook(bytes, layout) {
+  const sheets = await readWorkbook(bytes);
   const numbered = (data, from, to) =>
     data.slice(from, to).map((cells, i) => ({ number: from + i + 1, cells }));
   const found = sheets

@@ -5,12 +5,17 @@ import { BadValue, day, quoted, timeOfDay } from './cells.js';
 
 const OLDEST_COUNT_DAYS = 31;
 
-const inNz = (time) => DateTime.fromMillis(time, { zone: NZ_ZONE });
-
-export const nzDay = (time) => inNz(time).toISODate();
+// Swedish writes times in the ISO order, and this is many times quicker than Luxon over a long export.
+const STAMP = new Intl.DateTimeFormat('sv-SE', {
+  timeZone: NZ_ZONE,
+  dateStyle: 'short',
+  timeStyle: 'medium',
+});
 
 /** "2027-02-01 06:00:00" in New Zealand, which a spreadsheet reads as a time. */
-export const nzStamp = (time) => (time === null ? null : inNz(time).toFormat('yyyy-MM-dd HH:mm:ss'));
+export const nzStamp = (time) => (time === null ? null : STAMP.format(time));
+
+export const nzDay = (time) => nzStamp(time).slice(0, 10);
 
 function asIso(text, now) {
   if (/^\d{4}-\d\d-\d\dT/.test(text)) return text;

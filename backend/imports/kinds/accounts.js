@@ -10,8 +10,10 @@ import { nzDay } from '../times.js';
 
 const ACCOUNTS_AT_ONCE = 100;
 
+const numberText = cells.line(LIMITS.accountNo);
+
 function accountNumber(cell) {
-  const number = cells.line(LIMITS.accountNo)(cells.code(cell));
+  const number = numberText(cells.code(cell));
   if (squash(number) === '') throw new cells.BadValue('Use at least one letter or digit.');
   if (/^(grand|sub)?totals?$/.test(squash(number)))
     throw new cells.BadValue('This is a total, not an account. Remove the row.');

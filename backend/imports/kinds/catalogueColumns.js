@@ -2,8 +2,10 @@ import { MOST_LEVELS, splitPath } from '../../catalogue/categoryEditing.js';
 import { MOST_PICTURES } from '../../catalogue/editing.js';
 import * as cells from '../cells.js';
 
+const pathText = cells.line(600);
+
 function categoryPath(cell) {
-  const names = splitPath(cells.line(600)(cell));
+  const names = splitPath(pathText(cell));
   if (names.length > MOST_LEVELS)
     throw new cells.BadValue(`Categories go at most ${MOST_LEVELS} levels deep.`);
   if (names.includes('')) {

@@ -203,15 +203,20 @@ export async function check(bytes, job) {
 }
 
 export async function* write(grid, { store, countedAt }) {
-  let batch = [];
-  for (let slot = 0; slot < grid.row.length; slot++) {
-    if (grid.row[slot] !== 0) batch.push(grid.countAt(slot));
-    if (batch.length < COUNTS_AT_ONCE) continue;
-    await recordCounts(store, batch, countedAt);
-    batch = [];
+  // SQLite has one writer. PostgreSQL takes longer over each row, but can write several batches at once.
+  const lanes = store.engine === 'postgres' ? 3 : 1;
+  for (let slot = 0; slot < grid.row.length;) {
+    const batches = [];
+    for (let lane = 0; lane < lanes; lane++) {
+      const batch = [];
+      for (; slot < grid.row.length && batch.length < COUNTS_AT_ONCE; slot++) {
+        if (grid.row[slot] !== 0) batch.push(grid.countAt(slot));
+      }
+      if (batch.length > 0) batches.push(batch);
+    }
+    await Promise.all(batches.map((batch) => recordCounts(store, batch, countedAt)));
     yield slot / grid.row.length;
   }
-  if (batch.length > 0) await recordCounts(store, batch, countedAt);
 }
 
 export async function* exportRows(store) {

@@ -43,6 +43,7 @@ const MOVES = {
   collected: 'Mark collected',
 };
 
+// The orders table makes each number from its id.
 const orderIdOf = (text) => /^W\d{7}$/i.test(text) && parseId(text.slice(1) - 1_000_000);
 
 const overdueBefore = (store) => store.clock.now() - PICKUP_PATIENCE_DAYS * DAY;
