@@ -6,6 +6,7 @@ import { addCategory, addCentre, addProduct } from '../testing/fixtures.js';
 import { startTestServer } from '../testing/server.js';
 import { assertInvalid, assertRefused } from '../testing/shop.js';
 import { catalogueChanged } from './changes.js';
+import { currentCatalogue, keepCatalogueCurrent } from './snapshot.js';
 
 const PICTURE = 'a'.repeat(32);
 
@@ -152,6 +153,30 @@ test('a change made through another connection shows in the next request', async
     [await names({ q: 'glove' }), await names({ q: 'mitt' })],
     [['Old Glove'], ['Rigger Mitt']],
   );
+});
+
+test('a very large change does not hold up a list, and shows once it has been read', async (t) => {
+  const { store, safety, list } = await withRange(t);
+  assert.equal((await list()).total, 3);
+  await store.transact(async (tx) => {
+    const rows = Array.from({ length: 1200 }, (_, at) => ({
+      code: `BULK${at}`,
+      name: 'Bulk',
+      brand: 'Kea',
+      categoryId: safety.id,
+    }));
+    const ids = (await tx.db.insertInto('products').values(rows).returning('id').execute()).map(
+      ({ id }) => id,
+    );
+    await tx.db
+      .insertInto('variants')
+      .values(ids.map((productId) => ({ productId, sku: `BULK${productId}`, priceCents: 1 })))
+      .execute();
+    await catalogueChanged(tx, ids);
+  });
+  assert.ok((await currentCatalogue(store)).products.size < 1203);
+  await keepCatalogueCurrent(store);
+  assert.equal((await list()).total, 1203);
 });
 
 test('a bad or oversized query is refused by name', async (t) => {

@@ -1,5 +1,5 @@
 // The catalogue's text and prices, held in memory for lists and search. Stock is never held here.
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { ProductSearch } from '#rules/search';
 import { fold } from '#rules/text';
@@ -8,9 +8,9 @@ import { remembered } from '../core/store.js';
 import { readVersions } from '../core/versions.js';
 import { pictureUrl } from '../media/urls.js';
 
-const PRODUCTS_PER_TURN = 250;
-// After a very large change, buyers see the list as it was rather than wait for all of it.
-const LONGEST_WAIT_MS = 500;
+const PRODUCTS_PER_TURN = 100;
+// When more than this many change at once, buyers see lists as they were rather than wait for all of them.
+const MOST_TO_WAIT_FOR = 1000;
 
 const selectChanged = prepared((db, slot) =>
   db.selectFrom('products').select('id').where('version', '>', slot('version')),
@@ -49,20 +49,32 @@ export async function currentCatalogue(store, versions) {
   const { catalogue: version } = versions ?? (await readVersions(store));
   while (catalogue.version < version) {
     catalogue.refresh ??= startRefresh(store, catalogue, version);
-    if ((await catalogue.refresh) === 'slow') break;
+    const { done, isLarge } = await catalogue.refresh;
+    if (isLarge) break;
+    await done;
   }
   return catalogue;
 }
 
-function startRefresh(store, catalogue, version) {
-  const done = refresh(store, catalogue, version).finally(() => (catalogue.refresh = null));
-  if (catalogue.version < 0) return done;
-  return Promise.race([done, sleep(LONGEST_WAIT_MS, 'slow', { ref: false })]);
+async function startRefresh(store, catalogue, version) {
+  const changed = selectChanged(store, { version: catalogue.version });
+  const done = changed
+    .then((rows) =>
+      refresh(
+        store,
+        catalogue,
+        version,
+        rows.map((row) => row.id),
+      ),
+    )
+    .finally(() => (catalogue.refresh = null));
+  // Nobody may be waiting. The next request finds the version still behind, and tries again.
+  done.catch((err) => store.log.error({ err }, 'The catalogue could not be re-read'));
+  return { done, isLarge: (await changed).length > MOST_TO_WAIT_FOR && catalogue.version >= 0 };
 }
 
-/** Re-reads only the products stamped since the last version, letting other requests in between. */
-async function refresh(store, catalogue, version) {
-  const changed = (await selectChanged(store, { version: catalogue.version })).map((row) => row.id);
+/** Re-reads only the products that changed, letting other requests in between. */
+async function refresh(store, catalogue, version, changed) {
   for (let start = 0; start < changed.length; start += PRODUCTS_PER_TURN) {
     const ids = changed.slice(start, start + PRODUCTS_PER_TURN);
     const entries = await readEntries(store, ids);
@@ -104,6 +116,12 @@ async function readEntries(store, ids) {
     } else entry?.withdrawnIds.push(id);
   }
   return [...entries.values()].filter((entry) => entry.variants.length > 0);
+}
+
+/** For a timer, so that a large change is taken up before anybody asks for it. */
+export async function keepCatalogueCurrent(store) {
+  const { refresh } = await currentCatalogue(store);
+  await refresh?.then(({ done }) => done);
 }
 
 /** A value worked out once for each version of the catalogue. */

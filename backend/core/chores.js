@@ -1,4 +1,5 @@
 import { forgetIdleSessions } from '../accounts/sessions.js';
+import { keepCatalogueCurrent } from '../catalogue/snapshot.js';
 import { expireUnpaidOrders } from '../orders/expiry.js';
 import { reconcilePayments } from '../payments/reconcile.js';
 import { forgetOldPaymentSessions } from '../payments/sessions.js';
@@ -6,6 +7,7 @@ import { HOUR, SECOND } from './time.js';
 
 // Each is safe to run in several processes at once.
 const CHORES = [
+  [keepCatalogueCurrent, SECOND / 4],
   [expireUnpaidOrders, SECOND],
   [reconcilePayments, 5 * SECOND],
   [forgetIdleSessions, HOUR],
