@@ -15,8 +15,9 @@ export const isRoot = process.getuid?.() === 0;
 export async function run(program, args, { cwd = ROOT, env, ...options } = {}) {
   const child = spawn(program, args, { cwd, env: { ...process.env, ...env }, stdio: 'inherit', ...options });
   const [code, signal] = await once(child, 'exit');
-  if (code !== 0)
-    throw new Error(`"${[program, ...args].join(' ')}" ended with ${signal ?? `code ${code}`}.`);
+  if (code === 0) return;
+  const command = [program, ...args].join(' ').replace(/(?<=.{120}).+/s, '…');
+  throw new Error(`"${command}" ended with ${signal ?? `code ${code}`}.`);
 }
 
 export const node = (args, options) => run(process.execPath, args, options);
