@@ -112,7 +112,8 @@ test('the later of two phones is told what changed and keeps its typing', async 
   await otherPhone.put(`/me/addresses/${id}`, { postcode: '8041' });
   await app.tap('Save');
   await app.see('Postcode is now “8041”');
-  await otherPhone.delete(`/me/addresses/${id}`);
+  const deleteOnTheWay = (route) => otherPhone.delete(`/me/addresses/${id}`).then(() => route.continue());
+  await app.page.route('**/api/me/addresses/*', deleteOnTheWay, { times: 1 });
   await app.tap('Save');
   await app.see('Deleted on another phone');
   await app.tap('Save');
@@ -173,6 +174,7 @@ test('email and password change with the current password, which is never stored
   await app.tap('Save');
   await app.see('Password changed');
   expect((await otherPhone.get('/me')).status).toBe(401);
+  await page.waitForURL('**/account');
   await page.reload();
   await app.see('Demo Foreman');
 });

@@ -20,11 +20,7 @@ test('a list sorts, filters, empties and pages', async ({ app, shop }) => {
   await app.tap('Clear filters');
 
   await app.radio('Name').click();
-  await expect(async () => {
-    await app.page.mouse.move(200, 500);
-    await app.page.mouse.wheel(0, 2000);
-    await expect(app.button(/^Wraparound Safety Glasses/)).toBeVisible({ timeout: 200 });
-  }).toPass();
+  await app.scrollTo(app.button(/^Wraparound Safety Glasses/));
 });
 
 test('option values that make no variant are disabled, and a lone value is preselected', async ({

@@ -130,6 +130,10 @@ test('the Shop header changes the fulfilment, and list badges follow it', async 
   await app.tap('Apply');
   await expect(app.button(/^Test LOCAL.*Low stock \(7\)/)).toBeVisible();
   await app.tap(/^Pickup at Timaru\./);
+  await app.pickCentre('Whangārei');
+  await app.see('No products match');
+  await app.tap(/^Pickup at Whangārei\./);
+  await app.scrollTo(app.button(/^Whangārei,/));
   await app.radio(/^Courier/).click();
   await app.see('No products match');
 });
@@ -155,6 +159,10 @@ test('hours are NZ time on a phone in another zone, and respect closed dates', a
   // A Sunday morning, before Auckland's anniversary day.
   const now = '2027-01-31T10:00:00+13:00';
   shop.setClock(now);
+  await shop.load(
+    'centres',
+    ['ALB', 'ONE'].map((code) => ({ code, closed_dates: '2027-02-01' })),
+  );
   await page.clock.setSystemTime(new Date(now));
   await app.open('/centres');
   await expect(app.button(/^Albany,/)).toContainText('Opens Tue 6:30am');

@@ -17,10 +17,13 @@ test('a changed price and a shortfall are flagged, and must be confirmed again',
   await app.addToCart(GLOVE, 5);
   await app.addToCart('BOLT');
   await app.goToCheckout();
-  await app.page.waitForLoadState('networkidle');
   const before = await ordersOf(shop, FOREMAN);
-  await shop.load('catalogue', [{ sku: 'BOLT', price: '20.00' }]);
-  await shop.setStock(GLOVE, { warehouse: 2 });
+  const changeOnTheWay = async (route) => {
+    await shop.load('catalogue', [{ sku: 'BOLT', price: '20.00' }]);
+    await shop.setStock(GLOVE, { warehouse: 2 });
+    await route.continue();
+  };
+  await app.page.route('**/api/orders', changeOnTheWay, { times: 1 });
 
   await app.tap(/^Place order/);
   await app.see('The price was $11.50 and is now $23.00');
@@ -40,6 +43,7 @@ test('an order whose reply is lost, then a restart and another tap, is one order
   const before = await ordersOf(shop, FOREMAN);
   await app.goToCheckout();
   await app.loseNextReply('POST', '/orders');
+  await app.fill({ 'Order reference (optional)': 'Only this job' });
   await app.tap(/^Place order/);
   await app.see('We haven’t heard back about your order');
 
@@ -50,6 +54,7 @@ test('an order whose reply is lost, then a restart and another tap, is one order
   const after = await ordersOf(shop, FOREMAN);
   expect(after.total).toBe(before.total + 1);
   await app.see(after.items[0].number);
+  expect(await app.page.evaluate(() => localStorage.getItem('v1/drafts'))).not.toContain('Only this job');
   await app.open('/cart');
   await app.see('Your cart is empty');
 });

@@ -24,6 +24,14 @@ export function buyerOn(page, shop) {
     tap: (name) => app.button(name).click(),
     see: (text) => expect(app.text(text).first()).toBeVisible(),
 
+    /** Scrolls as a finger would until a row, which a long list may not have drawn yet, is on screen. */
+    scrollTo: (row) =>
+      expect(async () => {
+        await page.mouse.move(200, 500);
+        await page.mouse.wheel(0, 600);
+        await expect(row).toBeInViewport({ timeout: 150 });
+      }).toPass({ intervals: [0], timeout: 60_000 }),
+
     async fill(fields) {
       for (const [label, value] of Object.entries(fields)) await app.field(label).fill(value);
     },

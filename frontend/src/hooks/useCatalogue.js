@@ -4,6 +4,9 @@ import { useFulfilment } from './useCart';
 import { paged } from './paged';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 
+/** Coming back to a long list reads every loaded page again, which is dear on a poor connection. */
+const LIST_FRESH_MS = 30_000;
+
 export const useCategories = () =>
   useQuery({
     queryKey: ['categories'],
@@ -24,6 +27,7 @@ export function useProducts(filters) {
       // The old rows stay while new ones load, unless their badges are for somewhere else.
       placeholderData: (rows, query) => (query?.queryKey[1].centreId === centreId ? rows : undefined),
     }),
+    LIST_FRESH_MS,
   );
 }
 

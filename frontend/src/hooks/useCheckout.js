@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import { paymentMethodsFor } from '#rules/credit';
 import { orderTotals } from '#rules/money';
@@ -15,7 +15,7 @@ import { currentCart, rememberAddress } from '../services/cart';
 import { dropDraft } from '../services/drafts';
 import { placeOrder, rereadStock } from '../services/orders';
 import { queryClient } from '../services/queryClient';
-import { pick } from '../utils/objects';
+import { pick, sameData } from '../utils/objects';
 import { useCartLines, useFulfilment } from './useCart';
 import { useDraftForm } from './useDraftForm';
 
@@ -26,11 +26,12 @@ const ADDRESS_FIELDS = Object.keys(deliveryAddressSchema.shape);
 
 export const useUnansweredOrder = () => useStore(attempts, (state) => state.unanswered.order?.body);
 
+const contactOf = (me) => ({ name: me.name, phone: formatPhone(me.phone), email: me.email });
+
 function startingValues(me) {
-  const remembered = me.addresses.find((address) => address.id === currentCart().addressId);
   return {
-    contact: { name: me.name, phone: formatPhone(me.phone), email: me.email },
-    addressId: (remembered ?? me.addresses[0])?.id ?? TYPED_ADDRESS,
+    contact: contactOf(me),
+    addressId: currentCart().addressId ?? me.addresses[0]?.id ?? TYPED_ADDRESS,
     address: pick(addressValues(), [...ADDRESS_FIELDS, 'label']),
     keepAddress: false,
     reference: '',
@@ -39,7 +40,7 @@ function startingValues(me) {
   };
 }
 
-/** Sends an order, or the unanswered one again, and moves on to its confirmation. */
+/** Sends an order, or the unanswered one again. After a success `sending` stays on while the screen slides away. */
 export function useOrderSender() {
   const navigation = useNavigation();
   const [changes, setChanges] = useState([]);
@@ -48,14 +49,19 @@ export function useOrderSender() {
     setSending(true);
     try {
       const order = await placeOrder(body);
+      rememberAddress(null);
       dropDraft(FORM);
       forgetAttempt(ADDRESS_ATTEMPT);
       showConfirmation(navigation, order.id);
     } catch (error) {
+      setSending(false);
       if (error.code === 'payment_pending')
         return navigation.navigate('Order', { orderId: error.body.orderId, unpaidFirst: true });
       if (error.code === 'lines_changed') {
-        const news = error.body.changedLines;
+        const news = error.body.changedLines.map((change) => ({
+          ...change,
+          sentCents: body.lines.find((line) => line.variantId === change.variantId).unitCents,
+        }));
         setChanges((earlier) => [
           ...earlier.filter((old) => !news.some((it) => it.variantId === old.variantId)),
           ...news,
@@ -66,8 +72,6 @@ export function useOrderSender() {
         ['me', 'store'].forEach((kind) => queryClient.invalidateQueries({ queryKey: [kind] }));
       }
       throw error;
-    } finally {
-      setSending(false);
     }
   }
   return { send, sending, changes };
@@ -83,10 +87,9 @@ export function useCheckout(me, supplier, sender) {
   const [seen] = useState(() => new Map(cart.lines.map((line) => [line.variantId, line.unitCents])));
   const [saved] = useState(() => ({ values: startingValues(me) }));
   const lines = cart.lines.map((line) => {
-    const seenCents = seen.get(line.variantId) ?? line.unitCents;
-    const unitCents =
-      sender.changes.find((change) => change.variantId === line.variantId)?.unitCents ?? seenCents;
-    return { ...line, unitCents, wasCents: unitCents === seenCents ? undefined : seenCents };
+    const change = sender.changes.find(({ variantId }) => variantId === line.variantId);
+    const unitCents = change?.unitCents ?? seen.get(line.variantId) ?? line.unitCents;
+    return { ...line, unitCents, wasCents: change?.sentCents === unitCents ? undefined : change?.sentCents };
   });
   const methods = paymentMethodsFor(me, supplier);
   const methodOf = (values) => (methods.includes(values.paymentMethod) ? values.paymentMethod : methods[0]);
@@ -99,10 +102,7 @@ export function useCheckout(me, supplier, sender) {
   }
 
   async function addressFor({ addressId, address }, setValue) {
-    if (addressId) {
-      rememberAddress(addressId);
-      return me.addresses.find((known) => known.id === addressId);
-    }
+    if (addressId) return me.addresses.find((known) => known.id === addressId);
     if (!address.label) return address;
     const kept = await addAddress(ADDRESS_ATTEMPT, address);
     setValue('addressId', kept.id);
@@ -120,6 +120,15 @@ export function useCheckout(me, supplier, sender) {
     });
   }
   const form = useDraftForm({ name: FORM, schema, saved, onSubmit });
+
+  // A saved profile shows first, and a fresher one may follow.
+  const followProfile = useEffectEvent(() =>
+    form.rebase({ values: { ...form.base.values, contact: contactOf(me) } }),
+  );
+  const profileMoved = !sameData(form.base.values.contact, contactOf(me));
+  useEffect(() => {
+    if (profileMoved) followProfile();
+  }, [profileMoved]);
 
   const { addressId } = form.values;
   const addressGone =

@@ -15,11 +15,14 @@ import { useAction } from './useAction';
  */
 export function useDraftForm({ name, schema, saved, onSubmit }) {
   const [draft] = useState(() => (name ? readDraft(name) : undefined));
-  const [base, setBase] = useState(draft?.base ?? saved);
+  const [base, setBase] = useState(draft && saved.revision !== undefined ? draft.base : saved);
   const [finished, setFinished] = useState(false);
   const [inputs] = useState(() => new Map());
   const form = useForm({
-    defaultValues: { ...base.values, ...draft?.values },
+    defaultValues: {
+      ...base.values,
+      ...(draft && pick(draft.values, changedKeys(draft.base.values, draft.values))),
+    },
     resolver: (values, ...rest) =>
       zodResolver(typeof schema === 'function' ? schema(values) : schema)(values, ...rest),
     shouldFocusError: false,

@@ -1,17 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useConfirm } from '../context/confirm';
 import { useToast } from '../context/toast';
 import { changedKeys, pick, sameData } from '../utils/objects';
 import { useDraftForm } from './useDraftForm';
+import { useLeaveGuard } from './useLeaveGuard';
 import { useOnline } from './useOnline';
-
-const DISCARD = {
-  title: 'Discard your changes?',
-  message: 'What you typed has not been saved.',
-  action: 'Discard changes',
-  cancel: 'Keep editing',
-};
 
 /**
  * A form that saves, confirms and goes back, and asks before it is left with unsaved changes.
@@ -21,7 +14,6 @@ const DISCARD = {
  */
 export function useEditForm({ name, schema, record, toValues, save, done, sendsUnchanged }) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const toast = useToast();
   const online = useOnline();
   const [conflict, setConflict] = useState(null);
@@ -55,11 +47,7 @@ export function useEditForm({ name, schema, record, toValues, save, done, sendsU
     if (isBehind) catchUp();
   }, [isBehind]);
 
-  usePreventRemove(form.dirty, async ({ data }) => {
-    if (!(await confirm(DISCARD))) return;
-    form.finish();
-    navigation.dispatch(data.action);
-  });
+  useLeaveGuard(form);
 
   const leave = useEffectEvent(() => navigation.isFocused() && navigation.goBack());
   useEffect(() => {

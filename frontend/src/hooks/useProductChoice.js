@@ -52,6 +52,7 @@ export function useProductChoice(product, firstVariantId) {
     variant,
     unchosen,
     levels,
+    needs: levels ? [{ qty: wanted, levels }] : [],
     available,
     fulfilment,
     wanted,

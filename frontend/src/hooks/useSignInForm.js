@@ -4,7 +4,7 @@ import { startSession } from '../services/session';
 import { useDraftForm } from './useDraftForm';
 
 /** A form that ends in a session. `request(parsed)` resolves with `{ token, user }`. */
-export function useSignInForm({ name, schema, values, request }) {
+export function useSignInForm({ schema, values, request }) {
   const navigation = useNavigation();
   const { params } = useRoute();
   async function onSubmit(parsed, { finish }) {
@@ -13,5 +13,5 @@ export function useSignInForm({ name, schema, values, request }) {
     const { cartKept } = await startSession(reply);
     leaveSignIn(navigation, cartKept ? params?.then : undefined);
   }
-  return useDraftForm({ name, schema, saved: { values }, onSubmit });
+  return useDraftForm({ schema, saved: { values }, onSubmit });
 }

@@ -25,7 +25,11 @@ const RECORDS = {
     unconfirmed: cart.nullable().default(null),
     leftOut: z.array(z.string()).default([]),
   }),
-  drafts: z.object({ forms: byName({ values: z.looseObject({}) }).default({}) }),
+  drafts: z.object({
+    forms: byName({ values: z.looseObject({}), base: z.looseObject({ values: z.looseObject({}) }) }).default(
+      {},
+    ),
+  }),
   attempts: z.object({ unanswered: byName({ key: z.string(), body: z.looseObject({}) }).default({}) }),
   searches: z.object({ recent: z.array(z.string()).default([]) }),
 };

@@ -19,7 +19,7 @@ const SAVED_PAGES = 3;
 const SAVE_AFTER_MS = 300;
 
 const queries = queryClient.getQueryCache();
-/** For each kind, entry sizes by query hash, least recently viewed first. */
+/** For each kind, the bytes `used` and entry `sizes` by query hash, least recently viewed first. */
 const shelves = new Map();
 const changed = new Set();
 let timer;
@@ -28,15 +28,15 @@ const bytesOf = (hash, text) => new TextEncoder().encode(hash + text).length;
 
 function shelve(query, bytes) {
   const [kind] = query.queryKey;
-  const sizes = shelves.get(kind) ?? new Map();
-  shelves.set(kind, sizes);
-  sizes.delete(query.queryHash);
-  sizes.set(query.queryHash, bytes);
-  let used = [...sizes.values()].reduce((sum, size) => sum + size, 0);
-  for (const [hash, size] of sizes) {
-    if (used <= BUDGET_BYTES[kind]) break;
-    used -= size;
-    sizes.delete(hash);
+  if (!shelves.has(kind)) shelves.set(kind, { sizes: new Map(), used: 0 });
+  const shelf = shelves.get(kind);
+  shelf.used += bytes - (shelf.sizes.get(query.queryHash) ?? 0);
+  shelf.sizes.delete(query.queryHash);
+  shelf.sizes.set(query.queryHash, bytes);
+  for (const [hash, size] of shelf.sizes) {
+    if (shelf.used <= BUDGET_BYTES[kind]) break;
+    shelf.used -= size;
+    shelf.sizes.delete(hash);
     cacheShelf.remove(hash);
     if (queries.get(hash)?.getObserversCount() === 0) queries.remove(queries.get(hash));
   }
@@ -100,7 +100,7 @@ export function keepCacheSaved() {
 export function forgetCached(kinds = Object.keys(BUDGET_BYTES)) {
   for (const kind of kinds) {
     queryClient.removeQueries({ queryKey: [kind] });
-    for (const hash of shelves.get(kind)?.keys() ?? []) cacheShelf.remove(hash);
+    for (const hash of shelves.get(kind)?.sizes.keys() ?? []) cacheShelf.remove(hash);
     shelves.delete(kind);
   }
 }

@@ -127,3 +127,13 @@ test('a 401 at Checkout returns to Sign in, then to Checkout with its typing', a
   await see('Order placed');
   await see('Job 99');
 });
+
+test('a half-filled Checkout keeps its typing but follows the profile', async () => {
+  await launchAs(FOREMAN, gloveLink('L'));
+  await buyThrough(1);
+  await fill({ 'Order reference (optional)': 'Job 99' });
+  await standIn.onAnotherPhone(FOREMAN, 'updateMe', { phone: '0800 123 456' });
+  await restart('checkout');
+  expect(await screen.findByDisplayValue('0800 123 456')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Job 99')).toBeOnTheScreen();
+});

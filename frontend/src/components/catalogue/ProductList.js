@@ -4,7 +4,9 @@ import { counted } from '#rules/text';
 import { useProducts } from '../../hooks/useCatalogue';
 import { useSheet } from '../../hooks/useSheet';
 import { FulfilmentButton } from '../centres/FulfilmentButton';
+import { FulfilmentSheet } from '../centres/FulfilmentSheet';
 import { PagedList } from '../layout/PagedList';
+import { SheetSlot } from '../layout/SheetSlot';
 import { EmptyState, Loaded } from '../layout/States';
 import { Chip, ChipGroup } from '../ui/Chip';
 import { Column, Row } from '../ui/Stack';
@@ -24,6 +26,7 @@ export function ProductList({ categoryId, q, onOpen, onClear }) {
   const [sort, setSort] = useState('relevance');
   const [filters, setFilters] = useState(NO_FILTERS);
   const sheet = useSheet();
+  const centres = useSheet();
   const query = useProducts({ categoryId, q, sort, ...filters });
   const applied = Object.values(filters).filter(Boolean).length;
   const first = query.data?.pages[0];
@@ -48,7 +51,7 @@ export function ProductList({ categoryId, q, onOpen, onClear }) {
     <Column>
       <ChipGroup label="Sort by" options={SORTS} value={sort} onChange={setSort} />
       <Row spread wrap>
-        <FulfilmentButton tone="brand" />
+        <FulfilmentButton tone="brand" onPress={centres.open} />
         <Chip
           icon="options-outline"
           label={applied ? `Filters (${applied})` : 'Filters'}
@@ -81,14 +84,17 @@ export function ProductList({ categoryId, q, onOpen, onClear }) {
       <Loaded query={query} otherwise={otherwise} heights={[44, 104, 104, 104, 104]}>
         {() => <PagedList query={query} header={header} empty={empty} renderItem={renderItem} />}
       </Loaded>
-      {sheet.isOpen && (
+      <SheetSlot sheet={sheet}>
         <FilterSheet
           filters={filters}
           brands={first?.brands ?? []}
           onApply={setFilters}
           onClose={sheet.close}
         />
-      )}
+      </SheetSlot>
+      <SheetSlot sheet={centres}>
+        <FulfilmentSheet onClose={centres.close} />
+      </SheetSlot>
     </>
   );
 }

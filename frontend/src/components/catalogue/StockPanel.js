@@ -1,24 +1,16 @@
-import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 import { suggestCentre } from '#rules/centres';
-import { variantTitle } from '#rules/options';
 import { counted, groupThousands } from '#rules/text';
-import { textWidth } from '../../constants/fonts';
 import { useCentreRows } from '../../hooks/useCentreRows';
 import { useNow } from '../../hooks/useNow';
-import { useSheet } from '../../hooks/useSheet';
 import { useHere } from '../../hooks/useSteadyPosition';
 import { useCentres } from '../../hooks/useStock';
 import { freshnessText } from '../centres/CentreListStatus';
-import { CentreSheet } from '../centres/CentreSheet';
 import { placeText } from '../centres/describeCentre';
 import { Button } from '../ui/Button';
 import { Card, Fact } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { Column, Row } from '../ui/Stack';
-import { Stepper } from '../ui/Stepper';
+import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { OptionPicker } from './OptionPicker';
 
 const quantityText = (qty) => (qty === undefined ? 'Unknown' : `${groupThousands(qty)} available`);
 
@@ -36,10 +28,10 @@ function elsewhereText(centres, wanted, here) {
   return `In stock at ${counted(stocked, 'centre')}${enough}`;
 }
 
-function Figures({ buying, needs }) {
+function Figures({ buying }) {
   const here = useHere();
   const now = useNow();
-  const centres = useCentreRows(useCentres().data, here, needs);
+  const centres = useCentreRows(useCentres().data, here, buying.needs);
   const { fulfilment, levels } = buying;
   return (
     <>
@@ -63,50 +55,20 @@ function Figures({ buying, needs }) {
 }
 
 /** Where the chosen variant is, and the way into the full list of centres. */
-export function StockPanel({ product, buying, onRefresh }) {
-  const sheet = useSheet();
-  const { variant, levels, wanted, unchosen } = buying;
-  const needs = useMemo(() => (levels ? [{ qty: wanted, levels }] : []), [levels, wanted]);
-  const intro = () => (
-    <Column>
-      <Row spread wrap>
-        <Column gap={null} style={styles.wanted}>
-          <Text kind="strong">
-            {variant ? variantTitle({ ...variant, name: product.name }) : product.name}
-          </Text>
-          <Text kind="note" tone="muted">
-            {unchosen ? `Choose a ${unchosen} to see stock` : 'How many do you need?'}
-          </Text>
-        </Column>
-        <Stepper label="Quantity needed" qty={wanted} onAsk={buying.want} />
-      </Row>
-      <OptionPicker inline product={product} choice={buying.choice} onChoose={buying.choose} />
-    </Column>
-  );
+export function StockPanel({ buying, onCheckCentres }) {
   return (
     <Card title="Stock">
-      {variant ? (
-        <Figures buying={buying} needs={needs} />
+      {buying.variant ? (
+        <Figures buying={buying} />
       ) : (
-        <Text tone="muted">Choose a {unchosen} to see stock.</Text>
+        <Text tone="muted">Choose a {buying.unchosen} to see stock.</Text>
       )}
       <Button
         kind="outline"
         icon="storefront-outline"
         label="Check trade centre stock"
-        onPress={sheet.open}
+        onPress={onCheckCentres}
       />
-      {sheet.isOpen && (
-        <CentreSheet
-          title="Trade centre stock"
-          needs={needs}
-          intro={intro}
-          onRefresh={onRefresh}
-          onClose={sheet.close}
-        />
-      )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ wanted: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(110) } });

@@ -1,4 +1,5 @@
 import { TYPED_ADDRESS } from '../../hooks/useCheckout';
+import { rememberAddress } from '../../services/cart';
 import { addressText } from '../../utils/format';
 import { AddressFields, AddressLabelField, addressValues } from '../forms/AddressFields';
 import { Button } from '../ui/Button';
@@ -11,9 +12,13 @@ import { Column } from '../ui/Stack';
 export function AddressChoice({ form, addresses, gone }) {
   const { addressId, keepAddress } = form.values;
   const chosen = addresses.find((address) => address.id === addressId);
+  function choose(id) {
+    form.setValue('addressId', id);
+    rememberAddress(id === TYPED_ADDRESS ? null : id);
+  }
   function editChosen() {
     form.setValue('address', { ...addressValues(chosen), label: '' });
-    form.setValue('addressId', TYPED_ADDRESS);
+    choose(TYPED_ADDRESS);
   }
   const option = (id, icon, title, note) => (
     <ChoiceCard
@@ -22,7 +27,7 @@ export function AddressChoice({ form, addresses, gone }) {
       title={title}
       note={note}
       checked={id === addressId}
-      onPress={() => form.setValue('addressId', id)}
+      onPress={() => choose(id)}
     />
   );
   return (

@@ -11,7 +11,7 @@ import { Field } from '../forms/Field';
 import { OfflineReason } from '../forms/FormPage';
 import { PinnedBar } from '../layout/Screen';
 import { Scroller } from '../layout/Scroller';
-import { EmptyState } from '../layout/States';
+import { EmptyState, Skeleton } from '../layout/States';
 import { Button } from '../ui/Button';
 import { Card, Section } from '../ui/Card';
 import { Notice } from '../ui/Notice';
@@ -48,6 +48,7 @@ export function CheckoutForm({ me, supplier, sender, earlierError }) {
   const checkout = useCheckout(me, supplier, sender);
   const { form, lines, totals } = checkout;
   if (lines.length === 0) {
+    if (sender.sending) return <Skeleton />;
     return (
       <EmptyState
         icon="cart-outline"

@@ -10,6 +10,7 @@ import { showTab } from '../../navigation/moves';
 import { reorder } from '../../services/orders';
 import { OfflineReason } from '../forms/FormPage';
 import { PinnedBar } from '../layout/Screen';
+import { SheetSlot } from '../layout/SheetSlot';
 import { Button } from '../ui/Button';
 import { Failure, Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
@@ -69,7 +70,9 @@ export function Reorder({ order }) {
         disabled={!online}
         onPress={action.run}
       />
-      {sheet.isOpen && <Report results={results} onClose={sheet.close} />}
+      <SheetSlot sheet={sheet}>
+        <Report results={results} onClose={sheet.close} />
+      </SheetSlot>
     </PinnedBar>
   );
 }

@@ -1,22 +1,29 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '#rules/limits';
 import { ENQUIRY_TOPICS, enquirySchema } from '#rules/schemas/order';
 import { groupThousands } from '#rules/text';
+import { CentreDirectory } from '../../components/centres/CentreDirectory';
 import { Field } from '../../components/forms/Field';
 import { FormPage } from '../../components/forms/FormPage';
 import { SignedInOnly } from '../../components/layout/SignedInOnly';
-import { Card, RowsCard } from '../../components/ui/Card';
+import { Card } from '../../components/ui/Card';
 import { ChipGroup } from '../../components/ui/Chip';
-import { MenuRow } from '../../components/ui/MenuRow';
+import { SPACE } from '../../constants/theme';
 import { useEditForm } from '../../hooks/useEditForm';
 import { sendEnquiry } from '../../services/account';
 
 const FORM = 'enquiry';
+const VIEWS = [
+  { value: 'message', label: 'Write to us', icon: 'chatbubble-outline' },
+  { value: 'centres', label: 'Centres and hours', icon: 'storefront-outline' },
+];
 const TOPICS = ENQUIRY_TOPICS.map((value) => ({
   value,
   label: value.replace(/^./, (first) => first.toUpperCase()),
 }));
 
-function Contact({ navigation, route }) {
+function Contact({ route }) {
   const form = useEditForm({
     name: FORM,
     schema: enquirySchema,
@@ -24,17 +31,9 @@ function Contact({ navigation, route }) {
     save: (enquiry) => sendEnquiry(FORM, enquiry),
     done: 'Message sent. We will be in touch.',
   });
-  return (
+  const [view, setView] = useState('message');
+  const message = (
     <FormPage form={form} action="Send message">
-      <RowsCard>
-        <MenuRow
-          icon="storefront-outline"
-          tone="moving"
-          title="Trade centres"
-          note="Hours, addresses and phone numbers"
-          onPress={() => navigation.navigate('Centres')}
-        />
-      </RowsCard>
       <Card title="Send us a message">
         <ChipGroup
           label="Topic"
@@ -53,8 +52,18 @@ function Contact({ navigation, route }) {
       </Card>
     </FormPage>
   );
+  return (
+    <>
+      <View style={styles.views}>
+        <ChipGroup label="How to reach us" fill options={VIEWS} value={view} onChange={setView} />
+      </View>
+      {view === 'message' ? message : <CentreDirectory />}
+    </>
+  );
 }
 
 export function ContactScreen(props) {
   return <SignedInOnly title="Contact us">{() => <Contact {...props} />}</SignedInOnly>;
 }
+
+const styles = StyleSheet.create({ views: { paddingHorizontal: SPACE.md, paddingTop: SPACE.md } });

@@ -4,6 +4,7 @@ import { FormPage } from '../../components/forms/FormPage';
 import { NEW_PASSWORD_HINT, ProfileFields, TradingNumberField } from '../../components/forms/ProfileFields';
 import { Screen } from '../../components/layout/Screen';
 import { Card, Section } from '../../components/ui/Card';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSignInForm } from '../../hooks/useSignInForm';
 import { server } from '../../services/server';
 
@@ -11,6 +12,7 @@ const BLANK = { name: '', phone: '', company: '', email: '', password: '', tradi
 
 export function RegisterScreen() {
   const form = useSignInForm({ schema: registerSchema, values: BLANK, request: server.register });
+  useLeaveGuard(form);
   return (
     <Screen title="Register">
       <FormPage form={form} action="Create account">

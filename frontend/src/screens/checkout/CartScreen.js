@@ -9,6 +9,7 @@ import { FulfilmentSheet } from '../../components/centres/FulfilmentSheet';
 import { UNANSWERED_TITLE } from '../../components/checkout/UnansweredOrder';
 import { Screen } from '../../components/layout/Screen';
 import { pageStyles, Scroller } from '../../components/layout/Scroller';
+import { SheetSlot } from '../../components/layout/SheetSlot';
 import { EmptyState } from '../../components/layout/States';
 import { Notice } from '../../components/ui/Notice';
 import { Column } from '../../components/ui/Stack';
@@ -73,7 +74,9 @@ export function CartScreen({ navigation }) {
         unanswered={unanswered}
         total={totals && !unanswered && formatMoney(totals.totalCents)}
       />
-      {sheet.isOpen && <FulfilmentSheet onClose={sheet.close} />}
+      <SheetSlot sheet={sheet}>
+        <FulfilmentSheet onClose={sheet.close} />
+      </SheetSlot>
     </Screen>
   );
 }

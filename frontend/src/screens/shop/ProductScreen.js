@@ -8,9 +8,11 @@ import { AddToCartBar } from '../../components/catalogue/AddToCartBar';
 import { Gallery } from '../../components/catalogue/Gallery';
 import { OptionPicker } from '../../components/catalogue/OptionPicker';
 import { ProductFacts } from '../../components/catalogue/ProductFacts';
+import { ProductStockSheet } from '../../components/catalogue/ProductStockSheet';
 import { StockPanel } from '../../components/catalogue/StockPanel';
 import { Screen } from '../../components/layout/Screen';
 import { pageStyles, Scroller } from '../../components/layout/Scroller';
+import { SheetSlot } from '../../components/layout/SheetSlot';
 import { EmptyState, Loaded } from '../../components/layout/States';
 import { StockBadge } from '../../components/ui/Badge';
 import { IconButton } from '../../components/ui/Button';
@@ -23,6 +25,7 @@ import { useProduct } from '../../hooks/useCatalogue';
 import { useProductChoice } from '../../hooks/useProductChoice';
 import { refetchAll } from '../../hooks/useRefetchOnFocus';
 import { useSettled } from '../../hooks/useSettled';
+import { useSheet } from '../../hooks/useSheet';
 import { useStockRead } from '../../hooks/useStock';
 import { showTab } from '../../navigation/moves';
 
@@ -58,6 +61,7 @@ function Heading({ product, buying: { variant, available, fulfilment } }) {
 }
 
 function Product({ product, variantId, onRefresh }) {
+  const sheet = useSheet();
   const settled = useSettled();
   const buying = useProductChoice(product, variantId);
   return (
@@ -69,11 +73,14 @@ function Product({ product, variantId, onRefresh }) {
             <Heading product={product} buying={buying} />
             <OptionPicker product={product} choice={buying.choice} onChoose={buying.choose} />
           </Card>
-          <StockPanel product={product} buying={buying} onRefresh={onRefresh} />
+          <StockPanel buying={buying} onCheckCentres={sheet.open} />
           {settled && <ProductFacts product={product} />}
         </View>
       </Scroller>
       <AddToCartBar buying={buying} />
+      <SheetSlot sheet={sheet}>
+        <ProductStockSheet product={product} buying={buying} onRefresh={onRefresh} onClose={sheet.close} />
+      </SheetSlot>
     </>
   );
 }

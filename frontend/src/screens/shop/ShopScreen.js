@@ -1,7 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { FulfilmentButton } from '../../components/centres/FulfilmentButton';
+import { FulfilmentSheet } from '../../components/centres/FulfilmentSheet';
 import { Band, Screen } from '../../components/layout/Screen';
 import { Scroller } from '../../components/layout/Scroller';
+import { SheetSlot } from '../../components/layout/SheetSlot';
 import { EmptyState, Loaded } from '../../components/layout/States';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
@@ -14,10 +16,12 @@ import { RADIUS, SPACE } from '../../constants/theme';
 import { useColours } from '../../context/theme';
 import { useMe, useSupplier } from '../../hooks/useAccount';
 import { childrenOf, useCategories } from '../../hooks/useCatalogue';
+import { useSheet } from '../../hooks/useSheet';
 import { openCategory } from '../../navigation/moves';
 
 function Greeting({ onSearch }) {
   const me = useMe().data;
+  const sheet = useSheet();
   const backgroundColor = useColours().brandOverlay;
   return (
     <Band>
@@ -25,7 +29,7 @@ function Greeting({ onSearch }) {
         <Text kind="hero" tone="onBrand" heading={1} frame numberOfLines={2} style={styles.greeting}>
           {me ? `Kia ora, ${me.name.split(' ')[0]}` : 'Kia ora'}
         </Text>
-        <FulfilmentButton tone="onBrand" />
+        <FulfilmentButton tone="onBrand" onPress={sheet.open} />
         <Tap label="Search products" onPress={onSearch} style={[styles.search, { backgroundColor }]}>
           <Icon name="search-outline" tone="onBrand" />
           <Text kind="input" tone="onBrand" frame>
@@ -33,6 +37,9 @@ function Greeting({ onSearch }) {
           </Text>
         </Tap>
       </Column>
+      <SheetSlot sheet={sheet}>
+        <FulfilmentSheet onClose={sheet.close} />
+      </SheetSlot>
     </Band>
   );
 }
