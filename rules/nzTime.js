@@ -23,7 +23,7 @@ function offsetAt(ms) {
 }
 
 /** A Date whose UTC fields read as the clock on a wall in NZ. */
-export function wallClock(time) {
+function wallClock(time) {
   const ms = new Date(time).getTime();
   return new Date(ms + offsetAt(ms));
 }
