@@ -34,6 +34,10 @@ export default defineConfig([
     ),
   },
   {
+    files: ['frontend/src/hooks/**'],
+    rules: forbid('Hooks sit below screens.', '**/screens/**', '**/components/**'),
+  },
+  {
     files: ['frontend/testing/**', 'frontend/**/*.test.js', 'frontend/*.config.js'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },

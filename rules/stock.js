@@ -1,5 +1,6 @@
 // A quantity of `undefined` has not been read. It is unknown, never zero.
 import { LIMITS } from './limits.js';
+import { groupThousands } from './text.js';
 
 export const LOW_STOCK_BELOW = 10;
 
@@ -26,6 +27,14 @@ export function roomFor(available, inCart = 0) {
 export function stepTo(wanted, current, cap) {
   const ceiling = Math.max(cap, current, 1);
   return { qty: Math.max(1, Math.min(wanted, ceiling)), capped: wanted > ceiling };
+}
+
+/** Why no more can be added. `where` is "by courier" or "at Hornby". */
+export function capMessage({ available, inCart = 0, where }) {
+  if (available === 0) return `Out of stock ${where}`;
+  if (available === undefined || available >= LIMITS.qty)
+    return `One line holds at most ${groupThousands(LIMITS.qty)}`;
+  return `Only ${groupThousands(available)} available ${where}${inCart ? `, with ${inCart} in your cart` : ''}`;
 }
 
 /** Why a variant `{ active, priceCents }` cannot be sold as the line asks, or null when it can. */

@@ -2,21 +2,12 @@ import { useState } from 'react';
 import { hasRoomForLine } from '#rules/cart';
 import { LIMITS } from '#rules/limits';
 import { canChoose, chosenVariant, unchosenOptions, withLoneValues } from '#rules/options';
-import { qtyFor, roomFor, stepTo } from '#rules/stock';
-import { groupThousands } from '#rules/text';
+import { capMessage, qtyFor, roomFor, stepTo } from '#rules/stock';
 import { addToCart, currentCart } from '../services/cart';
 import { listed } from '../utils/format';
 import { successTap } from '../utils/haptics';
 import { useNamedFulfilment, useQtyInCart } from './useCart';
 import { useLevels } from './useStock';
-
-/** Why no more can be added. */
-export function capMessage({ available, inCart = 0, where }) {
-  if (available === 0) return `Out of stock ${where}`;
-  if (available === undefined || available >= LIMITS.qty)
-    return `One line holds at most ${groupThousands(LIMITS.qty)}`;
-  return `Only ${groupThousands(available)} available ${where}${inCart ? `, with ${inCart} in your cart` : ''}`;
-}
 
 /**
  * What the buyer has chosen on a product's page. `wanted` is what they asked for, which the centre list

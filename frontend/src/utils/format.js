@@ -1,8 +1,5 @@
 import { Linking } from 'react-native';
 
-export const addressText = ({ line1, line2, suburb, city, postcode }) =>
-  [line1, line2, suburb !== city && suburb, `${city} ${postcode}`].filter(Boolean).join(', ');
-
 /** The first letters of the first and last words. Spread, so that no character is cut in half. */
 export function initialsOf(name) {
   const letters = name.split(/\s+/).map(([first]) => first);

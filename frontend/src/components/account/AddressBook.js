@@ -5,7 +5,7 @@ import { useToast } from '../../context/toast';
 import { useAction } from '../../hooks/useAction';
 import { useOnline } from '../../hooks/useOnline';
 import { deleteAddress, updateAddress } from '../../services/account';
-import { addressText } from '../../utils/format';
+import { addressText } from '../../utils/address';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

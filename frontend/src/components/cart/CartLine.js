@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { shortfallText } from '#rules/centres';
-import { roomFor, stepTo } from '#rules/stock';
-import { capMessage } from '../../hooks/useProductChoice';
+import { capMessage, roomFor, stepTo } from '#rules/stock';
 import { setQty } from '../../services/cart';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

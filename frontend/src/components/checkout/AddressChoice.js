@@ -1,7 +1,7 @@
 import { TYPED_ADDRESS } from '../../hooks/useCheckout';
 import { rememberAddress } from '../../services/cart';
-import { addressText } from '../../utils/format';
-import { AddressFields, AddressLabelField, addressValues } from '../forms/AddressFields';
+import { addressText, addressValues } from '../../utils/address';
+import { AddressFields, AddressLabelField } from '../forms/AddressFields';
 import { Button } from '../ui/Button';
 import { Card, Section } from '../ui/Card';
 import { Checkbox, ChoiceCard } from '../ui/Choice';

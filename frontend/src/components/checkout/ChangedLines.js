@@ -1,6 +1,6 @@
 import { formatPrice } from '#rules/money';
+import { capMessage } from '#rules/stock';
 import { useNamedFulfilment } from '../../hooks/useCart';
-import { capMessage } from '../../hooks/useProductChoice';
 import { setQty } from '../../services/cart';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';

@@ -1,16 +1,5 @@
+import { ADDRESS_LABELS } from '../../utils/address';
 import { Field } from './Field';
-
-export const ADDRESS_LABELS = {
-  label: 'Label',
-  line1: 'Street address',
-  line2: 'Unit, gate or building',
-  suburb: 'Suburb or RD number',
-  city: 'Town or city',
-  postcode: 'Postcode',
-};
-
-export const addressValues = (address) =>
-  Object.fromEntries(Object.keys(ADDRESS_LABELS).map((name) => [name, address?.[name] ?? '']));
 
 /** The address form of both the address book and Checkout, where the fields sit under a `prefix`. */
 export function AddressFields({ form, prefix = '', last }) {

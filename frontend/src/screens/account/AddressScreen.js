@@ -1,11 +1,6 @@
 import { useState } from 'react';
 import { addressSchema } from '#rules/schemas/account';
-import {
-  ADDRESS_LABELS,
-  AddressFields,
-  AddressLabelField,
-  addressValues,
-} from '../../components/forms/AddressFields';
+import { AddressFields, AddressLabelField } from '../../components/forms/AddressFields';
 import { FormPage } from '../../components/forms/FormPage';
 import { SignedInOnly } from '../../components/layout/SignedInOnly';
 import { Card } from '../../components/ui/Card';
@@ -13,6 +8,7 @@ import { Checkbox } from '../../components/ui/Choice';
 import { Notice } from '../../components/ui/Notice';
 import { useEditForm } from '../../hooks/useEditForm';
 import { addAddress, updateAddress } from '../../services/account';
+import { ADDRESS_LABELS, addressValues } from '../../utils/address';
 
 const LABELS = { ...ADDRESS_LABELS, isDefault: 'Default address' };
 

@@ -1,0 +1,14 @@
+export const ADDRESS_LABELS = {
+  label: 'Label',
+  line1: 'Street address',
+  line2: 'Unit, gate or building',
+  suburb: 'Suburb or RD number',
+  city: 'Town or city',
+  postcode: 'Postcode',
+};
+
+export const addressValues = (address) =>
+  Object.fromEntries(Object.keys(ADDRESS_LABELS).map((name) => [name, address?.[name] ?? '']));
+
+export const addressText = ({ line1, line2, suburb, city, postcode }) =>
+  [line1, line2, suburb !== city && suburb, `${city} ${postcode}`].filter(Boolean).join(', ');
