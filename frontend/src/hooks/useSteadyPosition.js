@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { position, refreshPosition } from '../services/position';
 
 export const useHere = () => useStore(position, (state) => state.here);
@@ -9,7 +10,10 @@ export const useHere = () => useStore(position, (state) => state.here);
  * arrives waits for their tap (`sort`), so that rows never move under a finger. Losing permission applies at once.
  */
 export function useSteadyPosition() {
-  const { here, locating, problem } = useStore(position);
+  const { here, locating, problem } = useStore(
+    position,
+    useShallow((state) => state),
+  );
   const [held, setHeld] = useState(null);
   useEffect(() => {
     refreshPosition();

@@ -15,7 +15,7 @@ export function PagedList({ query, renderItem, header, empty }) {
       data={rows}
       keyExtractor={(row) => row.id}
       renderItem={renderItem}
-      initialNumToRender={6}
+      initialNumToRender={5}
       maxToRenderPerBatch={6}
       windowSize={9}
       keyboardShouldPersistTaps="handled"
