@@ -79,6 +79,7 @@ test('typing outlives a server error, no signal, a restart and a 401', async ({ 
   await app.regainSignal();
   await page.reload();
   await expect(app.field('Name')).toHaveValue('Still Here');
+  await app.see('We kept what you typed earlier');
   await page.waitForLoadState('networkidle');
 
   const otherPhone = await shop.as(FOREMAN);

@@ -37,6 +37,7 @@ export async function tour(app, look) {
   await at('product-unchosen', 'Choose a size first');
   await app.radio('L').click();
   await app.field('Quantity').fill('12');
+  await app.field('Quantity').blur();
   await at('product', /Nearest with 12/);
   await app.tap('Check trade centre stock');
   await at('centre-stock', 'Only 4 of the 12 you need');

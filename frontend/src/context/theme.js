@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, useColorScheme } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useColorScheme, View } from 'react-native';
 import { PALETTES } from '../constants/theme';
 
 const Look = createContext({ colours: PALETTES.light, still: false });
@@ -14,7 +14,11 @@ export function LookProvider({ children }) {
     return () => listener?.remove();
   }, []);
   const look = useMemo(() => ({ colours, still }), [colours, still]);
-  return <Look value={look}>{children}</Look>;
+  return (
+    <Look value={look}>
+      <View style={{ flex: 1, backgroundColor: colours.page }}>{children}</View>
+    </Look>
+  );
 }
 
 export const useColours = () => useContext(Look).colours;

@@ -79,6 +79,7 @@ export function useDraftForm({ name, schema, saved, onSubmit }) {
     values,
     base,
     dirty,
+    restored: dirty && Boolean(draft),
     finished,
     finish,
     rebase,

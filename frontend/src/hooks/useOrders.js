@@ -14,16 +14,19 @@ export const useOrders = (filters) =>
 /** One order. A payment's result is learnt by reading the order, so an unpaid one is read every few seconds. */
 export function useOrder(id) {
   const client = useQueryClient();
-  const fromList = () =>
+  // A list that holds the order opens it at once, offline too.
+  const inList = (list) => list?.pages.flatMap((page) => page.items).find((order) => order.id === id);
+  const listed = () =>
     client
-      .getQueriesData({ queryKey: ['orders'] })
-      .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
-      .find((order) => order.id === id);
+      .getQueryCache()
+      .findAll({ queryKey: ['orders'] })
+      .find((query) => inList(query.state.data))?.state;
   return useRefetchOnFocus(
     useQuery({
       queryKey: ['order', id],
       queryFn: () => server.getOrder(id),
-      initialData: fromList,
+      initialData: () => inList(listed()?.data),
+      initialDataUpdatedAt: () => listed()?.dataUpdatedAt,
       refetchInterval: ({ state }) => state.data && isAwaitingPayment(state.data) && AWAITING_PAYMENT_POLL_MS,
     }),
   );

@@ -32,6 +32,9 @@ export function FormPage({ form, action = 'Save', kind, labels, children }) {
     <>
       <Scroller toTopOn={form.conflict}>
         {form.conflict && <Conflict changes={form.conflict} labels={labels} />}
+        {form.restored && !form.conflict && (
+          <Notice tone="progress" message="We kept what you typed earlier. It has not been saved yet." />
+        )}
         {children}
       </Scroller>
       <PinnedBar>
