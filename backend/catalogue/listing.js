@@ -35,7 +35,9 @@ export async function listProducts(store, query) {
   const { pageSize } = LIMITS;
   const versions = await readVersions(store);
   const locationId = centreId ? (await requireCentre(store, centreId, versions)).id : WAREHOUSE;
-  const found = matching(await currentCatalogue(store, versions), query);
+  const catalogue = await currentCatalogue(store, versions);
+  if (query.q) await catalogue.indexed;
+  const found = matching(catalogue, query);
 
   let { products, brands } = found;
   if (inStock) {

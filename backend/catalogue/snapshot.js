@@ -35,6 +35,8 @@ const emptyCatalogue = () => ({
   /** Only products that can be bought: active, with an active variant. */
   products: new Map(),
   search: new ProductSearch(),
+  /** Await this before using `search`, which is first filled after the server is ready. */
+  indexed: null,
   /** Orderings worked out from this version, bounded by the number of products that they list. */
   derived: new LRUCache({
     maxSize: 1_000_000,
@@ -75,6 +77,8 @@ async function startRefresh(store, catalogue, version) {
 
 /** Re-reads only the products that changed, letting other requests in between. */
 async function refresh(store, catalogue, version, changed) {
+  const isFirst = catalogue.version < 0;
+  await catalogue.indexed;
   for (let start = 0; start < changed.length; start += PRODUCTS_PER_TURN) {
     const ids = changed.slice(start, start + PRODUCTS_PER_TURN);
     const entries = await readEntries(store, ids);
@@ -84,13 +88,22 @@ async function refresh(store, catalogue, version, changed) {
     }
     for (const entry of entries) {
       catalogue.products.set(entry.id, entry);
-      catalogue.search.add(entry);
+      if (!isFirst) catalogue.search.add(entry);
     }
     await nextTurn();
   }
   catalogue.categories = await store.db.selectFrom('categories').selectAll().execute();
   catalogue.derived.clear();
   catalogue.version = version;
+  if (isFirst) catalogue.indexed = indexAll(catalogue);
+}
+
+async function indexAll({ products, search }) {
+  let count = 0;
+  for (const product of products.values()) {
+    if (count++ % PRODUCTS_PER_TURN === 0) await nextTurn();
+    search.add(product);
+  }
 }
 
 async function readEntries(store, ids) {

@@ -41,22 +41,23 @@ function productStockQuery(build) {
   };
 }
 
-const selectTotals = productStockQuery((rows, _db, oneOf) =>
-  rows
+// Both of these answer in one row of text, because rows cost about as much to hand over as to find.
+const selectTotals = productStockQuery((rows, db, oneOf) => {
+  const totals = rows
     .select((eb) => ['productId', eb.fn.sum(available).as('qty')])
     .where(oneOf('productId', 'productIds'))
-    .groupBy('productId'),
-);
+    .groupBy('productId');
+  return db
+    .selectFrom(totals.as('totals'))
+    .select(sql`string_agg('[' || "productId" || ',' || qty || ']', ',')`.as('pairs'));
+});
 
 /** Each catalogue entry's quantity at a location, summed over its active variants. Zeros are left out. */
 export async function productTotals(store, products, locationId) {
-  const totals = new Map();
-  for (const { productId, qty } of await selectTotals(store, products, locationId))
-    totals.set(productId, qty);
-  return totals;
+  const [{ pairs }] = await selectTotals(store, products, locationId);
+  return new Map(JSON.parse(`[${pairs ?? ''}]`));
 }
 
-// One row of text, because thousands of rows cost more to hand over than to find.
 const selectStocked = productStockQuery((rows, db, oneOf) =>
   db
     .selectFrom('products')

@@ -14,7 +14,7 @@ const PRAGMAS = [
   // Deleted personal details are overwritten, rather than left in the file's free pages.
   'secure_delete = ON',
   'temp_store = MEMORY',
-  'cache_size = -48000',
+  'cache_size = -32000',
   'wal_autocheckpoint = 4000',
 ];
 
