@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard } from './src/components/layout/CrashGuard';
 import { Startup } from './src/components/layout/Startup';
 import { ConfirmProvider } from './src/context/confirm';
+import { OverlayProvider } from './src/context/overlay';
 import { LookProvider } from './src/context/theme';
 import { ToastProvider } from './src/context/toast';
 import { Navigation } from './src/navigation/Navigation';
@@ -21,9 +22,11 @@ export default function App() {
             <Startup>
               <CrashGuard>
                 <ToastProvider>
-                  <ConfirmProvider>
-                    <Navigation />
-                  </ConfirmProvider>
+                  <OverlayProvider>
+                    <ConfirmProvider>
+                      <Navigation />
+                    </ConfirmProvider>
+                  </OverlayProvider>
                 </ToastProvider>
               </CrashGuard>
             </Startup>

@@ -18,7 +18,7 @@ export function buyerOn(page, shop) {
     /** A name and its value, as in "GST $30.30". */
     fact: (name) => page.getByText(name, { exact: true }).filter({ visible: true }).locator('..'),
     sheet: () => page.getByRole('dialog'),
-    centreRows: () => page.getByTestId('centre-list').locator('[aria-expanded]'),
+    centreRows: () => page.getByTestId('centre-list').locator('[aria-expanded]:visible'),
 
     open: (path = '/') => page.goto(shop.url + path),
     tap: (name) => app.button(name).click(),

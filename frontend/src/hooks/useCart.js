@@ -39,8 +39,9 @@ export function useNamedFulfilment() {
 /**
  * The cart's lines with their details, `levels`, `available` stock and any `problem`, kept fresh.
  * `needs` are those still sold. A line from another phone has no details until they are read; `complete` is false until then.
+ * Without `live`, it shows what has been read and reads nothing.
  */
-export function useCartLines() {
+export function useCartLines({ live = true } = {}) {
   const { cart, details } = useStore(
     cartStore,
     useShallow(({ cart, details }) => ({ cart, details })),
@@ -50,11 +51,11 @@ export function useCartLines() {
     useQuery({
       queryKey: ['variants', variantIds],
       queryFn: () => readVariants(variantIds),
-      enabled: variantIds.length > 0,
+      enabled: live && variantIds.length > 0,
       gcTime: 0,
     }),
   );
-  const stock = useStockRead({ variantIds });
+  const stock = useStockRead({ variantIds }, live);
   const allLevels = useLevels(variantIds);
   const lines = useMemo(
     () =>

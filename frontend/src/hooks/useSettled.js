@@ -1,13 +1,18 @@
 import { startTransition, useEffect, useState } from 'react';
 
-const AFTER_MS = 120;
-
-/** False while a screen first appears. What is below the fold waits for it, so that the tap is answered sooner. */
-export function useSettled() {
+/**
+ * True once `shown` has held for a moment. Work that the buyer cannot see yet waits for it, so that the tap
+ * which showed the screen or sheet is answered sooner.
+ */
+export function useSettled(shown = true, afterMs = 140) {
   const [settled, setSettled] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setSettled(true)), AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return settled;
+    if (!shown) return undefined;
+    const timer = setTimeout(() => startTransition(() => setSettled(true)), afterMs);
+    return () => {
+      clearTimeout(timer);
+      setSettled(false);
+    };
+  }, [shown, afterMs]);
+  return shown && settled;
 }

@@ -7,12 +7,15 @@ function createSheet() {
   return { isOpen, open: () => isOpen.setState(true), close: () => isOpen.setState(false) };
 }
 
+/** Courier or which centre: one sheet, drawn beside the tabs, that any of their screens can open. */
+export const fulfilmentSheet = createSheet();
+
 /**
- * Opens and closes a screen's sheet, which a SheetSlot renders, so the screen behind is not drawn again.
- * It closes when the screen is left, so it never covers another.
+ * Opens and closes a screen's own sheet, or a `shared` one. A SheetSlot renders it, so the screen behind is not
+ * drawn again. It closes when the screen is left, so it never covers another.
  */
-export function useSheet() {
-  const [sheet] = useState(createSheet);
+export function useSheet(shared) {
+  const [sheet] = useState(shared ?? createSheet);
   useFocusEffect(useCallback(() => sheet.close, [sheet]));
   return sheet;
 }

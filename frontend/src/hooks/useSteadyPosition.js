@@ -9,15 +9,15 @@ export const useHere = () => useStore(position, (state) => state.here);
  * The position that a list is sorted by. Once the buyer has touched the list (`hold`), a position that
  * arrives waits for their tap (`sort`), so that rows never move under a finger. Losing permission applies at once.
  */
-export function useSteadyPosition() {
+export function useSteadyPosition(inView) {
   const { here, locating, problem } = useStore(
     position,
     useShallow((state) => state),
   );
   const [held, setHeld] = useState(null);
   useEffect(() => {
-    refreshPosition();
-  }, []);
+    if (inView) refreshPosition();
+  }, [inView]);
   const shown = held && here ? held.here : here;
   return {
     here: shown,

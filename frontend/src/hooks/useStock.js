@@ -7,12 +7,12 @@ export const useCentres = () =>
   useQuery({ queryKey: ['centres'], queryFn: readCentres, staleTime: 10 * 60_000 });
 
 /** Keeps stock fresh for `{ productId }` or `{ variantIds }`, in one request. `useLevels` has the figures. */
-export const useStockRead = (scope) =>
+export const useStockRead = (scope, live = true) =>
   useRefetchOnFocus(
     useQuery({
       queryKey: ['stockRead', scope],
       queryFn: async () => Boolean(await readStock(scope)),
-      enabled: scope.variantIds?.length !== 0,
+      enabled: live && scope.variantIds?.length !== 0,
       gcTime: 0,
     }),
   );

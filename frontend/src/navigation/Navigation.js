@@ -3,7 +3,10 @@ import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@r
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
+import { FulfilmentSheet } from '../components/centres/FulfilmentSheet';
+import { SheetSlot } from '../components/layout/SheetSlot';
 import { useColours, useReducedMotion } from '../context/theme';
+import { fulfilmentSheet } from '../hooks/useSheet';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { AddressesScreen } from '../screens/account/AddressesScreen';
 import { AddressScreen } from '../screens/account/AddressScreen';
@@ -78,12 +81,17 @@ const tabBar = (props) => <TabBar {...props} />;
 
 function Tabs() {
   return (
-    <Tab.Navigator tabBar={tabBar} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="ShopTab" component={ShopTab} options={{ title: 'Shop', icon: 'storefront' }} />
-      <Tab.Screen name="Search" component={SearchScreen} options={{ title: 'Search', icon: 'search' }} />
-      <Tab.Screen name="Cart" component={CartScreen} options={{ title: 'Cart', icon: 'cart' }} />
-      <Tab.Screen name="Account" component={AccountScreen} options={{ title: 'Account', icon: 'person' }} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator tabBar={tabBar} screenOptions={{ headerShown: false }}>
+        <Tab.Screen name="ShopTab" component={ShopTab} options={{ title: 'Shop', icon: 'storefront' }} />
+        <Tab.Screen name="Search" component={SearchScreen} options={{ title: 'Search', icon: 'search' }} />
+        <Tab.Screen name="Cart" component={CartScreen} options={{ title: 'Cart', icon: 'cart' }} />
+        <Tab.Screen name="Account" component={AccountScreen} options={{ title: 'Account', icon: 'person' }} />
+      </Tab.Navigator>
+      <SheetSlot sheet={fulfilmentSheet} ahead>
+        <FulfilmentSheet onClose={fulfilmentSheet.close} />
+      </SheetSlot>
+    </>
   );
 }
 

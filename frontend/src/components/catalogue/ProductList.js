@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { counted } from '#rules/text';
 import { useProducts } from '../../hooks/useCatalogue';
-import { useSheet } from '../../hooks/useSheet';
+import { fulfilmentSheet, useSheet } from '../../hooks/useSheet';
 import { FulfilmentButton } from '../centres/FulfilmentButton';
-import { FulfilmentSheet } from '../centres/FulfilmentSheet';
 import { PagedList } from '../layout/PagedList';
 import { SheetSlot } from '../layout/SheetSlot';
 import { EmptyState, Loaded } from '../layout/States';
@@ -26,7 +25,7 @@ export function ProductList({ categoryId, q, onOpen, onClear }) {
   const [sort, setSort] = useState('relevance');
   const [filters, setFilters] = useState(NO_FILTERS);
   const sheet = useSheet();
-  const centres = useSheet();
+  const centres = useSheet(fulfilmentSheet);
   const query = useProducts({ categoryId, q, sort, ...filters });
   const applied = Object.values(filters).filter(Boolean).length;
   const first = query.data?.pages[0];
@@ -91,9 +90,6 @@ export function ProductList({ categoryId, q, onOpen, onClear }) {
           onApply={setFilters}
           onClose={sheet.close}
         />
-      </SheetSlot>
-      <SheetSlot sheet={centres}>
-        <FulfilmentSheet onClose={centres.close} />
       </SheetSlot>
     </>
   );

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { matchesPlace } from '#rules/centres';
 import { openingStatus } from '#rules/hours';
@@ -7,6 +7,7 @@ import { useFulfilment } from '../../hooks/useCart';
 import { useCentreRows } from '../../hooks/useCentreRows';
 import { useNow } from '../../hooks/useNow';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { refetchAll } from '../../hooks/useRefetchOnFocus';
 import { useSteadyPosition } from '../../hooks/useSteadyPosition';
 import { useCentres } from '../../hooks/useStock';
 import { pageStyles } from '../layout/Scroller';
@@ -18,6 +19,7 @@ import { Text } from '../ui/Text';
 import { CentreListStatus } from './CentreListStatus';
 import { CentreRow } from './CentreRow';
 
+const FIRST_ROWS = 6;
 const NO_NEEDS = [];
 const UNFILTERED = { typed: '', enough: false, open: false };
 
@@ -49,16 +51,22 @@ function Filters({ filters, onChange, enoughLabel, steady }) {
 /**
  * Every trade centre, with what each can supply of the `needs`: one product's, a cart's (`forCart`) or none.
  * `intro({ centres, here })` goes above the filters. Filters hide rows but never reorder them.
+ * It opens on the saved figures. Once `settled`, it reads them again and draws the rows below the fold.
  */
-export function CentreList({ needs = NO_NEEDS, forCart, intro, onRefresh, onPick }) {
+export function CentreList({ needs = NO_NEEDS, forCart, settled = true, intro, onRefresh, onPick }) {
   const query = useCentres();
-  const steady = useSteadyPosition();
+  const steady = useSteadyPosition(settled);
   const now = useNow();
   const { centreId } = useFulfilment();
   const [filters, setFilters] = useState(UNFILTERED);
   const [expandedId, setExpandedId] = useState(null);
   const centres = useCentreRows(query.data, steady.here, needs);
-  const refreshControl = usePullToRefresh(onRefresh ?? query.refetch);
+  const refresh = onRefresh ?? (() => refetchAll(query));
+  const refreshControl = usePullToRefresh(refresh);
+  const opened = useEffectEvent(refresh);
+  useEffect(() => {
+    if (settled) opened();
+  }, [settled]);
   const toggle = useCallback((id) => setExpandedId((open) => (open === id ? null : id)), []);
 
   const enoughLabel = needs.length > 0 && (forCart ? 'Has everything' : 'Has enough');
@@ -99,10 +107,10 @@ export function CentreList({ needs = NO_NEEDS, forCart, intro, onRefresh, onPick
         <>
           <FlatList
             testID="centre-list"
-            data={shown}
+            data={settled ? shown : shown.slice(0, FIRST_ROWS)}
             keyExtractor={(centre) => centre.id}
             renderItem={renderItem}
-            initialNumToRender={4}
+            initialNumToRender={FIRST_ROWS}
             maxToRenderPerBatch={8}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
@@ -120,7 +128,7 @@ export function CentreList({ needs = NO_NEEDS, forCart, intro, onRefresh, onPick
               />
             }
           />
-          <CentreListStatus needs={needs} now={now} steady={steady} />
+          <CentreListStatus needs={needs} now={now} steady={steady} announce={settled} />
         </>
       )}
     </Loaded>

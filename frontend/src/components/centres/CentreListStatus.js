@@ -27,7 +27,7 @@ function orderText({ here, locating }) {
 }
 
 /** How fresh the figures are and how the list is sorted. It sits below the list, so its changes move no row. */
-export function CentreListStatus({ needs, now, steady }) {
+export function CentreListStatus({ needs, now, steady, announce }) {
   const freshness =
     needs.length > 0 &&
     freshnessText(
@@ -37,7 +37,7 @@ export function CentreListStatus({ needs, now, steady }) {
   return (
     <Column style={styles.status}>
       {steady.problem && (
-        <Notice tone="plain" icon="location-outline" message={PROBLEMS[steady.problem]} announce>
+        <Notice tone="plain" icon="location-outline" message={PROBLEMS[steady.problem]} announce={announce}>
           {steady.problem === 'blocked' && (
             <Button kind="outline" compact label="Open Settings" onPress={() => Linking.openSettings()} />
           )}

@@ -1,16 +1,14 @@
-import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useCallback, useContext } from 'react';
 import { pickupAt } from '#rules/centres';
+import { SheetSettled } from '../../context/sheet';
 import { setFulfilment } from '../../services/cart';
 import { OfflineBanner } from '../layout/OfflineBanner';
 import { Sheet } from '../ui/Sheet';
 import { CentreList } from './CentreList';
 
-/** The centre list in a sheet. It opens on the saved figures and reads them again; picking a centre closes it. */
+/** The centre list in a sheet. Picking a centre closes it. */
 export function CentreSheet({ title, onClose, intro, ...list }) {
-  const opened = useEffectEvent(() => list.onRefresh?.());
-  useEffect(() => {
-    opened();
-  }, []);
+  const settled = useContext(SheetSettled);
   const choose = useCallback(
     (fulfilment) => {
       setFulfilment(fulfilment);
@@ -22,7 +20,7 @@ export function CentreSheet({ title, onClose, intro, ...list }) {
   return (
     <Sheet title={title} tall onClose={onClose}>
       <OfflineBanner />
-      <CentreList {...list} onPick={pick} intro={(shown) => intro({ ...shown, choose })} />
+      <CentreList {...list} settled={settled} onPick={pick} intro={(shown) => intro({ ...shown, choose })} />
     </Sheet>
   );
 }

@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { cartCoverageText, coverage, pickupAt, suggestCentre } from '#rules/centres';
 import { counted } from '#rules/text';
+import { SheetSettled } from '../../context/sheet';
 import { useCartLines, useFulfilment } from '../../hooks/useCart';
 import { Button } from '../ui/Button';
 import { ChoiceCard } from '../ui/Choice';
@@ -45,7 +47,7 @@ function courierNote(needs) {
 
 /** Chooses courier or a pickup centre, showing how much of the cart each can supply. */
 export function FulfilmentSheet({ onClose }) {
-  const { needs, refresh } = useCartLines();
+  const { needs, refresh } = useCartLines({ live: useContext(SheetSettled) });
   const { deliveryType } = useFulfilment();
   const intro = (shown) => (
     <>

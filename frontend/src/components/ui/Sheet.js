@@ -1,8 +1,7 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useContext, useEffect, useMemo, useState } from 'react';
 import {
   Animated,
   KeyboardAvoidingView,
-  Modal,
   PanResponder,
   Platform,
   Pressable,
@@ -12,7 +11,10 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '../../constants/theme';
+import { Overlay } from '../../context/overlay';
+import { SheetOpen } from '../../context/sheet';
 import { themedStyles, useReducedMotion } from '../../context/theme';
+import { useDialog } from '../../hooks/useDialog';
 import { IconButton } from './Button';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -23,16 +25,15 @@ const useNativeDriver = Platform.OS !== 'web';
 
 const settle = (offset) => Animated.timing(offset, { toValue: 0, duration: 140, useNativeDriver }).start();
 
-/**
- * A bottom sheet, open for as long as it is rendered. It closes by its button, the back button, a tap
- * outside or a pull on its handle. A `tall` sheet fills the screen, and its content does its own scrolling.
- */
-export function Sheet({ title, onClose, tall, footer, children }) {
+function Panel({ open, title, onClose, tall, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const still = useReducedMotion();
   const [offset] = useState(() => new Animated.Value(still ? 0 : RISE));
-  useEffect(() => settle(offset), [offset]);
+  const dialog = useDialog({ open, title, onClose });
+  useEffect(() => {
+    if (open) settle(offset);
+  }, [open, offset]);
   const pull = useMemo(
     () =>
       PanResponder.create({
@@ -44,36 +45,46 @@ export function Sheet({ title, onClose, tall, footer, children }) {
     [offset, onClose],
   );
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={open}
+      style={[styles.scrim, { paddingTop: insets.top + SPACE.lg }]}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + SPACE.lg }]}>
-        <Pressable onPress={onClose} accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} />
-        <Animated.View
-          style={[
-            styles.sheet,
-            tall && styles.tall,
-            { paddingBottom: insets.bottom, transform: [{ translateY: offset }] },
-          ]}
-        >
-          <View {...pull.panHandlers}>
-            <View style={styles.handle} />
-            <Row style={styles.heading}>
-              <Text kind="title" heading={2} frame grow>
-                {title}
-              </Text>
-              <IconButton icon="close" label="Close" onPress={onClose} />
-            </Row>
-          </View>
-          {tall ? children : <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>}
-          {footer && <View style={styles.content}>{footer}</View>}
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </Modal>
+      <Pressable onPress={onClose} accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} />
+      <Animated.View
+        {...dialog.panel}
+        style={[
+          styles.sheet,
+          tall && styles.tall,
+          { paddingBottom: insets.bottom, transform: [{ translateY: offset }] },
+        ]}
+      >
+        <View {...pull.panHandlers}>
+          <View style={styles.handle} />
+          <Row style={styles.heading}>
+            <Text {...dialog.heading} kind="title" heading={2} frame grow>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </Row>
+        </View>
+        {tall ? children : <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>}
+        {footer && <View style={styles.content}>{footer}</View>}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/**
+ * A bottom sheet. It closes by its button, the back button, a tap outside or a pull on its handle.
+ * A `tall` sheet fills the screen, and its content does its own scrolling.
+ */
+export function Sheet(props) {
+  const open = useContext(SheetOpen);
+  return (
+    <Overlay shown={open}>
+      <Panel {...props} open={open} />
+    </Overlay>
   );
 }
 
@@ -86,6 +97,8 @@ const useStyles = themedStyles((colours) => ({
     borderTopRightRadius: RADIUS.band,
     borderTopWidth: 1,
     borderColor: colours.divider,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
   },
   tall: { flex: 1 },
   handle: {

@@ -5,25 +5,23 @@ import { LeftOut, NoWayToPay } from '../../components/cart/CartNotices';
 import { CheckoutBar } from '../../components/cart/CheckoutBar';
 import { DeliveryChoice } from '../../components/cart/DeliveryChoice';
 import { Totals } from '../../components/cart/Totals';
-import { FulfilmentSheet } from '../../components/centres/FulfilmentSheet';
 import { UNANSWERED_TITLE } from '../../components/checkout/UnansweredOrder';
 import { Screen } from '../../components/layout/Screen';
 import { pageStyles, Scroller } from '../../components/layout/Scroller';
-import { SheetSlot } from '../../components/layout/SheetSlot';
 import { EmptyState } from '../../components/layout/States';
 import { Notice } from '../../components/ui/Notice';
 import { Column } from '../../components/ui/Stack';
 import { useCartLines, useNamedFulfilment } from '../../hooks/useCart';
 import { useUnansweredOrder } from '../../hooks/useCheckout';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useSheet } from '../../hooks/useSheet';
+import { fulfilmentSheet, useSheet } from '../../hooks/useSheet';
 import { mirrorCart } from '../../services/cartMirror';
 
 export function CartScreen({ navigation }) {
   const { lines, complete, refresh } = useCartLines();
   const { deliveryType, where } = useNamedFulfilment();
   const unanswered = Boolean(useUnansweredOrder());
-  const sheet = useSheet();
+  const sheet = useSheet(fulfilmentSheet);
   const pull = () => Promise.all([refresh(), mirrorCart({ pull: true })]);
   const refreshControl = usePullToRefresh(pull);
   const totals = complete && lines.length > 0 ? orderTotals(lines, deliveryType) : undefined;
@@ -74,9 +72,6 @@ export function CartScreen({ navigation }) {
         unanswered={unanswered}
         total={totals && !unanswered && formatMoney(totals.totalCents)}
       />
-      <SheetSlot sheet={sheet}>
-        <FulfilmentSheet onClose={sheet.close} />
-      </SheetSlot>
     </Screen>
   );
 }

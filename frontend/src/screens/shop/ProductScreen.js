@@ -78,7 +78,7 @@ function Product({ product, variantId, onRefresh }) {
         </View>
       </Scroller>
       <AddToCartBar buying={buying} />
-      <SheetSlot sheet={sheet}>
+      <SheetSlot sheet={sheet} ahead>
         <ProductStockSheet product={product} buying={buying} onRefresh={onRefresh} onClose={sheet.close} />
       </SheetSlot>
     </>

@@ -1,9 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { FulfilmentButton } from '../../components/centres/FulfilmentButton';
-import { FulfilmentSheet } from '../../components/centres/FulfilmentSheet';
 import { Band, Screen } from '../../components/layout/Screen';
 import { Scroller } from '../../components/layout/Scroller';
-import { SheetSlot } from '../../components/layout/SheetSlot';
 import { EmptyState, Loaded } from '../../components/layout/States';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
@@ -16,12 +14,12 @@ import { RADIUS, SPACE } from '../../constants/theme';
 import { useColours } from '../../context/theme';
 import { useMe, useSupplier } from '../../hooks/useAccount';
 import { childrenOf, useCategories } from '../../hooks/useCatalogue';
-import { useSheet } from '../../hooks/useSheet';
+import { fulfilmentSheet, useSheet } from '../../hooks/useSheet';
 import { openCategory } from '../../navigation/moves';
 
 function Greeting({ onSearch }) {
   const me = useMe().data;
-  const sheet = useSheet();
+  const sheet = useSheet(fulfilmentSheet);
   const backgroundColor = useColours().brandOverlay;
   return (
     <Band>
@@ -37,9 +35,6 @@ function Greeting({ onSearch }) {
           </Text>
         </Tap>
       </Column>
-      <SheetSlot sheet={sheet}>
-        <FulfilmentSheet onClose={sheet.close} />
-      </SheetSlot>
     </Band>
   );
 }

@@ -1,0 +1,42 @@
+import { expect, test } from './support/test.js';
+
+const focusIn = (locator) => locator.evaluate((element) => element.contains(document.activeElement));
+const drawnAhead = (page) => page.getByTestId('centre-list').locator('[aria-expanded]').first();
+
+test('a sheet holds the keyboard’s focus, closes on Escape and hands focus back', async ({ app, page }) => {
+  await app.openSku('SAF-20010-L');
+  const opener = app.button('Check trade centre stock');
+  await opener.press('Enter');
+  await expect.poll(() => focusIn(app.sheet())).toBe(true);
+  await expect(app.sheet()).toHaveAccessibleName('Trade centre stock');
+  await expect(app.button('Add to cart')).toHaveCount(0);
+  await page.keyboard.press('Tab');
+  await expect(app.button('Close')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(app.sheet()).toHaveCount(0);
+  await expect(opener).toBeFocused();
+});
+
+test('a sheet drawn ahead cannot be seen or tabbed to', async ({ app, page }) => {
+  await app.open();
+  await expect(drawnAhead(page)).toBeAttached();
+  await expect(drawnAhead(page)).toBeHidden();
+  const reached = new Set();
+  for (let presses = 0; presses < 30; presses++) {
+    await page.keyboard.press('Tab');
+    reached.add(await page.evaluate('document.activeElement.ariaLabel'));
+  }
+  expect(reached).toContain('Account');
+  expect([...reached].join()).not.toMatch(/Close|Albany|Centre or region/);
+});
+
+test('the browser’s Back leaves no sheet over the screen before', async ({ app, page }) => {
+  await app.open();
+  await app.tap('Safety');
+  await app.tap('All Safety');
+  await app.tap(/^Courier\./);
+  await expect(app.centreRows().first()).toBeVisible();
+  await page.goBack();
+  await expect(app.sheet()).toHaveCount(0);
+  await expect(app.button('All Safety')).toBeVisible();
+});
