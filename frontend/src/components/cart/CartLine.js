@@ -3,6 +3,7 @@ import { memo, useState } from 'react';
 import { shortfallText } from '#rules/centres';
 import { capMessage, roomFor, stepTo } from '#rules/stock';
 import { setQty } from '../../services/cart';
+import { omit, sameData } from '../../utils/objects';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
@@ -35,6 +36,12 @@ function Problem({ line, where, onChooseCentre }) {
     </Notice>
   );
 }
+
+/** Any change to the cart or its stock rebuilds every line, so a line is drawn again only if it reads differently. */
+const sameLine = (before, after) =>
+  before.where === after.where &&
+  before.onChooseCentre === after.onChooseCentre &&
+  sameData(omit(before.line, 'levels'), omit(after.line, 'levels'));
 
 export const CartLine = memo(function CartLine({ line, where, onChooseCentre }) {
   const navigation = useNavigation();
@@ -72,4 +79,4 @@ export const CartLine = memo(function CartLine({ line, where, onChooseCentre }) 
       )}
     </Card>
   );
-});
+}, sameLine);

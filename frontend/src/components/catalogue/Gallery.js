@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../context/theme';
+import { useSettled } from '../../hooks/useSettled';
 import { Picture } from '../ui/Picture';
 
 /** Lets the page scroll when a swipe over the pictures is mostly vertical. */
@@ -11,9 +12,10 @@ function leaveVerticalSwipes(gesture) {
   gesture.config.touchAction = 'pan-y';
 }
 
-/** The product's pictures. The first shows at once; the carousel, which is slow to mount, follows once `settled`. */
-export const Gallery = memo(function Gallery({ product, settled }) {
+/** The product's pictures. The first shows at once; the carousel, which is slow to mount, follows a moment later. */
+export const Gallery = memo(function Gallery({ product }) {
   const styles = useStyles();
+  const settled = useSettled();
   const window = useWindowDimensions();
   const [index, setIndex] = useState(0);
 

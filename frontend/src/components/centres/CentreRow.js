@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { openingStatus } from '#rules/hours';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../context/theme';
+import { pick, sameData } from '../../utils/objects';
 import { Badge, StockBadge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Stack';
@@ -35,43 +36,29 @@ function CartStock({ stock }) {
   );
 }
 
-/** One centre. A screen reader hears it as one sentence; a tap opens its details. */
-export const CentreRow = memo(function CentreRow({
-  centre,
-  here,
-  now,
-  asOf,
-  forCart,
-  chosen,
-  expanded,
-  onToggle,
-  onPick,
-}) {
-  const styles = useStyles();
-  const opening = openingStatus(centre.openPeriods, now, asOf);
-  const distance = distanceText(centre, here);
-  const island = centre.otherIsland && `${centre.island} Island`;
-  const stock = centre.cover.found.length > 0 && (forCart ? cartStock : productStock)(centre.cover);
-  const sentence = [
-    centre.name,
-    centre.region,
-    distance && `${distance} away`,
-    island && `in the ${island}`,
-    ...(stock?.spoken ?? []),
-    opening.label,
-    chosen && 'your pickup centre',
-  ];
-  return (
-    <View style={[styles.card, chosen && styles.chosen]}>
+const Summary = memo(
+  function Summary({ words, forCart, chosen, expanded, onToggle }) {
+    const styles = useStyles();
+    const { id, name, region, distance, island, stock, opening } = words;
+    const sentence = [
+      name,
+      region,
+      distance && `${distance} away`,
+      island && `in the ${island}`,
+      ...(stock?.spoken ?? []),
+      opening.label,
+      chosen && 'your pickup centre',
+    ];
+    return (
       <Tap
         label={`${sentence.filter(Boolean).join(', ')}.`}
         aria-expanded={expanded}
-        onPress={() => onToggle(centre.id)}
+        onPress={() => onToggle(id)}
         style={styles.summary}
       >
         <Row>
           <Row spread wrap style={styles.heading}>
-            <Text kind="section">{centre.name}</Text>
+            <Text kind="section">{name}</Text>
             {distance && (
               <Text kind="strong" tone="brand">
                 {distance}
@@ -81,7 +68,7 @@ export const CentreRow = memo(function CentreRow({
           <Icon name={expanded ? 'chevron-up' : 'chevron-down'} size={18} />
         </Row>
         <Text kind="note" tone="muted">
-          {centre.region} ·{' '}
+          {region} ·{' '}
           <Text kind="label" tone={opening.open ? 'good' : 'muted'}>
             {opening.label}
           </Text>
@@ -94,6 +81,26 @@ export const CentreRow = memo(function CentreRow({
           </Row>
         )}
       </Tap>
+    );
+  },
+  // Each read of stock rebuilds all the centres, but few of them then read differently.
+  (before, after) => before.onToggle === after.onToggle && sameData(before, after),
+);
+
+/** One centre. A screen reader hears it as one sentence; a tap opens its details. */
+export const CentreRow = memo(function CentreRow({ centre, here, now, asOf, onPick, ...summary }) {
+  const styles = useStyles();
+  const { forCart, chosen, expanded } = summary;
+  const words = {
+    ...pick(centre, ['id', 'name', 'region']),
+    distance: distanceText(centre, here),
+    island: centre.otherIsland && `${centre.island} Island`,
+    stock: centre.cover.found.length > 0 ? (forCart ? cartStock : productStock)(centre.cover) : null,
+    opening: openingStatus(centre.openPeriods, now, asOf),
+  };
+  return (
+    <View style={[styles.card, chosen && styles.chosen]}>
+      <Summary {...summary} words={words} />
       {expanded && <CentreDetails centre={centre} now={now} asOf={asOf} forCart={forCart} onPick={onPick} />}
     </View>
   );

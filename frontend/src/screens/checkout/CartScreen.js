@@ -48,6 +48,7 @@ export function CartScreen({ navigation }) {
         keyExtractor={(line) => line.variantId}
         renderItem={({ item }) => <CartLine line={item} where={where} onChooseCentre={sheet.open} />}
         initialNumToRender={4}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={pageStyles.content}

@@ -60,21 +60,22 @@ function Heading({ product, buying: { variant, available, fulfilment } }) {
   );
 }
 
+const BelowFold = ({ product }) => useSettled() && <ProductFacts product={product} />;
+
 function Product({ product, variantId, onRefresh }) {
   const sheet = useSheet();
-  const settled = useSettled();
   const buying = useProductChoice(product, variantId);
   return (
     <>
       <Scroller bare onRefresh={onRefresh}>
-        <Gallery product={product} settled={settled} />
+        <Gallery product={product} />
         <View style={pageStyles.content}>
           <Card>
             <Heading product={product} buying={buying} />
             <OptionPicker product={product} choice={buying.choice} onChoose={buying.choose} />
           </Card>
           <StockPanel buying={buying} onCheckCentres={sheet.open} />
-          {settled && <ProductFacts product={product} />}
+          <BelowFold product={product} />
         </View>
       </Scroller>
       <AddToCartBar buying={buying} />
