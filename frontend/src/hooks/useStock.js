@@ -1,4 +1,6 @@
 import { skipToken, useQueries, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { readCentres, readStock } from '../services/stock';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 
@@ -20,8 +22,16 @@ export const useStockRead = (scope, live = true) =>
 const dataOf = (results) => results.map((result) => result.data);
 
 /** Each variant's stock as last read, or undefined where it never has been. */
-export const useLevels = (variantIds) =>
-  useQueries({
-    queries: variantIds.map((id) => ({ queryKey: ['stock', id], queryFn: skipToken })),
-    combine: dataOf,
-  });
+export function useLevels(variantIds) {
+  const queries = useMemo(
+    () =>
+      variantIds.map((id) => ({
+        queryKey: ['stock', id],
+        queryFn: skipToken,
+        notifyOnChangeProps: ['data'],
+      })),
+    [variantIds],
+  );
+  // The library's `combine` would compare every variant's figures again for each one that a reply holds.
+  return useShallow(dataOf)(useQueries({ queries }));
+}

@@ -99,6 +99,8 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.divider,
     outlineWidth: 0,
     outlineStyle: 'solid',
+    // A layer of its own, so that a browser need not paint it again for each frame of its rise.
+    ...Platform.select({ web: { willChange: 'transform' } }),
   },
   tall: { flex: 1 },
   handle: {
