@@ -17,10 +17,11 @@ test('a sheet holds the keyboard’s focus, closes on Escape and hands focus bac
   await expect(opener).toBeFocused();
 });
 
-test('a sheet drawn ahead cannot be seen or tabbed to', async ({ app, page }) => {
+test('a sheet drawn ahead cannot be seen, scrolled to or tabbed to', async ({ app, page }) => {
   await app.open();
   await expect(drawnAhead(page)).toBeAttached();
   await expect(drawnAhead(page)).toBeHidden();
+  expect(await page.evaluate('document.body.scrollHeight')).toBe(page.viewportSize().height);
   const reached = new Set();
   for (let presses = 0; presses < 30; presses++) {
     await page.keyboard.press('Tab');

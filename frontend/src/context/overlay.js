@@ -21,7 +21,7 @@ export function OverlayProvider({ children }) {
           aria-hidden={!shown}
           accessibilityViewIsModal={shown}
           collapsable={false}
-          style={[StyleSheet.absoluteFill, !shown && styles.unseen]}
+          style={[StyleSheet.absoluteFill, styles.layer, !shown && styles.unseen]}
         >
           {content}
         </View>
@@ -48,6 +48,7 @@ export function Overlay({ shown, children }) {
 
 const styles = StyleSheet.create({
   screens: { flex: 1 },
+  layer: { overflow: 'hidden' },
   unseen: Platform.select({
     web: { visibility: 'hidden' },
     default: { opacity: 0, pointerEvents: 'none' },
