@@ -18,7 +18,8 @@ const tidyNumber = (number) => Number(number.toPrecision(15));
 
 // What UTF-8 looks like once a program has read it as Windows-1252, or has given up on a byte.
 const GARBLED = /[\u00c2-\u00c5][\u0080-\u00bf€’“Œ]|â€|\uFFFD/;
-const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|#{3,})$/;
+const FORMULA_ERROR =
+  /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|CALC!|FIELD!|BLOCKED!|CONNECT!|BUSY!|UNKNOWN!|GETTING_DATA|#{3,})$/;
 const RETYPE = 'Type it again, and save files as "CSV UTF-8".';
 
 function parsed(schema, value) {

@@ -64,22 +64,21 @@ async function readWorkbook(bytes) {
 
 async function openWorkbook(bytes, layout) {
   const sheets = await readWorkbook(bytes);
-  const numbered = (data, from, to) =>
-    data.slice(from, to).map((cells, i) => ({ number: from + i + 1, cells }));
   const found = sheets
-    .map((sheet) => ({ ...sheet, header: findHeader(numbered(sheet.data, 0, HEADER_WITHIN_ROWS), layout) }))
+    .map((sheet) => ({ ...sheet, header: findHeader(sheet.rows, layout) }))
     .filter(({ header }) => header);
   if (found.length === 0) return null;
   if (found.length > 1) {
-    const names = found.map(({ sheet }) => `"${sheet}"`).join(', ');
+    const names = found.map(({ name }) => `"${name}"`).join(', ');
     throw new FileProblem(
       `Several sheets could be meant (${names}). Save the one to import as its own file.`,
     );
   }
-  const [{ data, header }] = found;
+  const [{ header }] = found;
+  const rows = found[0].rows.filter(({ number }) => number > header.number);
   async function* chunks() {
-    for (let from = header.number; from < data.length; from += WORKBOOK_CHUNK_ROWS) {
-      yield { rows: numbered(data, from, from + WORKBOOK_CHUNK_ROWS), fraction: from / data.length };
+    for (let from = 0; from < rows.length; from += WORKBOOK_CHUNK_ROWS) {
+      yield { rows: rows.slice(from, from + WORKBOOK_CHUNK_ROWS), fraction: from / rows.length };
     }
   }
   return { header, chunks };
