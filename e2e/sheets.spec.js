@@ -41,3 +41,29 @@ test('the browser’s Back leaves no sheet over the screen before', async ({ app
   await expect(app.sheet()).toHaveCount(0);
   await expect(app.button('All Safety')).toBeVisible();
 });
+
+test('a tap outside or a long pull on the handle closes a sheet, and a short pull does not', async ({
+  app,
+  page,
+}) => {
+  const device = await page.context().newCDPSession(page);
+  const touch = (type, y) =>
+    device.send('Input.dispatchTouchEvent', { type, touchPoints: y ? [{ x: 195, y }] : [] });
+  async function pull(distance) {
+    await expect(app.centreRows()).toHaveCount(32);
+    const start = (await app.sheet().boundingBox()).y + 10;
+    await touch('touchStart', start);
+    for (let moved = 10; moved <= distance; moved += 10) await touch('touchMove', start + moved);
+    await touch('touchEnd');
+  }
+  await app.open();
+  await app.tap(/^Courier\./);
+  await pull(50);
+  await pull(200);
+  await expect(app.sheet()).toHaveCount(0);
+
+  await app.tap(/^Courier\./);
+  await expect(app.sheet()).toBeVisible();
+  await page.touchscreen.tap(195, 10);
+  await expect(app.sheet()).toHaveCount(0);
+});
