@@ -4,6 +4,14 @@ export const required = (column) => column.notNull();
 export const unique = (column) => column.notNull().unique();
 export const primary = (column) => column.notNull().primaryKey();
 export const defaulting = (value) => (column) => column.notNull().defaultTo(value);
+export const partOf = (target) => (column) => column.notNull().references(target).onDelete('cascade');
+export const isSet = (column) => sql`${sql.ref(column)} is not null`;
+
+export const index = (db, table, ...columns) =>
+  db.schema
+    .createIndex([table, ...columns].join('_'))
+    .on(table)
+    .columns(columns);
 
 /** The few things that a migration has to spell differently for the two engines. */
 export function columnKit(engine) {

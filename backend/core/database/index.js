@@ -1,14 +1,19 @@
-import { join } from 'node:path';
+import { readdir } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import { Kysely, Migrator } from 'kysely';
-import { up as createOfficeTables } from '../../office/migration.js';
 import { columnKit } from './columns.js';
-import { createShopTables } from './tables.js';
 
-// Applied in name order, once each. Change the schema by adding to this list.
-const MIGRATIONS = {
-  '001-shop': createShopTables,
-  '002-office': createOfficeTables,
-};
+const MIGRATIONS = new URL('../migrations/', import.meta.url);
+
+/** Each file is applied once, in name order. Stores remember the name, so a released file never changes. */
+async function loadMigrations(engine) {
+  const migrations = {};
+  for (const file of (await readdir(MIGRATIONS)).filter((name) => /^\d+-[\w-]+\.js$/.test(name))) {
+    const { up } = await import(new URL(file, MIGRATIONS));
+    migrations[basename(file, '.js')] = { up: (trx) => up(trx, columnKit(engine)) };
+  }
+  return migrations;
+}
 
 export const sqliteFile = (dataDir) => join(dataDir, 'store.sqlite');
 
@@ -22,9 +27,7 @@ async function connect({ databaseUrl, dataDir }, options) {
 /** Opens the database that the settings name, creating or migrating it as needed. */
 export async function openDatabase(settings, { longestSilenceMs } = {}) {
   const engine = settings.databaseUrl ? 'postgres' : 'sqlite';
-  const kit = columnKit(engine);
-  const getMigrations = async () =>
-    Object.fromEntries(Object.entries(MIGRATIONS).map(([name, up]) => [name, { up: (trx) => up(trx, kit) }]));
+  const getMigrations = () => loadMigrations(engine);
 
   // A migration may take as long as it needs, so it has a connection of its own.
   const db = await connect(settings);

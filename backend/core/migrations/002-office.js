@@ -1,4 +1,4 @@
-import { defaulting, primary, required, unique } from '../core/database/columns.js';
+import { defaulting, primary, required, unique } from '../database/columns.js';
 
 export async function up(db, { tableWithId, bytes }) {
   const statements = [

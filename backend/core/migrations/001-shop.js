@@ -1,20 +1,12 @@
 import { sql } from 'kysely';
-import { defaulting, primary, required, unique } from './columns.js';
+import { defaulting, index, isSet, partOf, primary, required, unique } from '../database/columns.js';
 
 // Times are milliseconds since 1970, flags are 0 or 1, and lists and maps are JSON text.
 
-export async function createShopTables(db, kit) {
+export async function up(db, kit) {
   const statements = [catalogue, stock, accounts, orders, payments].flatMap((part) => part(db, kit));
   for (const statement of statements) await statement.execute();
 }
-
-const index = (db, table, ...columns) =>
-  db.schema
-    .createIndex([table, ...columns].join('_'))
-    .on(table)
-    .columns(columns);
-const isSet = (column) => sql`${sql.ref(column)} is not null`;
-const partOf = (target) => (column) => column.notNull().references(target).onDelete('cascade');
 
 const catalogue = (db, { tableWithId, bytes }) => [
   db.schema
