@@ -1,5 +1,7 @@
 // What an import found and did, as plain data: the command line prints it and the back office stores it.
+import { formatMoney } from '#rules/money';
 import { groupThousands as count } from '#rules/text';
+import { quoted } from './cells.js';
 
 const MOST_PROBLEMS = 200;
 const MOST_EXAMPLES = 500;
@@ -28,10 +30,11 @@ export class Report {
   skipped = 0;
   // Each list keeps its first entries, as { row, column, message }, and counts the rest in `more`.
   problems = { items: [], more: 0 };
+  swings = { items: [], more: 0 };
   skips = { items: [], more: 0 };
   notes = { items: [], more: 0 };
   changes = { items: [], more: 0 };
-  #skippedSkus = new Set();
+  #skipCauses = new Set();
 
   /** `unit` is what the counts count, such as "variants". */
   constructor(unit) {
@@ -50,11 +53,11 @@ export class Report {
     keep(this.notes, row, column, () => message);
   }
 
-  /** A SKU that is skipped at every centre is listed once, with its first row. */
-  skip(row, sku, describe) {
+  /** Rows that are skipped for one `cause`, such as one unknown SKU, are listed once, with the first of them. */
+  skip(row, cause, describe) {
     this.skipped += 1;
-    if (this.#skippedSkus.has(sku)) return;
-    this.#skippedSkus.add(sku);
+    if (this.#skipCauses.has(cause)) return;
+    this.#skipCauses.add(cause);
     keep(this.skips, row, null, describe);
   }
 
@@ -67,6 +70,17 @@ export class Report {
   /** Lists a change that is not one of those counted. */
   mention(row, describe) {
     keep(this.changes, row, null, describe);
+  }
+
+  /** A price that halves or doubles is more often a slip than a decision, so it is shown before all else. */
+  priceChange(row, sku, fromCents, toCents) {
+    if (fromCents === toCents || Math.max(fromCents, toCents) < 2 * Math.min(fromCents, toCents)) return;
+    keep(
+      this.swings,
+      row,
+      null,
+      () => `${quoted(sku)}: ${formatMoney(fromCents)} to ${formatMoney(toCents)}`,
+    );
   }
 
   refuseIfFaulty() {
@@ -101,6 +115,7 @@ export function describeReport(report, heading, { withChanges = false } = {}) {
   if (report.problems.items.length > 0) return describeList(heading, report.problems).join('\n');
   return [
     `${heading} ${summarise(report)}`,
+    ...describeList('Prices that halve or double:', report.swings),
     ...(withChanges ? describeList('Changes:', report.changes, 20) : []),
     ...describeList('Skipped:', report.skips),
     ...describeList('Notes:', report.notes),

@@ -5,6 +5,9 @@ import { remembered } from '../core/store.js';
 /** Enough to make a transaction worth its flush to disk, and few enough that no buyer notices the wait. */
 export const COUNTS_AT_ONCE = 2000;
 
+/** The time of opening stock, and of any other figure that every count replaces. */
+export const NEVER_COUNTED = 0;
+
 export const placeKey = ({ variantId, locationId }) => `${variantId}@${locationId}`;
 
 /** What is left of a count once the goods that went out after it are taken off. */
