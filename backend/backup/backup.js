@@ -29,7 +29,7 @@ function checkReplaceable(file, live, counts) {
 
 /** Copies the store as it stood at one instant, without holding up a server that is using it. */
 export async function backUp(settings, file) {
-  await (await openStore(settings)).close();
+  await (await openStore(settings, { create: false })).close();
   const live = sqliteFile(settings.dataDir);
   return inFolderBeside(file, async (folder) => {
     const copy = join(folder, 'backup');

@@ -120,7 +120,9 @@ test('backup replaces an earlier backup, and nothing else', async (t) => {
   assert.match(await succeeds(shop.env, 'backup', shop.file), /1 order to/);
 
   const kept = await readFile(shop.file);
-  await fails({ ...shop.env, DATA_DIR: join(shop.folder, 'mistyped') }, ['backup', shop.file], /holds more/);
+  const another = { ...shop.env, DATA_DIR: join(shop.folder, 'another store') };
+  await succeeds(another, 'staff', 'add', 'staff@example.com');
+  await fails(another, ['backup', shop.file], /holds more/);
   assert.deepEqual(await readFile(shop.file), kept);
 
   const letter = join(shop.folder, 'letter.txt');

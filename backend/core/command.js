@@ -1,9 +1,12 @@
 import { readSettings } from './settings.js';
 
-/** Opens the store that the environment names for the length of one command. */
-export async function withStore(work) {
+/**
+ * Opens the store that the environment names for the length of one command. A missing store usually means
+ * a forgotten setting, so only a command that can begin a store asks to `create` it.
+ */
+export async function withStore(work, { create = true } = {}) {
   const { openStore } = await import('./store.js');
-  const store = await openStore(readSettings());
+  const store = await openStore(readSettings(), { create });
   try {
     return await work(store);
   } finally {

@@ -23,11 +23,18 @@ export function readSettings(env = process.env) {
     storePhone: text('STORE_PHONE'),
     storeGstNumber: text('STORE_GST_NUMBER'),
     webApp: isOn('WEB_APP', 'off'),
-    trustProxy: readTrustedProxy(text('TRUST_PROXY') ?? 'off'),
+    trustProxy: readTrustedProxy(text('TRUST_PROXY') ?? 'on'),
     rateLimits: isOn('RATE_LIMITS', 'on'),
     logLevel: choice('LOG_LEVEL', LOG_LEVELS, 'info'),
     demo: false,
   };
+}
+
+/** Where the store is, for a message. It leaves out the parts of DATABASE_URL that can hold a password. */
+export function storePlace({ databaseUrl, dataDir }) {
+  if (!databaseUrl) return dataDir;
+  const url = URL.parse(databaseUrl);
+  return url ? `${url.protocol}//${url.host}${url.pathname}` : 'DATABASE_URL';
 }
 
 function readPort(value) {

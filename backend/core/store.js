@@ -7,9 +7,10 @@ const consoleLog = { error: (details, message) => console.error(message, details
 /**
  * Opens the store that every service takes as its first argument.
  * `clock` and `processor` replace the system's clock and the CARD_PROCESSOR setting.
+ * The other options are those of `openDatabase`.
  */
-export async function openStore(settings, { clock = systemClock, processor, longestSilenceMs } = {}) {
-  const { db, engine } = await openDatabase(settings, { longestSilenceMs });
+export async function openStore(settings, { clock = systemClock, processor, ...opening } = {}) {
+  const { db, engine } = await openDatabase(settings, opening);
   const store = {
     db,
     engine,

@@ -1,8 +1,8 @@
 import { withStore } from '../core/command.js';
 import { addCommands as addFileCommands } from '../imports/commands.js';
 
-const withStaff = (work) => (email) =>
-  withStore(async (store) => work(await import('./staff.js'), store, email));
+const withStaff = (work, options) => (email) =>
+  withStore(async (store) => work(await import('./staff.js'), store, email), options);
 
 // The password alone goes to standard output, for scripts.
 function printPassword(email, password) {
@@ -18,7 +18,9 @@ export function addCommands(program) {
     .command('add <email>')
     .description('create a sign-in and print its random password')
     .action(
-      withStaff(async ({ addStaff }, store, email) => printPassword(email, await addStaff(store, email))),
+      withStaff(async ({ addStaff }, store, email) => printPassword(email, await addStaff(store, email)), {
+        create: true,
+      }),
     );
   staff
     .command('reset <email>')

@@ -1,6 +1,8 @@
+import { statSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { Kysely, Migrator } from 'kysely';
+import { Kysely, Migrator, sql } from 'kysely';
+import { storePlace } from '../settings.js';
 import { columnKit } from './columns.js';
 
 const MIGRATIONS = new URL('../migrations/', import.meta.url);
@@ -24,18 +26,32 @@ async function connect({ databaseUrl, dataDir }, options) {
   return new Kysely({ dialect });
 }
 
-/** Opens the database that the settings name, creating or migrating it as needed. */
-export async function openDatabase(settings, { longestSilenceMs } = {}) {
+/** Looks without making a file or a table. */
+async function holdsStore(db, { databaseUrl, dataDir }) {
+  if (!databaseUrl) return statSync(sqliteFile(dataDir), { throwIfNoEntry: false })?.size > 0;
+  const { rows } = await sql`select to_regclass('versions') as found`.execute(db);
+  return rows[0].found !== null;
+}
+
+/** Opens and migrates the database that the settings name. A missing one is made, unless `create` is false. */
+export async function openDatabase(settings, { create = true, longestSilenceMs } = {}) {
   const engine = settings.databaseUrl ? 'postgres' : 'sqlite';
+  const place = storePlace(settings);
   const getMigrations = () => loadMigrations(engine);
+  const cannotOpen = (error) => {
+    throw new Error(`Cannot open the database at ${place}: ${error.message || error.code}`, { cause: error });
+  };
 
   // A migration may take as long as it needs, so it has a connection of its own.
   const db = await connect(settings);
-  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
-  await db.destroy();
-  if (error) {
-    const place = settings.databaseUrl ? 'at DATABASE_URL' : `in ${settings.dataDir}`;
-    throw new Error(`Cannot open the database ${place}: ${error.message || error.code}`, { cause: error });
+  try {
+    if (!create && !(await holdsStore(db, settings).catch(cannotOpen))) {
+      throw new Error(`There is no store at ${place}. Set DATA_DIR or DATABASE_URL as the server has it.`);
+    }
+    const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+    if (error) cannotOpen(error);
+  } finally {
+    await db.destroy();
   }
   return { db: await connect(settings, { longestSilenceMs }), engine };
 }
