@@ -34,7 +34,7 @@ test("an account's limit and other balance are set, and it is not created twice"
   assert.match((await office.post(path, { ...shown, settled_through: '1/1/2099' })).text, /has not come yet/);
 
   const page = await office.post(path, { ...shown, credit_limit: '2,000', other_balance: '500' });
-  assert.match(page.text, new RegExp(`Unsettled orders .*${number}.*credit_limit "1000.00" to "2000.00"`));
+  assert.match(page.text, new RegExp(`Unsettled orders .*${number}.*Credit limit "1000.00" to "2000.00"`));
   assert.equal((await me(buyer)).availableCreditCents, 150_000 - totalCents);
 
   assert.match(

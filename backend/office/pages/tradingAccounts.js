@@ -2,8 +2,8 @@ import { accountKey, availableCredit } from '#rules/credit';
 import { owingOn, readTradingAccount } from '../../accounts/trading.js';
 import { saveTradingAccount } from '../../accounts/tradingEditing.js';
 import { columns, settledThroughFault } from '../../imports/kinds/accounts.js';
-import { describeFields } from '../../imports/records.js';
 import { logged, recentChanges } from '../changeLog.js';
+import { describeEdit } from '../editSummary.js';
 import { Form, formHandler, isEmpty, NO_CHANGES } from '../forms.js';
 import { asked, paged, searched } from '../lists.js';
 import { finish, render } from '../render.js';
@@ -72,7 +72,7 @@ export default function tradingAccounts(app, store) {
       const { number } = account ?? form.read({ trading_account_no }, { isNew: true });
       if (!account && number && (await readAccount(store, number)))
         form.errors.trading_account_no = 'This account already exists.';
-      const fields = form.read({ name, phone, ...figures }, { blanks, isNew: !account });
+      const fields = form.read({ name, phone, ...figures }, { blanks, isNew: !account, stored: account });
       const fault = settledThroughFault(store, fields.settledThrough);
       if (fault) form.errors.settled_through = fault;
       form.refuseIfFaulty();
@@ -83,7 +83,7 @@ export default function tradingAccounts(app, store) {
         await saveTradingAccount(tx, number, fields);
         // The contact may be a buyer too, so the log says only that it changed.
         const contact = (fields.name ?? fields.phone) !== undefined && 'contact changed';
-        const details = [describeFields(account ?? {}, fields, figures), contact].filter(Boolean).join('; ');
+        const details = [describeEdit(account ?? {}, fields, figures), contact].filter(Boolean).join('; ');
         return {
           subject: `account:${accountKey(number)}`,
           summary: `${account ? '' : 'Created '}${number}: ${details}`,
