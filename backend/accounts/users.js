@@ -1,8 +1,15 @@
+import { domainToASCII } from 'node:url';
 import { isDuplicate } from '../core/database/failures.js';
 import { prepared } from '../core/database/prepared.js';
 import { invalid, Refusal, signInRequired } from '../core/errors.js';
 
-export const emailKey = (email) => email.trim().toLowerCase();
+/** Emails are compared without case, and māori.nz is the same domain as xn--mori-qsa.nz. */
+export const emailKey = (email) =>
+  email
+    .trim()
+    .toLowerCase()
+    .normalize('NFC')
+    .replace(/(?<=@).+/, (domain) => domainToASCII(domain) || domain);
 
 export const findUserByEmail = (store, email) =>
   store.db.selectFrom('users').selectAll().where('emailKey', '=', emailKey(email)).executeTakeFirst();

@@ -39,10 +39,13 @@ export const revision = z
 
 export const personName = requiredText('Enter your name');
 
-export const email = requiredText('Enter your email address', { max: LIMITS.email }).regex(
-  z.regexes.email,
-  'Enter an email address like name@example.co.nz',
-);
+// Letters of any script, since .nz domains may have macrons.
+const EMAIL =
+  /^[\p{L}\p{M}\d_'+-]+(?:\.[\p{L}\p{M}\d_'+-]+)*@(?:[\p{L}\d][\p{L}\p{M}\d-]*\.)+\p{L}[\p{L}\p{M}]+$/u;
+
+export const email = requiredText('Enter your email address', { max: LIMITS.email })
+  .normalize('NFC')
+  .refine((typed) => EMAIL.test(typed), 'Enter an email address like name@example.co.nz');
 
 export const phone = requiredText('Enter your phone number')
   .refine(normalisePhone, 'Enter a NZ number of 8 to 11 digits, like 021 123 4567')

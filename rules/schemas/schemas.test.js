@@ -40,6 +40,38 @@ test('phones are accepted as people type them, and shown grouped', () => {
     assert.deepEqual(faults(updateMeSchema, { phone }), ['phone']);
 });
 
+test('a phone is the same with its 0, without it, or after 64', () => {
+  for (const phone of ['64211234567', '21 123 4567'])
+    assert.equal(updateMeSchema.parse({ phone }).phone, '0211234567');
+  assert.equal(normalisePhone('6 412 3456'), '064123456');
+  fc.assert(
+    fc.property(
+      fc.stringMatching(/^(2\d{7,9}|[34679]\d{7}|800\d{6})$/),
+      fc.constantFrom('', '0', '64', '64 0', '+64', '0064'),
+      (number, prefix) => assert.equal(normalisePhone(`${prefix} ${number}`), `0${number}`),
+    ),
+    { seed: 8 },
+  );
+});
+
+test('an email may have macrons, however the keyboard composes them', () => {
+  const { email } = registerSchema.shape;
+  for (const typed of ['kia@māori.nz', 'kia@ma\u0304ori.nz'])
+    assert.equal(email.parse(typed), 'kia@māori.nz');
+  for (const typed of ['tāne@example.co.nz', "o'example+site@a-b.example.com"])
+    assert.equal(email.parse(typed), typed);
+  for (const typed of [
+    'kia@māori',
+    'kia ora@māori.nz',
+    'a@b@example.com',
+    'a..b@example.com',
+    'a@example..nz',
+    'a@example.nz?cc=b',
+    'a@ex\u200bample.nz',
+  ])
+    assert.equal(email.safeParse(typed).success, false, typed);
+});
+
 test('a phone survives being shown and typed again', () => {
   fc.assert(
     fc.property(fc.stringMatching(/^0[1-9]\d{6,9}$/), (digits) =>
