@@ -51,9 +51,7 @@ export function addAddress(store, userId, fields, idempotencyKey = null) {
     const earlier = idempotencyKey && book.find((entry) => entry.idempotencyKey === idempotencyKey);
     if (earlier) {
       if (earlier.requestHash === requestHash) return showAddress(earlier);
-      // The buyer never saw the first reply and has corrected the form since: one address, as corrected.
-      await write(tx, earlier.id, { requestHash });
-      return edit(tx, book, earlier, { line2: null, ...fields });
+      throw refused('key_reused', `That key already saved the address “${earlier.label}”. Use a new one.`);
     }
     if (book.length >= LIMITS.addresses) {
       throw refused(

@@ -60,15 +60,13 @@ test('the first address is the default, and deleting the default promotes anothe
   assert.deepEqual(await defaultsOf(buyer), ['Yard']);
 });
 
-test('retrying an address never adds it twice, and keeps a correction', async (t) => {
+test('retrying an address never adds it twice, and its key cannot save another', async (t) => {
   const buyer = await newBuyer(t);
   const send = (fields) => buyer.post('/me/addresses', fields, { 'idempotency-key': 'one' });
-  await atOnce(3, () => send({ ...YARD, line2: 'Gate 2' }));
-  await send({ ...YARD, city: 'Taupō' });
-  assert.deepEqual(
-    (await bookOf(buyer)).map(({ city, line2 }) => [city, line2]),
-    [['Taupō', null]],
-  );
+  const [first] = await atOnce(3, () => send({ ...YARD, line2: 'Gate 2' }));
+  const { status, body } = await send({ ...YARD, city: 'Taupō' });
+  assert.deepEqual([status, body.code], [422, 'key_reused']);
+  assert.deepEqual(await bookOf(buyer), [first.body]);
 });
 
 test('the book holds 50 addresses', async (t) => {

@@ -50,12 +50,20 @@ export const updateAddress = (id, changes) => change(server.updateAddress(id, ch
 export const deleteAddress = (id) =>
   change(server.deleteAddress(id), () => showAddresses((all) => all.filter((address) => address.id !== id)));
 
-/** Under an unanswered try's key, the server corrects the address it already added instead of adding another. */
-export const addAddress = (formName, fields) =>
-  change(
-    sendOnce(formName, fields, (_, key) => server.addAddress(fields, key)),
-    showAddress,
-  );
+const isSamePlace = (a, b) => ['label', 'line1', 'city'].every((field) => a[field] === b[field]);
+
+/**
+ * After an unanswered try from this form, the same place is that address again, with any corrections.
+ * Another place gets a key of its own, so it never replaces the first.
+ */
+export function addAddress(formName, fields) {
+  const earlier = unansweredAttempt(formName)?.body;
+  const isRetry = earlier && isSamePlace(earlier, fields);
+  if (!isRetry) forgetAttempt(formName);
+  const correct = (saved) =>
+    isRetry && !sameData(earlier, fields) ? server.updateAddress(saved.id, fields) : saved;
+  return change(sendOnce(formName, fields, server.addAddress, correct), showAddress);
+}
 
 export function sendEnquiry(formName, enquiry) {
   if (!sameData(unansweredAttempt(formName)?.body, enquiry)) forgetAttempt(formName);

@@ -17,7 +17,7 @@ import { byId, found, invalid, nextId, parsed, refusal, stale, state, timestamp 
 export const userByEmail = (email) =>
   state.users.find((user) => user.email.toLowerCase() === email.toLowerCase());
 
-const showAddress = ({ key, ...address }) => address;
+const showAddress = ({ key, request, ...address }) => address;
 
 export function getMe({ user }) {
   const { password, resetCode, cart, addresses, ...profile } = user;
@@ -127,9 +127,15 @@ export function changeEmail({ user }, body) {
 export function deleteMe({ user }, body) {
   checkPassword(user, 'password', parsed(deleteAccountSchema, body));
   cancelUnpaidOrder(user);
-  endSessions(user);
+  for (const [token, owner] of state.sessions) if (owner === user) state.sessions.set(token, null);
   state.users = state.users.filter((other) => other !== user);
 }
+
+/** A deleted account's tokens stay in `sessions`, with no owner. */
+export const refusalOfToken = (token) =>
+  state.sessions.has(token)
+    ? refusal(401, 'unauthorized', 'This account has been deleted.', { accountDeleted: true })
+    : refusal(401, 'unauthorized', 'Sign in to continue.');
 
 function makeDefault(user, chosen) {
   for (const address of user.addresses) address.isDefault = address === chosen;
@@ -138,7 +144,11 @@ function makeDefault(user, chosen) {
 export function addAddress({ user }, body, key) {
   const { isDefault, ...fields } = parsed(addressSchema, body);
   const earlier = key && user.addresses.find((address) => address.key === key);
-  if (earlier) return updateAddress({ user }, earlier.id, { line2: null, ...body });
+  const request = JSON.stringify({ line2: null, ...fields, isDefault });
+  if (earlier) {
+    if (earlier.request === request) return showAddress(earlier);
+    throw refusal(422, 'key_reused', `That key already saved the address “${earlier.label}”. Use a new one.`);
+  }
   if (user.addresses.length >= LIMITS.addresses) {
     throw refusal(
       422,
@@ -154,6 +164,7 @@ export function addAddress({ user }, body, key) {
     isDefault: false,
     revision: 1,
     key,
+    request,
   };
   user.addresses.push(address);
   if (isDefault || user.addresses.length === 1) makeDefault(user, address);
