@@ -31,7 +31,24 @@ export function withQty(cart, variantId, qty, addedAt) {
 export const hasRoomForLine = (cart, variantId) =>
   cart.lines.length < LIMITS.cartLines || qtyInCart(cart, variantId) > 0;
 
-const sameFulfilment = (a, b) => a.deliveryType === b.deliveryType && a.centreId === b.centreId;
+/** The cart less the quantities that were ordered from it. */
+export const withoutOrdered = (cart, orderLines) =>
+  orderLines.reduce(
+    (rest, { variantId, qty }) => withQty(rest, variantId, Math.max(0, qtyInCart(rest, variantId) - qty)),
+    cart,
+  );
+
+/** Each variant whose quantity differs, as `{ variantId, from, to }`. */
+export const lineChanges = (before, after) =>
+  combineLines([...after.lines, ...before.lines])
+    .map(({ variantId }) => ({
+      variantId,
+      from: qtyInCart(before, variantId),
+      to: qtyInCart(after, variantId),
+    }))
+    .filter(({ from, to }) => from !== to);
+
+export const sameFulfilment = (a, b) => a.deliveryType === b.deliveryType && a.centreId === b.centreId;
 
 export const sameCart = (a, b) =>
   sameFulfilment(a, b) &&
@@ -41,13 +58,19 @@ export const sameCart = (a, b) =>
 
 /**
  * Reapplies the device's unsent edits (what differs between `base` and `device`) to the server's cart.
- * Signing in is the same merge from an empty base, so the device's quantity wins and is never added.
+ * Where `edits[variantId]` is 'add', what the device added goes on top of the server's quantity. Any other
+ * edit is a value, as a guest's whole cart is on signing in.
  * Past the line limit the device's lines stay, and the rest come back as `leftOut`.
  */
-export function mergeCarts(base, device, server) {
+export function mergeCarts(base, device, server, edits = {}) {
   const edited = (variantId) => qtyInCart(device, variantId) !== qtyInCart(base, variantId);
+  function mergedQty({ variantId, qty }) {
+    const theirs = qtyInCart(server, variantId);
+    if (!edited(variantId)) return theirs;
+    return edits[variantId] === 'add' ? Math.min(theirs + qty - qtyInCart(base, variantId), LIMITS.qty) : qty;
+  }
   const onDevice = device.lines
-    .map((line) => (edited(line.variantId) ? line : { ...line, qty: qtyInCart(server, line.variantId) }))
+    .map((line) => ({ ...line, qty: mergedQty(line) }))
     .filter((line) => line.qty > 0);
   const arriving = server.lines.filter(
     ({ variantId }) => !edited(variantId) && !qtyInCart(device, variantId),
@@ -73,7 +96,7 @@ export function lineProblem({ qty, active }, available) {
 /**
  * Adds an old order's lines to a cart as far as they are sold and in stock today.
  * `today(variantId)` gives `{ active, available }`. Each result has `added` and, when that is less than
- * was ordered, a `reason`: 'inactive', 'stock' or 'full'.
+ * was ordered, a `reason`: 'inactive', 'full', 'stock', or 'inCart' if the cart already had all there is.
  */
 export function reorderInto(cart, orderLines, today, addedAt) {
   const results = [];
@@ -84,7 +107,15 @@ export function reorderInto(cart, orderLines, today, addedAt) {
     const refusal = (!active && 'inactive') || (!hasRoomForLine(next, line.variantId) && 'full');
     const added = refusal ? 0 : Math.min(line.qty, roomFor(available, inCart));
     if (added > 0) next = withQty(next, line.variantId, inCart + added, addedAt);
-    results.push({ line, added, reason: added === line.qty ? null : refusal || 'stock' });
+    const shortage = added === 0 && inCart > 0 && available !== 0 ? 'inCart' : 'stock';
+    results.push({ line, added, reason: added === line.qty ? null : refusal || shortage });
   }
   return { cart: next, results };
+}
+
+/** Puts a cancelled order's lines back whole, whatever the stock. `leftOut` are the variants that did not fit. */
+export function withOrderBack(cart, order) {
+  const back = reorderInto(cart, order.lines, () => ({ active: true }), order.createdAt);
+  const leftOut = back.results.filter(({ reason }) => reason).map(({ line }) => line.variantId);
+  return { cart: back.cart, leftOut };
 }

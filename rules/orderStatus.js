@@ -53,6 +53,8 @@ export const statusLabel = (order) =>
   isAwaitingPayment(order) ? 'Awaiting payment' : STATUS_LABELS[order.status];
 
 export function paymentLabel(order) {
+  if (order.unresolved === 'refund') return 'Refund on its way';
+  if (order.unresolved === 'charge') return 'Confirming payment';
   if (order.refundedAt) return 'Refunded';
   return { pending: 'Awaiting payment', paid: 'Paid', failed: 'Not charged', on_account: 'On account' }[
     order.paymentStatus

@@ -1,27 +1,34 @@
-import { combineLines, EMPTY_CART } from '#rules/cart';
+import { combineLines, EMPTY_CART, withOrderBack, withoutOrdered } from '#rules/cart';
 import { lockUser } from '../accounts/users.js';
 import { prepared } from '../core/database/prepared.js';
 import { stale } from '../core/errors.js';
+import { requestDigest } from '../core/secrets.js';
 import { showTime } from '../core/time.js';
 
 // The cart is the phone's, and this is its mirror. It holds no stock, and its ids are checked
 // only at checkout, so an item or address that has gone never stops the rest from being saved.
 
+const PHONES_REMEMBERED = 50;
+
 const selectCart = prepared((db, slot) =>
   db
     .selectFrom('carts')
-    .select(['lines', 'deliveryType', 'centreId', 'addressId', 'revision'])
+    .select(['lines', 'deliveryType', 'centreId', 'addressId', 'revision', 'lastSaves'])
     .where('userId', '=', slot('userId')),
 );
 
-export async function readCart(store, userId) {
+async function readStored(store, userId) {
   const [row] = await selectCart(store, { userId });
-  return row ? { ...row, lines: JSON.parse(row.lines) } : { ...EMPTY_CART, revision: 0 };
+  if (!row) return { cart: { ...EMPTY_CART, revision: 0 }, lastSaves: [] };
+  const { lines, lastSaves, ...choices } = row;
+  return { cart: { lines: JSON.parse(lines), ...choices }, lastSaves: JSON.parse(lastSaves) };
 }
 
-async function writeNextRevision(tx, userId, cart) {
+export const readCart = async (store, userId) => (await readStored(store, userId)).cart;
+
+async function writeNextRevision(tx, userId, cart, columns) {
   const next = { ...cart, revision: cart.revision + 1 };
-  const row = { ...next, lines: JSON.stringify(next.lines) };
+  const row = { ...next, lines: JSON.stringify(next.lines), ...columns };
   await tx.db
     .insertInto('carts')
     .values({ userId, ...row })
@@ -30,25 +37,40 @@ async function writeNextRevision(tx, userId, cart) {
   return next;
 }
 
-export const saveCart = (
-  store,
-  userId,
-  { lines, deliveryType, centreId = null, addressId = null, revision },
-) =>
+/**
+ * A phone that names itself with `writerId` may send its latest save again, and is told that it was made
+ * even if the cart has since moved on. That is how it knows not to add the same items twice.
+ */
+export const saveCart = (store, userId, request) =>
   store.transact(async (tx) => {
+    const { lines, deliveryType, centreId = null, addressId = null, revision, writerId } = request;
     await lockUser(tx, userId);
-    const current = await readCart(tx, userId);
-    if (revision !== current.revision) throw stale('cart', current);
+    const { cart: current, lastSaves } = await readStored(tx, userId);
     const now = showTime(tx.clock.now());
     const dated = combineLines(lines).map((line) => ({ ...line, addedAt: line.addedAt ?? now }));
-    return writeNextRevision(tx, userId, { lines: dated, deliveryType, centreId, addressId, revision });
+    const cart = { lines: dated, deliveryType, centreId, addressId, revision };
+
+    const hash = writerId && requestDigest(request);
+    if (lastSaves.some((save) => save.hash === hash)) return { ...cart, revision: revision + 1 };
+    if (revision !== current.revision) throw stale('cart', current);
+    const others = lastSaves.filter((save) => save.writerId !== writerId);
+    const saves = writerId ? [{ writerId, hash }, ...others].slice(0, PHONES_REMEMBERED) : others;
+    return writeNextRevision(tx, userId, cart, { lastSaves: JSON.stringify(saves) });
   });
 
-/** For the transaction that creates an order, which already holds the user's lock. */
-export async function removeOrdered(tx, userId, orderedLines) {
+// The rest are for an order's transaction, which already holds the user's lock.
+
+export async function requireRevision(tx, userId, revision) {
+  const current = await readCart(tx, userId);
+  if (revision !== current.revision) throw stale('cart', current);
+}
+
+export async function removeOrdered(tx, userId, orderLines) {
   const cart = await readCart(tx, userId);
-  if (cart.revision === 0) return;
-  const ordered = new Set(orderedLines.map((line) => String(line.variantId)));
-  const lines = cart.lines.filter((line) => !ordered.has(line.variantId));
-  await writeNextRevision(tx, userId, { ...cart, lines });
+  if (cart.revision > 0) await writeNextRevision(tx, userId, withoutOrdered(cart, orderLines));
+}
+
+export async function putBack(tx, userId, order) {
+  const { cart, leftOut } = withOrderBack(await readCart(tx, userId), order);
+  return { cart: await writeNextRevision(tx, userId, cart), leftOut };
 }

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { cartSchema } from '#rules/schemas/order';
 import { readCart, saveCart } from './cart.js';
 
-const cartReply = z.object({
+export const cartReply = z.object({
   lines: z.array(z.object({ variantId: z.string(), qty: z.int(), addedAt: z.string() })),
   deliveryType: z.enum(['pickup', 'courier']),
   centreId: z.string().nullable(),

@@ -116,6 +116,7 @@ test('orders are exported with contact, address, reference and totals, and test 
     contact_name: "'=Buyer",
     contact_phone: '021 000 0000',
     contact_email: buyer.email,
+    contact_company: '',
     address: '7 Sample Street, Birkdale, Auckland 0626',
     reference: "'@job, 7",
     instructions: '',

@@ -8,6 +8,7 @@ const scrub = prepared((db, _slot, oneOf) =>
       contactName: null,
       contactPhone: null,
       contactEmail: null,
+      contactCompany: null,
       address: null,
       reference: null,
       referenceKey: null,

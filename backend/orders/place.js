@@ -3,42 +3,38 @@ import { isAwaitingPayment, PAYMENT_WINDOW_MS } from '#rules/orderStatus';
 import { squash } from '#rules/text';
 import { addToBalance } from '../accounts/trading.js';
 import { lockUser } from '../accounts/users.js';
-import { removeOrdered } from '../cart/cart.js';
+import { removeOrdered, requireRevision } from '../cart/cart.js';
 import { requireCentre } from '../centres/centres.js';
-import { prepared } from '../core/database/prepared.js';
 import { refused } from '../core/errors.js';
 import { requestDigest } from '../core/secrets.js';
 import { openPaymentSession } from '../payments/sessions.js';
 import { holdStock } from '../stock/holds.js';
 import { WAREHOUSE } from '../stock/locations.js';
 import { expireUnpaidOrders } from './expiry.js';
+import { isWithdrawn, orderMadeBy } from './keys.js';
 import { confirmLines } from './lines.js';
 import { insertEvent, insertLine, insertOrder } from './rows.js';
 import { requireAccountTerms, requireCardTerms, requireCredit } from './terms.js';
 import { showOrder, showOrders } from './views.js';
 
-const selectByKey = prepared((db, slot) =>
-  db
-    .selectFrom('orders')
-    .selectAll()
-    .where('userId', '=', slot('userId'))
-    .where('idempotencyKey', '=', slot('idempotencyKey')),
-);
-
 /**
  * Creates an order from a request that `orderSchema` has parsed, in one transaction.
- * The same key and request gives the same order again.
+ * The same key and request gives the same order again, whatever has become of the cart.
  */
-export async function placeOrder(store, userId, request, idempotencyKey) {
+export async function placeOrder(store, userId, { cartRevision = null, ...request }, idempotencyKey) {
   await expireUnpaidOrders(store);
   const attempt = { idempotencyKey, requestHash: requestDigest(request) };
 
   return store.transact(async (tx) => {
     const user = await lockUser(tx, userId);
-    const [earlier] = await selectByKey(tx, { userId, idempotencyKey });
+    const earlier = await orderMadeBy(tx, userId, idempotencyKey);
     if (earlier && earlier.requestHash !== attempt.requestHash) {
       throw refused('key_reused', `That checkout already made order ${earlier.number}. Start a new one.`);
     }
+    if (await isWithdrawn(tx, userId, idempotencyKey)) {
+      throw refused('key_reused', 'That checkout was withdrawn. Start a new one.');
+    }
+    if (!earlier && cartRevision !== null) await requireRevision(tx, userId, cartRevision);
     const order = earlier
       ? (await showOrders(tx, [earlier]))[0]
       : await createOrder(tx, user, request, attempt);
@@ -80,13 +76,13 @@ async function createOrder(tx, user, request, attempt) {
   const placed = { orderId: order.id, status: 'placed', at: now, by: 'buyer' };
   await insertEvent(tx, placed);
   for (const line of lines) await insertLine(tx, { orderId: order.id, ...line });
-  await removeOrdered(tx, user.id, lines);
+  await removeOrdered(tx, user.id, request.lines);
   return showOrder(tx, order, lines, [placed]);
 }
 
 /** Snapshots, so that later edits to a profile, address or centre never alter the order. */
 function deliveryColumns({ deliveryType, address, contact, reference, instructions }, user, centre) {
-  const { name, phone, email } = contact ?? user;
+  const { name, phone, email, company } = contact ?? user;
   return {
     deliveryType,
     centre:
@@ -102,6 +98,7 @@ function deliveryColumns({ deliveryType, address, contact, reference, instructio
     contactName: name,
     contactPhone: phone,
     contactEmail: email,
+    contactCompany: company ?? null,
     reference: reference ?? null,
     referenceKey: reference ? squash(reference) : null,
     instructions: instructions ?? null,

@@ -137,7 +137,12 @@ test('an idempotency key makes one order, is used up only by one, and belongs to
 test('later edits never alter an order', async (t) => {
   const { store, buyer, centre, place, reread } = await openShop(t);
   const { order } = await place(1, { centre, address: ADDRESS, reference: ' Job 12 ' });
-  assert.deepEqual(order.contact, { name: 'Test Buyer', phone: '0210000000', email: buyer.email });
+  assert.deepEqual(order.contact, {
+    name: 'Test Buyer',
+    phone: '0210000000',
+    email: buyer.email,
+    company: null,
+  });
   assert.deepEqual([order.centre.name, order.address, order.reference], ['Hornby', null, 'Job 12']);
 
   await buyer.put('/me', { name: 'Renamed', phone: '09 379 1234' });

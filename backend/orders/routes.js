@@ -3,6 +3,7 @@ import { ORDER_STATUSES } from '#rules/orderStatus';
 import { id } from '#rules/schemas/fields';
 import { orderSchema } from '#rules/schemas/order';
 import { deliveryAddressReply } from '../accounts/replies.js';
+import { cartReply } from '../cart/routes.js';
 import { centreDetailsReply } from '../centres/routes.js';
 import {
   cents,
@@ -17,7 +18,9 @@ import {
 } from '../core/http/fields.js';
 import { reopenPayment } from '../payments/sessions.js';
 import { expireUnpaidOrders } from './expiry.js';
+import { withdrawKey } from './keys.js';
 import { placeOrder } from './place.js';
+import { returnToCart } from './returnToCart.js';
 import { requestCancellation } from './status.js';
 import { listOrders, readOrder } from './views.js';
 
@@ -51,11 +54,15 @@ const orderReply = z.object({
   centreId: id.nullable(),
   centre: centreDetailsReply.nullable(),
   address: deliveryAddressReply.nullable(),
-  contact: z.object({ name: z.string(), phone: z.string(), email: z.string() }),
+  contact: z.object({ name: z.string(), phone: z.string(), email: z.string(), company: optionalText }),
   reference: optionalText,
   instructions: optionalText,
   paymentMethod: z.enum(['card', 'account']),
   paymentStatus: z.enum(['pending', 'paid', 'failed', 'on_account']),
+  unresolved: z
+    .enum(['charge', 'refund'])
+    .nullable()
+    .describe("A card's result is not known yet, or a refund is owed and not yet sent."),
   tradingAccountNo: optionalText,
   testPayment: z.boolean(),
   declinedAttempts: z.int(),
@@ -83,6 +90,16 @@ export default async function orderRoutes(app, { store }) {
       reply.code(201);
       return placeOrder(store, session.userId, body, headers['idempotency-key']);
     },
+  });
+
+  app.post('/orders/withdraw', {
+    schema: {
+      summary: 'Give up an unanswered order, unless its key has already made one',
+      headers: keyHeader,
+      response: { 200: z.object({ order: orderReply.nullable() }) },
+    },
+    preHandler: expireFirst,
+    handler: ({ session, headers }) => withdrawKey(store, session.userId, headers['idempotency-key']),
   });
 
   app.get('/orders', {
@@ -115,6 +132,22 @@ export default async function orderRoutes(app, { store }) {
       await retries(session.userId);
       return reopenPayment(store, session.userId, params.id);
     },
+  });
+
+  app.post('/orders/:id/return-to-cart', {
+    schema: {
+      summary: "Put a cancelled order's lines back in the cart, once. An unpaid order is cancelled first",
+      params: idInPath,
+      response: {
+        200: z.object({
+          order: orderReply,
+          cart: cartReply,
+          leftOut: z.array(id).describe('The variants that did not fit in the cart.'),
+        }),
+      },
+    },
+    preHandler: expireFirst,
+    handler: ({ session, params }) => returnToCart(store, session.userId, params.id),
   });
 
   app.post('/orders/:id/cancel-request', {

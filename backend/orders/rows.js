@@ -17,6 +17,13 @@ const selectLines = prepared((db, _slot, oneOf) =>
 const selectEvents = prepared((db, _slot, oneOf) =>
   db.selectFrom('orderEvents').selectAll().where(oneOf('orderId', 'orderIds')),
 );
+const selectOpenCharges = prepared((db, _slot, oneOf) =>
+  db
+    .selectFrom('charges')
+    .select(['orderId', 'state'])
+    .where(oneOf('orderId', 'orderIds'))
+    .where('state', 'in', ['started', 'refund_due']),
+);
 
 export const insertOrder = preparedInsert('orders', { returning: true });
 export const insertLine = preparedInsert('orderLines');
@@ -24,6 +31,16 @@ export const insertEvent = preparedInsert('orderEvents');
 
 export const linesOf = (store, orderIds) => selectLines(store, { orderIds });
 export const eventsOf = (store, orderIds) => selectEvents(store, { orderIds });
+
+/** Adds `unresolved` to rows of `orders`: 'charge' while a card's result is unknown, 'refund' while one is owed. */
+export async function withUnresolved(store, orders) {
+  const orderIds = orders.filter((order) => order.paymentMethod === 'card').map((order) => order.id);
+  const charges = orderIds.length > 0 ? await selectOpenCharges(store, { orderIds }) : [];
+  const kinds = new Map(
+    charges.map(({ orderId, state }) => [orderId, state === 'started' ? 'charge' : 'refund']),
+  );
+  return orders.map((order) => ({ ...order, unresolved: kinds.get(order.id) }));
+}
 
 /** With an `ownerId`, somebody else's order is not found. */
 export async function findOrder(store, id, ownerId) {

@@ -5,7 +5,7 @@ import { squash } from '#rules/text';
 import { showId } from '../core/ids.js';
 import { SECOND, showTime } from '../core/time.js';
 import { pictureUrl } from '../media/urls.js';
-import { eventsOf, findOrder, linesOf } from './rows.js';
+import { eventsOf, findOrder, linesOf, withUnresolved } from './rows.js';
 
 // An order only ever moves forward through this list, whatever the clock did in between.
 const inStatusOrder = (a, b) => ORDER_STATUSES.indexOf(a.status) - ORDER_STATUSES.indexOf(b.status);
@@ -43,11 +43,13 @@ export function showOrder(store, order, lines, events) {
       name: order.contactName,
       phone: order.contactPhone,
       email: order.contactEmail,
+      company: order.contactCompany,
     },
     reference: order.reference,
     instructions: order.instructions,
     paymentMethod: order.paymentMethod,
     paymentStatus: order.paymentStatus,
+    unresolved: order.unresolved ?? null,
     tradingAccountNo: order.tradingAccountNo,
     testPayment: order.testPayment === 1,
     declinedAttempts: order.declinedAttempts,
@@ -67,7 +69,7 @@ export async function showOrders(store, orders) {
   const ids = [...parts.keys()];
   for (const line of await linesOf(store, ids)) parts.get(line.orderId).lines.push(line);
   for (const event of await eventsOf(store, ids)) parts.get(event.orderId).events.push(event);
-  return orders.map((order) =>
+  return (await withUnresolved(store, orders)).map((order) =>
     showOrder(store, order, parts.get(order.id).lines, parts.get(order.id).events),
   );
 }

@@ -28,9 +28,10 @@ export const cartSchema = z.object({
   centreId: optionalId,
   addressId: optionalId,
   revision,
+  writerId: id.optional(),
 });
 
-export const contactSchema = z.object({ name: personName, phone, email });
+export const contactSchema = z.object({ name: personName, phone, email, company: optionalText() });
 
 /** What the buyer fills in at checkout, apart from the address. */
 export const checkoutSchema = z.object({
@@ -49,6 +50,7 @@ export const orderSchema = checkoutSchema
     deliveryType,
     centreId: optionalId,
     address: deliveryAddressSchema.nullish(),
+    cartRevision: revision.nullish(),
   })
   .refine((order) => order.deliveryType !== 'pickup' || order.centreId, {
     path: ['centreId'],

@@ -10,7 +10,7 @@ function oneLine(json) {
   return [line1, line2, suburb, `${city} ${postcode}`].filter(Boolean).join(', ');
 }
 
-const COLUMNS = {
+export const COLUMNS = {
   number: (order) => order.number,
   created_at: (order) => nzStamp(order.createdAt),
   status: (order) => order.status,
@@ -33,6 +33,7 @@ const COLUMNS = {
   fulfilled_at: (order) => nzStamp(order.fulfilledAt),
   settled_at: (order) => nzStamp(order.settledAt),
   refunded_at: (order) => nzStamp(order.refundedAt),
+  contact_company: (order) => order.contactCompany,
 };
 
 export async function* exportRows(store) {

@@ -34,9 +34,11 @@ export const getCart = () => http.get('/cart');
 export const putCart = (cart) => http.put('/cart', cart);
 
 export const placeOrder = (order, key) => http.post('/orders', order, once(key));
+export const withdrawOrder = (key) => http.post('/orders/withdraw', {}, once(key));
 export const getOrders = (params) => http.get('/orders', { params });
 export const getOrder = (id) => http.get(`/orders/${segment(id)}`);
 export const openPaymentSession = (id) => http.post(`/orders/${segment(id)}/payment-session`, {});
+export const returnToCart = (id) => http.post(`/orders/${segment(id)}/return-to-cart`, {});
 export const requestCancellation = (id) => http.post(`/orders/${segment(id)}/cancel-request`, {});
 
 export const sendEnquiry = (enquiry, key) => http.post('/enquiries', enquiry, once(key));

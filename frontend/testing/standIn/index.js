@@ -58,6 +58,8 @@ export const getCentres = open(catalogue.getCentres);
 export const getCart = signedIn(cart.getCart);
 export const putCart = signedIn(cart.putCart);
 export const placeOrder = signedIn(orders.placeOrder);
+export const withdrawOrder = signedIn(orders.withdrawOrder);
+export const returnToCart = signedIn(orders.returnToCart);
 export const getOrders = signedIn(orders.getOrders);
 export const getOrder = signedIn(orders.getOrder);
 export const openPaymentSession = signedIn(orders.openPaymentSession);
@@ -88,6 +90,8 @@ function reset({ now, cardPayments = true } = {}) {
     lastIds: {},
     sessions: new Map(),
     paymentSessions: new Map(),
+    cartSaves: new Map(),
+    withdrawnKeys: new Set(),
     frozenAt: now,
     elapsed: 0,
     token: null,

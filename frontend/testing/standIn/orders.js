@@ -11,12 +11,13 @@ import {
 import { enquirySchema, orderSchema } from '#rules/schemas/order';
 import { changeReason } from '#rules/stock';
 import { squash } from '#rules/text';
-import { removeOrderedLines } from './cart';
+import { getCart, putBack, removeOrderedLines, requireRevision } from './cart';
 import { describeVariant } from './catalogue';
 import { availableAt, locationOf, takeOffShelf } from './shelves';
 import { byId, found, invalid, nextId, now, pageOf, parsed, refusal, state, timestamp } from './state';
 
 const ordersOf = (user) => state.orders.filter((order) => order.userId === user.id);
+const orderMadeBy = (user, key) => ordersOf(user).find((order) => order.key === key);
 const ownOrder = (user, id) => found(byId(ordersOf(user), id), 'order');
 
 export function creditOf(user) {
@@ -30,7 +31,7 @@ export function creditOf(user) {
   };
 }
 
-export function showOrder({ key, request, ...order }) {
+export function showOrder({ key, request, returned, ...order }) {
   const expiresAt = isAwaitingPayment(order) ? Date.parse(order.createdAt) + PAYMENT_WINDOW_MS : null;
   return {
     ...order,
@@ -130,6 +131,7 @@ function createOrder(user, request, key) {
   if (onAccount && !withinCredit(totals.totalCents, limit, owing))
     throw refusal(422, 'credit_exceeded', CREDIT_REFUSAL);
 
+  const { name, phone, email, company = null } = request.contact ?? user;
   const id = nextId('orders');
   const order = {
     id,
@@ -141,11 +143,12 @@ function createOrder(user, request, key) {
     centreId: centre?.id ?? null,
     centre,
     address: centre ? null : { line2: null, ...request.address },
-    contact: request.contact ?? { name: user.name, phone: user.phone, email: user.email },
+    contact: { name, phone, email, company },
     reference: request.reference ?? null,
     instructions: request.instructions ?? null,
     paymentMethod,
     paymentStatus: onAccount ? 'on_account' : 'pending',
+    unresolved: null,
     testPayment: false,
     declinedAttempts: 0,
     status: 'placed',
@@ -165,15 +168,34 @@ function createOrder(user, request, key) {
 }
 
 export function placeOrder({ user }, body, key) {
-  const request = parsed(orderSchema, body);
-  const earlier = ordersOf(user).find((order) => order.key === key);
+  const { cartRevision = null, ...request } = parsed(orderSchema, body);
+  const earlier = orderMadeBy(user, key);
   if (earlier && earlier.request !== JSON.stringify(request))
     throw refusal(422, 'key_reused', `That checkout already made order ${earlier.number}. Start a new one.`);
+  if (state.withdrawnKeys.has(`${user.id} ${key}`))
+    throw refusal(422, 'key_reused', 'That checkout was withdrawn. Start a new one.');
+  if (!earlier && cartRevision !== null) requireRevision(user, cartRevision);
   const order = earlier ?? createOrder(user, request, key);
   return {
     order: showOrder(order),
     paymentSession: isAwaitingPayment(order) ? newPaymentSession(order) : undefined,
   };
+}
+
+export function withdrawOrder({ user }, key) {
+  const made = orderMadeBy(user, key);
+  if (!made) state.withdrawnKeys.add(`${user.id} ${key}`);
+  return { order: made ? showOrder(made) : null };
+}
+
+export function returnToCart({ user }, id) {
+  const order = ownOrder(user, id);
+  if (isAwaitingPayment(order)) moveOrder(order, 'cancelled');
+  else if (order.status !== 'cancelled')
+    throw refusal(409, 'wrong_status', 'This order is going ahead, so it cannot go back to your cart.');
+  const outcome = order.returned ? { cart: getCart({ user }), leftOut: [] } : putBack(user, order);
+  order.returned = true;
+  return { order: showOrder(order), ...outcome };
 }
 
 export function getOrders({ user }, { status, q = '', page } = {}) {
