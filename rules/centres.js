@@ -63,3 +63,6 @@ export function cartCoverageText({ found, short, unknown, complete }) {
   ];
   return `${found.length - short.length - unknown} of ${found.length}: ${gaps.filter(Boolean).join('; ')}`;
 }
+
+export const closedForGoodText = ({ name }) =>
+  `${name} has closed for good. Choose another trade centre, or courier.`;

@@ -6,9 +6,16 @@ import { addCentre, addProduct, addVariant } from '../testing/fixtures.js';
 import { startTestServer } from '../testing/server.js';
 import { rowsOf } from '../testing/shop.js';
 import { centresChanged } from './changes.js';
+import { CENTRE_DEFAULTS } from './editing.js';
 import { openPeriodsFrom } from './openPeriods.js';
 
-const CENTRE = { weekdays: '07:30-17:00', saturday: '08:00-12:00', sunday: '09:00-13:00', closedDates: '[]' };
+const CENTRE = {
+  ...CENTRE_DEFAULTS,
+  region: 'Marlborough',
+  weekdays: '07:30-17:00',
+  saturday: '08:00-12:00',
+  sunday: '09:00-13:00',
+};
 
 const periods = (now, fields) => openPeriodsFrom(Date.parse(now))({ ...CENTRE, ...fields });
 const nzDate = (time) => new Date(time).toLocaleDateString('en-CA', { timeZone: 'Pacific/Auckland' });
@@ -39,7 +46,7 @@ test('opening times follow the wall clock across both daylight saving changes', 
 
 test('national holidays, the Mondays that stand in for them, and closed dates are closed', () => {
   assert.deepEqual(closedDays('2027-01-31'), ['2027-02-06', '2027-02-08']);
-  assert.deepEqual(closedDays('2027-01-31', { closedDates: '["2027-02-01"]' }), [
+  assert.deepEqual(closedDays('2027-01-31', { closedDates: ['2027-02-01'] }), [
     '2027-02-01',
     '2027-02-06',
     '2027-02-08',

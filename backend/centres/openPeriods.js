@@ -1,31 +1,32 @@
-import Holidays from 'date-holidays';
 import { DateTime } from 'luxon';
 import { OPEN_PERIOD_DAYS } from '#rules/hours';
 import { NZ_ZONE } from '#rules/nzTime';
+import { holidaysAt } from './holidays.js';
 
-const holidaysByYear = new Map();
+const dayOf = (now) => DateTime.fromMillis(now, { zone: NZ_ZONE }).startOf('day');
 
-/** National public holidays, with the Mondays that stand in for those on a weekend. */
-function holidaysIn(year) {
-  if (!holidaysByYear.has(year)) {
-    const holidays = new Holidays('NZ', { types: ['public'] }).getHolidays(year);
-    holidaysByYear.set(year, new Set(holidays.map(({ date }) => date.slice(0, 10))));
-  }
-  return holidaysByYear.get(year);
+const holidaysFrom = (centre, { year }) =>
+  new Map([...holidaysAt(centre, year), ...holidaysAt(centre, year + 1)]);
+
+/** A centre's hours for the day of the week that an ISO date falls on. */
+export const usualHours = (centre, date) =>
+  ({ 0: centre.sunday, 6: centre.saturday })[new Date(date).getUTCDay()] ?? centre.weekdays;
+
+function hoursOn(centre, date, holidays) {
+  const shut = centre.closedDates.includes(date) || (holidays.has(date) && !centre.openDates.includes(date));
+  return shut ? 'closed' : usualHours(centre, date);
 }
 
-/** Gives a function from a centre's row to its open periods for 14 days, from the start of the NZ day of `now`. */
+/** Gives a function from a centre to its open periods for 14 days, from the start of the NZ day of `now`. */
 export function openPeriodsFrom(now) {
-  const today = DateTime.fromMillis(now, { zone: NZ_ZONE }).startOf('day');
-  const days = Array.from({ length: OPEN_PERIOD_DAYS }, (_, ahead) => today.plus({ days: ahead })).filter(
-    (day) => !holidaysIn(day.year).has(day.toISODate()),
-  );
+  const today = dayOf(now);
+  const days = Array.from({ length: OPEN_PERIOD_DAYS }, (_, ahead) => today.plus({ days: ahead }));
 
   return (centre) => {
-    const closedDates = JSON.parse(centre.closedDates);
+    const holidays = holidaysFrom(centre, today);
     return days.flatMap((day) => {
-      const hours = [centre.saturday, centre.sunday][day.weekday - 6] ?? centre.weekdays;
-      if (hours === 'closed' || closedDates.includes(day.toISODate())) return [];
+      const hours = hoursOn(centre, day.toISODate(), holidays);
+      if (hours === 'closed') return [];
       const [opensAt, closesAt] = hours.split('-').map((time) => {
         const [hour, minute] = time.split(':').map(Number);
         return day.set({ hour, minute }).toUTC().toISO();
@@ -33,4 +34,14 @@ export function openPeriodsFrom(now) {
       return [{ opensAt, closesAt }];
     });
   };
+}
+
+/** The holidays of the next twelve months at a centre, as `{ date, name, hours }`. */
+export function holidaysAhead(centre, now) {
+  const today = dayOf(now);
+  const holidays = holidaysFrom(centre, today);
+  const [from, until] = [today, today.plus({ years: 1 })].map((day) => day.toISODate());
+  return [...holidays]
+    .filter(([date]) => date >= from && date < until)
+    .map(([date, name]) => ({ date, name, hours: hoursOn(centre, date, holidays) }));
 }

@@ -31,6 +31,10 @@ const centreReply = centreDetailsReply.extend({
   stock,
 });
 
+const closedForGood = z
+  .array(centreDetailsReply.pick({ id: true, name: true }))
+  .describe('Centres left out of `items`, which a saved cart may still name. They take no orders.');
+
 export default async function centreRoutes(app, { store }) {
   app.get('/centres', {
     config: PUBLIC,
@@ -40,7 +44,7 @@ export default async function centreRoutes(app, { store }) {
         variantIds: idListParam.optional(),
         productId: optionalParam(id).describe('Stands for every active variant of the product.'),
       }),
-      response: { 200: listOf(centreReply, { warehouse: stock, asOf: time }) },
+      response: { 200: listOf(centreReply, { warehouse: stock, asOf: time, closedForGood }) },
     },
     async handler({ query: { variantIds = [], productId } }, reply) {
       const ofProduct = productId ? await activeVariantIds(store, parseId(productId) ?? 0) : [];

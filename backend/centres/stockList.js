@@ -25,26 +25,31 @@ const showCentre = (centre, openPeriods) => ({
 const openings = new WeakMap();
 
 /**
- * Each centre as JSON, up to the value of its `stock`. That is nearly all of the reply, and it changes
- * only at midnight or when a centre is edited, so it is written out once.
+ * Each centre as JSON, up to the value of its `stock`, and the reply's ending. That is nearly all of the reply,
+ * and it changes only at midnight or when a centre is edited, so it is written out once.
  */
 function jsonOpenings(centres, now) {
   const day = nzDayNumber(now);
   if (openings.get(centres)?.day !== day) {
     const periodsOf = openPeriodsFrom(now);
-    const parts = [...centres.values()].map((centre, at) => {
+    const trading = [...centres.values()].filter((centre) => centre.active);
+    const parts = trading.map((centre, at) => {
       const json = JSON.stringify(showCentre(centre, periodsOf(centre)));
       return { id: centre.id, bytes: Buffer.from(`${at ? ',' : ''}${json.slice(0, -1)},"stock":`) };
     });
-    openings.set(centres, { day, parts });
+    const closedForGood = [...centres.values()]
+      .filter((centre) => !centre.active)
+      .map(({ id, name }) => ({ id: String(id), name }));
+    const ending = Buffer.from(`],"closedForGood":${JSON.stringify(closedForGood)}}`);
+    openings.set(centres, { day, parts, ending });
   }
-  return openings.get(centres).parts;
+  return openings.get(centres);
 }
 
-/** The JSON of `GET /centres`: every centre, with its live stock of these variants, zeros included. */
+/** The JSON of `GET /centres`: every trading centre, with its live stock of these variants, zeros included. */
 export async function centreStockJson(store, variantIds) {
   const now = store.clock.now();
-  const parts = jsonOpenings(await currentCentres(store), now);
+  const { parts, ending } = jsonOpenings(await currentCentres(store), now);
 
   const levels = new Map();
   for (const { locationId, variantId, qty } of await stockEverywhere(store, variantIds)) {
@@ -56,6 +61,6 @@ export async function centreStockJson(store, variantIds) {
 
   const chunks = [Buffer.from(`{"asOf":"${showTime(now)}","warehouse":${stockAt(WAREHOUSE)},"items":[`)];
   for (const { id, bytes } of parts) chunks.push(bytes, Buffer.from(`${stockAt(id)}}`));
-  chunks.push(Buffer.from(']}'));
+  chunks.push(ending);
   return Buffer.concat(chunks);
 }

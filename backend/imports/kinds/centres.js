@@ -1,5 +1,6 @@
 import { squash } from '#rules/text';
-import { nameClashes, readCentres, saveCentres } from '../../centres/editing.js';
+import { cautionsFor } from '../../centres/cautions.js';
+import { CENTRE_DEFAULTS, dateClash, nameClashes, readCentres, saveCentres } from '../../centres/editing.js';
 import * as cells from '../cells.js';
 import { asCell, gatherRows, planEdit } from '../records.js';
 import { openTable } from '../table.js';
@@ -24,7 +25,7 @@ function latitude(cell) {
   return value;
 }
 
-const closedDates = (cell) => (/^none$/i.test(cell) ? [] : cells.listOf(cells.day, 400)(cell).sort());
+const dates = (cell) => (/^none$/i.test(cell) ? [] : cells.listOf(cells.day, 400)(cell).sort());
 
 export const columns = {
   code: { read: locationName(cells.code) },
@@ -38,10 +39,19 @@ export const columns = {
   weekdays: { read: cells.hours },
   saturday: { read: cells.hours },
   sunday: { read: cells.hours },
-  closed_dates: { read: closedDates, field: 'closedDates' },
+  closed_dates: { read: dates, field: 'closedDates' },
+  open_dates: { read: dates, field: 'openDates' },
+  active: { read: cells.yesOrNo },
 };
 
 export const unit = 'Centres';
+
+/** A file that gives only one of the two lists of dates takes its dates out of the other. */
+function moveDates({ values }, stored) {
+  const { open_dates: open, closed_dates: closed } = values;
+  if (open && !closed) values.closed_dates = stored.closedDates.filter((date) => !open.includes(date));
+  if (closed && !open) values.open_dates = stored.openDates.filter((date) => !closed.includes(date));
+}
 
 export async function check(bytes, job) {
   const { store, report } = job;
@@ -54,13 +64,19 @@ export async function check(bytes, job) {
   const edits = [];
   for (const [key, record] of records) {
     const stored = centres.get(key);
+    if (stored) moveDates(record, stored);
     const fields = planEdit(record, stored, columns, 'centre', report);
     if (!fields) continue;
     if (!stored) fields.code = record.key;
     edits.push({ id: stored?.id, fields });
+    const centre = { ...CENTRE_DEFAULTS, ...stored, ...fields, row: record.row };
+    const contradiction = dateClash(centre);
+    if (contradiction) report.problem(record.row, 'open_dates', contradiction);
+    for (const { column, message } of await cautionsFor(store, centre))
+      report.note(record.row, column, message);
     // Edited centres go last, so that a clash is blamed on a row of the file.
     centres.delete(key);
-    centres.set(key, { ...stored, ...fields, row: record.row });
+    centres.set(key, centre);
   }
   for (const { centre, other, field, message } of nameClashes([...centres.values()])) {
     if (centre.row)

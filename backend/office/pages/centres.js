@@ -1,4 +1,7 @@
-import { readCentres, saveCentres } from '../../centres/editing.js';
+import { formatDate, formatWeekday } from '#rules/nzTime';
+import { cautionsFor } from '../../centres/cautions.js';
+import { CENTRE_DEFAULTS, readCentres, saveCentres } from '../../centres/editing.js';
+import { holidaysAhead } from '../../centres/openPeriods.js';
 import { notFound } from '../../core/errors.js';
 import { columns } from '../../imports/kinds/centres.js';
 import { describeFields } from '../../imports/records.js';
@@ -7,14 +10,11 @@ import { formHandler, idOf, isEmpty, NO_CHANGES, readForm } from '../forms.js';
 import { filtered, paged } from '../lists.js';
 import { finish, render } from '../render.js';
 
-const blanks = {
-  address: '',
-  phone: '',
-  weekdays: 'closed',
-  saturday: 'closed',
-  sunday: 'closed',
-  closed_dates: [],
-};
+const blanks = Object.fromEntries(
+  Object.entries(columns)
+    .map(([name, { field = name }]) => [name, CENTRE_DEFAULTS[field]])
+    .filter(([, blank]) => blank !== undefined),
+);
 
 export default function centres(app, store) {
   app.get('/centres', async (request, reply) => {
@@ -23,7 +23,9 @@ export default function centres(app, store) {
       request,
       ({ code, name, region }) => `${code} ${name} ${region}`,
     );
-    return render(reply, 'centres/list', { title: 'Trade centres', list: await paged(request, found) });
+    const list = await paged(request, found);
+    const cautions = (await Promise.all(list.rows.map((centre) => cautionsFor(store, centre)))).flat();
+    return render(reply, 'centres/list', { title: 'Trade centres', list, cautions });
   });
 
   /** The centre that the address names, or null on the page for a new one. */
@@ -37,8 +39,17 @@ export default function centres(app, store) {
 
   async function show(request, reply) {
     const centre = await centreOf(request);
-    const changes = centre && (await recentChanges(store, `centre:${centre.id}`));
-    return render(reply, 'centres/edit', { title: centre?.name ?? 'New trade centre', centre, changes });
+    if (!centre) return render(reply, 'centres/edit', { title: 'New trade centre', cautions: [] });
+    return render(reply, 'centres/edit', {
+      title: centre.name,
+      centre,
+      cautions: await cautionsFor(store, centre),
+      holidays: holidaysAhead(centre, store.clock.now()).map((holiday) => ({
+        ...holiday,
+        day: `${formatWeekday(holiday.date)} ${formatDate(holiday.date)}`,
+      })),
+      changes: await recentChanges(store, `centre:${centre.id}`),
+    });
   }
 
   const save = formHandler(show, async (request, reply) => {
