@@ -4,8 +4,8 @@ import { CENTRE_DEFAULTS, readCentres, saveCentres } from '../../centres/editing
 import { holidaysAhead } from '../../centres/openPeriods.js';
 import { notFound } from '../../core/errors.js';
 import { columns } from '../../imports/kinds/centres.js';
-import { describeFields } from '../../imports/records.js';
 import { logged, recentChanges } from '../changeLog.js';
+import { describeEdit } from '../editSummary.js';
 import { formHandler, idOf, isEmpty, NO_CHANGES, readForm } from '../forms.js';
 import { filtered, paged } from '../lists.js';
 import { finish, render } from '../render.js';
@@ -54,12 +54,12 @@ export default function centres(app, store) {
 
   const save = formHandler(show, async (request, reply) => {
     const centre = await centreOf(request);
-    const fields = readForm(request.body, columns, { blanks, isNew: !centre });
+    const fields = readForm(request.body, columns, { blanks, isNew: !centre, stored: centre });
     if (isEmpty(fields)) return finish(reply, `/centres/${centre.id}`, NO_CHANGES);
     const { id } = await logged(store, request, async (tx) => {
       const [id] = await saveCentres(tx, [{ id: centre?.id, fields }]);
       const summary = centre
-        ? `${centre.name}: ${describeFields(centre, fields, columns)}`
+        ? `${centre.name}: ${describeEdit(centre, fields, columns)}`
         : `Created centre ${fields.name}`;
       return { id, subject: `centre:${id}`, summary };
     });
