@@ -177,6 +177,7 @@ export const FIXTURES = {
     demo: false,
   },
   centres: CENTRES,
+  closedCentres: [],
   categories: CATEGORIES,
   products: PRODUCTS.map(({ variants, pictures, ...product }) => ({
     ...product,

@@ -15,6 +15,11 @@ export function setVariant(variantId, changes) {
   Object.assign(byId(state.variants, variantId), changes);
 }
 
+export function closeCentreForGood(id) {
+  state.closedCentres.push({ id, name: byId(state.centres, id).name });
+  state.centres = state.centres.filter((centre) => centre.id !== id);
+}
+
 export function setCreditLimit(number, cents) {
   state.creditLimits[accountKey(number)] = cents;
 }
