@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { invalid, notFound } from '../core/errors.js';
 import { HOUR } from '../core/time.js';
+import { endLockoutsOf } from './lockouts.js';
 import { hashPassword, passwordMatches } from './passwords.js';
 import { endSessionsOf } from './sessions.js';
 import { admit } from './signIn.js';
@@ -15,12 +16,12 @@ const badCode = () => invalid({ code: 'That code did not work. Check it, or phon
 export const dropResetCode = (store, userId) =>
   store.db.deleteFrom('resetCodes').where('userId', '=', userId).returning('codeHash').executeTakeFirst();
 
-/** Gives a new code for staff to read out. It replaces any earlier one. */
+/** Gives a new code for staff to read out. It replaces any earlier one, and ends a lockout. */
 export async function issueResetCode(store, userId) {
   const code = String(randomInt(10 ** DIGITS)).padStart(DIGITS, '0');
   const codeHash = await hashPassword(code);
   await store.transact(async (tx) => {
-    await lockUser(tx, userId, () => notFound('customer'));
+    await endLockoutsOf(tx, await lockUser(tx, userId, () => notFound('customer')));
     await dropResetCode(tx, userId);
     await tx.db
       .insertInto('resetCodes')
@@ -45,10 +46,11 @@ export async function resetPassword(store, { email, code, newPassword }) {
   const { userId } = issued;
   const passwordHash = await hashPassword(newPassword);
   return store.transact(async (tx) => {
-    await lockUser(tx, userId, badCode);
+    const user = await lockUser(tx, userId, badCode);
     if ((await dropResetCode(tx, userId))?.codeHash !== issued.codeHash) throw badCode();
     await updateUser(tx, userId, { passwordHash });
     await endSessionsOf(tx, userId);
+    await endLockoutsOf(tx, user);
     return admit(tx, userId);
   });
 }

@@ -1,6 +1,7 @@
 import { loginSchema, registerSchema, resetSchema } from '#rules/schemas/account';
 import { noContent, PUBLIC } from '../core/http/fields.js';
-import { addressOf, limitFailures } from '../core/http/limits.js';
+import { addressOf, limitAttempts, limitFailures } from '../core/http/limits.js';
+import { buyerWithEmail } from './lockouts.js';
 import { sessionReply } from './replies.js';
 import { resetPassword } from './resetCodes.js';
 import { endSession } from './sessions.js';
@@ -23,10 +24,9 @@ export default async function signInRoutes(app, { store }) {
       body: registerSchema,
       response: { 201: sessionReply },
     },
-    async handler(request, reply) {
-      await registrations(addressOf(request));
+    handler(request, reply) {
       reply.code(201);
-      return register(store, request.body);
+      return limitAttempts([[registrations, addressOf(request)]], () => register(store, request.body));
     },
   });
 
@@ -35,10 +35,11 @@ export default async function signInRoutes(app, { store }) {
     schema: { summary: 'Sign in', body: loginSchema, response: { 200: sessionReply } },
     handler(request) {
       const [address, email] = [addressOf(request), emailKey(request.body.email)];
+      const buyer = buyerWithEmail(email);
       const limits = [
-        [wrongHere, `${address} ${email}`],
+        [wrongHere, `${address} ${email}`, buyer],
         [wrongFromAddress, address],
-        [wrongForEmail, email],
+        [wrongForEmail, email, buyer],
       ];
       return limitFailures(limits, () => logIn(store, request.body));
     },

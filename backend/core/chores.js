@@ -3,13 +3,17 @@ import { keepCatalogueCurrent } from '../catalogue/snapshot.js';
 import { expireUnpaidOrders } from '../orders/expiry.js';
 import { reconcilePayments } from '../payments/reconcile.js';
 import { forgetOldPaymentSessions } from '../payments/sessions.js';
-import { HOUR, SECOND } from './time.js';
+import { forgetOldAttempts } from './attempts.js';
+import { emptyLog } from './database/log.js';
+import { HOUR, MINUTE, SECOND } from './time.js';
 
 // Each is safe to run in several processes at once.
 const CHORES = [
   [keepCatalogueCurrent, SECOND / 4],
   [expireUnpaidOrders, SECOND],
   [reconcilePayments, 5 * SECOND],
+  [emptyLog, 10 * SECOND],
+  [forgetOldAttempts, MINUTE],
   [forgetIdleSessions, HOUR],
   [forgetOldPaymentSessions, HOUR],
 ];

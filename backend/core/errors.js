@@ -25,8 +25,10 @@ export const notFound = (what) => new Refusal(404, 'not_found', `That ${what} wa
 
 export const signInRequired = () => new Refusal(401, 'unauthorized', 'Sign in to continue.');
 
-export const rateLimited = (message = 'Too many attempts. Wait a few minutes, then try again.') =>
-  new Refusal(429, 'rate_limited', message);
+export const rateLimited = (waitMs) =>
+  Object.assign(new Refusal(429, 'rate_limited', 'Too many attempts. Wait a few minutes, then try again.'), {
+    retryAfter: Math.ceil(waitMs / 1000),
+  });
 
 export const stale = (what, current) =>
   conflict('stale', `Your ${what} changed on another device.`, { current });

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { ENQUIRY_TOPICS, enquirySchema } from '#rules/schemas/order';
 import { optionalKeyHeader, time } from '../core/http/fields.js';
 import { createEnquiry } from './enquiries.js';
+import { withinEnquiryLimit } from './limit.js';
 
 const enquiryReply = z.object({
   id: z.string(),
@@ -14,8 +15,6 @@ const enquiryReply = z.object({
 });
 
 export default async function enquiryRoutes(app, { store }) {
-  const enquiries = app.limit('enquiries', { max: 10, minutes: 60 });
-
   app.post('/enquiries', {
     schema: {
       summary: 'Send the supplier a message',
@@ -23,10 +22,11 @@ export default async function enquiryRoutes(app, { store }) {
       body: enquirySchema,
       response: { 201: enquiryReply },
     },
-    async handler({ session, body, headers }, reply) {
-      await enquiries(session.userId);
+    handler({ session: { userId }, body, headers }, reply) {
       reply.code(201);
-      return createEnquiry(store, session.userId, body, headers['idempotency-key']);
+      return withinEnquiryLimit(store, userId, (tx) =>
+        createEnquiry(tx, userId, body, headers['idempotency-key']),
+      );
     },
   });
 }

@@ -2,6 +2,7 @@
 import { randomBytes } from 'node:crypto';
 import { email as emailField } from '#rules/schemas/fields';
 import { hashPassword, passwordMatches } from '../accounts/passwords.js';
+import { endLockout } from '../core/attempts.js';
 import { isDuplicate } from '../core/database/failures.js';
 import { refused } from '../core/errors.js';
 import { digest, newToken } from '../core/secrets.js';
@@ -12,6 +13,9 @@ export const SESSION_MS = 12 * HOUR;
 
 /** An email as staff records hold it, or null if it is not one. */
 export const staffEmail = (typed) => emailField.safeParse(typed).data?.toLowerCase() ?? null;
+
+/** Whose password an attempt was made on, for the rate limits. */
+export const staffWithEmail = (typed) => `staff ${staffEmail(typed)}`;
 
 async function newPassword() {
   const password = randomBytes(10).toString('hex').match(/.{5}/g).join('-');
@@ -31,6 +35,7 @@ function changeStaff(store, email, summary, change) {
     const member = await findStaff(tx, email);
     if (!member) throw refused('no_such_staff', `${email} has no back-office sign-in.`);
     await tx.db.deleteFrom('staffSessions').where('staffId', '=', member.id).execute();
+    await endLockout(tx, staffWithEmail(email));
     await change(tx.db).where('id', '=', member.id).execute();
     await recordChange(tx, 'command line', 'staff', `${summary} ${member.email}`);
   });
@@ -44,6 +49,7 @@ export async function addStaff(store, typed) {
   await store
     .transact(async (tx) => {
       await tx.db.insertInto('staff').values({ email, passwordHash }).execute();
+      await endLockout(tx, staffWithEmail(email));
       await recordChange(tx, 'command line', 'staff', `Added the sign-in ${email}`);
     })
     .catch((error) => {

@@ -1,6 +1,5 @@
 import formBody from '@fastify/formbody';
 import helmet from '@fastify/helmet';
-import { isAwaitingPayment } from '#rules/orderStatus';
 import { refusalFor } from '../core/http/failures.js';
 import { PUBLIC } from '../core/http/fields.js';
 import { pageHeaders } from '../core/http/headers.js';
@@ -43,7 +42,7 @@ export default async function cardPage(app, { store }) {
       const { order, outcome } = await limitFailures(
         limits,
         () => payByCard(store, params.token, typed),
-        (result) => !isAwaitingPayment(result.order),
+        (result) => result.outcome !== 'declined',
       );
       const problem = outcome === 'declined' ? DECLINED : UNCONFIRMED;
       return asPage(reply).send(renderOrder(store, order, { problem, typed }));

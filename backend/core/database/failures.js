@@ -1,6 +1,7 @@
-// SQLite busy or full; PostgreSQL's connection, resource, shutdown and deadlock codes; a broken socket.
+// SQLite busy or full; PostgreSQL's connection, resource, shutdown, read-only and deadlock codes;
+// a broken socket or a full disk.
 const OUTAGE_CODE =
-  /^(SQLITE_(BUSY|FULL|IOERR)|08...$|53...$|57...$|25P03|40P01|E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN))/;
+  /^(SQLITE_(BUSY|FULL|IOERR)|08...$|53...$|57...$|25P03|25006|40P01|E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN|NOSPC))/;
 // The pg driver gives these no code.
 const OUTAGE_MESSAGE =
   /Connection terminated|timeout exceeded when trying to connect|is not queryable|Query read timeout/;

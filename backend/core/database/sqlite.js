@@ -1,9 +1,9 @@
-import { mkdirSync } from 'node:fs';
-import { dirname } from 'node:path';
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { EMPTY_LOG } from './log.js';
+import { makePrivate } from './privateFiles.js';
 
 const LONGEST_WAIT_MS = 10_000;
 
@@ -94,7 +94,7 @@ class Driver {
   }
 
   async init() {
-    mkdirSync(dirname(this.#file), { recursive: true, mode: 0o700 });
+    makePrivate(this.#file);
     this.#writer = await new Handle(this.#file).configure();
     this.#reader = await new Handle(this.#file).configure();
   }
@@ -102,9 +102,16 @@ class Driver {
   async acquireConnection() {
     const connection = {
       endTurn: null,
-      executeQuery: async (query) => (connection.endTurn ? this.#writer.run(query) : this.#runAlone(query)),
+      executeQuery: async (query) => (connection.endTurn ? this.#runInBatch(query) : this.#runAlone(query)),
     };
     return connection;
+  }
+
+  #runInBatch(query) {
+    if (query.sql !== EMPTY_LOG) return this.#writer.run(query);
+    // It cannot run inside a transaction, and a busy server is outside one only just after a commit.
+    this.#batch.emptiesLog = true;
+    return { rows: [] };
   }
 
   async #runAlone(query) {
@@ -155,6 +162,7 @@ class Driver {
         if (this.#batch !== batch)
           throw Object.assign(new Error('The write was lost.'), { code: 'SQLITE_IOERR' });
         this.#commit();
+        if (batch.emptiesLog) this.#emptyLog();
       } finally {
         endTurn();
       }
@@ -167,6 +175,14 @@ class Driver {
       this.#writer.run({ sql: 'commit' });
     } finally {
       if (this.#writer.database.inTransaction) this.#writer.run({ sql: 'rollback' });
+    }
+  }
+
+  #emptyLog() {
+    try {
+      this.#writer.run({ sql: EMPTY_LOG });
+    } catch {
+      // The batch is safe in the log, so a disk too full to take it from there must not fail its callers.
     }
   }
 

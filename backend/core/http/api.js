@@ -7,8 +7,8 @@ import catalogueRoutes from '../../catalogue/routes.js';
 import centreRoutes from '../../centres/routes.js';
 import enquiryRoutes from '../../enquiries/routes.js';
 import orderRoutes from '../../orders/routes.js';
+import { emptyLog } from '../database/log.js';
 import { invalidInput, signInRequired } from '../errors.js';
-import { readVersions } from '../versions.js';
 import { PUBLIC } from './fields.js';
 import { DATA_HEADERS } from './headers.js';
 import { addOpenApi } from './openApi.js';
@@ -45,6 +45,7 @@ export default async function api(app, { store }) {
     else signIn(request).then(() => done(), done);
   });
 
+  eraseDeletions(app, store);
   await addOpenApi(app);
   for (const routes of [storeRoutes, ...DOMAINS]) await app.register(routes, { store });
 }
@@ -59,6 +60,17 @@ function acceptEmptyBodies(app) {
   });
 }
 
+/** What a buyer deletes leaves the disk before the reply. If it cannot just now, a chore sees to it. */
+function eraseDeletions(app, store) {
+  async function erase(request, reply) {
+    if (reply.statusCode >= 400) return;
+    await emptyLog(store).catch((err) => request.log.error({ err }, 'The log could not be emptied'));
+  }
+  app.addHook('onRoute', (route) => {
+    if (route.method === 'DELETE') route.onSend = [erase, route.onSend ?? []].flat();
+  });
+}
+
 async function storeRoutes(app, { store }) {
   const detail = z.string().nullable();
   app.get('/health', {
@@ -67,7 +79,7 @@ async function storeRoutes(app, { store }) {
       summary: 'Whether the server and its database are ready',
       response: { 200: z.object({ status: z.literal('ok') }) },
     },
-    handler: () => readVersions(store).then(() => ({ status: 'ok' })),
+    handler: () => app.checkHealth().then(() => ({ status: 'ok' })),
   });
 
   app.get('/store', {

@@ -15,6 +15,7 @@ import { MINUTE, SECOND } from '../time.js';
 import api from './api.js';
 import { sendFailure } from './failures.js';
 import { pageHeaders } from './headers.js';
+import { addHealthCheck } from './health.js';
 import { addLimits } from './limits.js';
 import { loggerOptions, logRequest } from './logging.js';
 import webApp from './webApp.js';
@@ -55,7 +56,8 @@ export async function buildServer(store, { logStream, webRoot, beforeRoutes } = 
   app.addHook('onResponse', logRequest);
   beforeRoutes?.(app);
 
-  await addLimits(app, settings);
+  addLimits(app, store);
+  addHealthCheck(app, store);
   await app.register(compress, COMPRESSION);
 
   await app.register(api, { prefix: '/api', store });

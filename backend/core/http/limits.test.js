@@ -33,6 +33,8 @@ test('a forwarded address is believed only from the trusted proxy, and only its 
     );
   };
   assert.equal(await guesses('off', (at) => `192.0.2.${at}`), 2);
+  assert.equal(await guesses('', (at) => `192.0.2.${at}`), 0);
+  assert.equal(await guesses('10.0.0.0/8', (at) => `192.0.2.${at}`), 2);
   assert.equal(await guesses('127.0.0.1', (at) => `192.0.2.${at}`), 0);
   assert.equal(await guesses('on', (at) => `192.0.2.${at}, 198.51.100.1`), 2);
 });
