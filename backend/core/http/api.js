@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { refusalOfToken } from '../../accounts/deletedSessions.js';
 import accountRoutes from '../../accounts/routes.js';
 import { useSession } from '../../accounts/sessions.js';
 import signInRoutes from '../../accounts/signInRoutes.js';
@@ -8,7 +9,7 @@ import centreRoutes from '../../centres/routes.js';
 import enquiryRoutes from '../../enquiries/routes.js';
 import orderRoutes from '../../orders/routes.js';
 import { emptyLog } from '../database/log.js';
-import { invalidInput, signInRequired } from '../errors.js';
+import { invalidInput } from '../errors.js';
 import { PUBLIC } from './fields.js';
 import { DATA_HEADERS } from './headers.js';
 import { addOpenApi } from './openApi.js';
@@ -36,7 +37,7 @@ export default async function api(app, { store }) {
   async function signIn(request) {
     const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
     request.session = token && (await useSession(store, token));
-    if (!request.session) throw signInRequired();
+    if (!request.session) throw await refusalOfToken(store, token);
   }
   app.decorateRequest('session', null);
   app.addHook('onRequest', (request, reply, done) => {
