@@ -1,7 +1,7 @@
 // Products and variants as staff read and change them, inactive ones included.
 import { recordShape } from '../core/database/records.js';
 import { invalid, notFound, refused } from '../core/errors.js';
-import { recordCounts } from '../stock/counts.js';
+import { NEVER_COUNTED, recordCounts } from '../stock/counts.js';
 import { WAREHOUSE } from '../stock/locations.js';
 import { ensureCategory, lockCategories } from './categoryEditing.js';
 import { catalogueChanged } from './changes.js';
@@ -15,7 +15,12 @@ const productShape = recordShape({
 });
 const variantShape = recordShape({ json: ['options'], flags: ['active'] });
 
-const VARIANTS_AT_ONCE = 1000;
+// A statement can take only so many values.
+const ROWS_AT_ONCE = 1000;
+
+function* inParts(rows) {
+  for (let from = 0; from < rows.length; from += ROWS_AT_ONCE) yield rows.slice(from, from + ROWS_AT_ONCE);
+}
 
 /** The products that `narrow` picks from the query, each with its `variants`. */
 export async function readProducts(store, narrow) {
@@ -75,12 +80,20 @@ async function addVariants(tx, variants) {
       locationId: WAREHOUSE,
       qty: warehouseQty,
     }));
-  await recordCounts(tx, opening);
+  await recordCounts(tx, opening, NEVER_COUNTED);
 }
 
-async function settleOptions(tx, productIds) {
+async function changeVariants(tx, variants) {
+  // A variant that moves takes its stock rows along, and orders lock those in this order too.
+  for (const { id, productId, fields } of variants.toSorted((a, b) => a.id - b.id)) {
+    const row = variantShape.toRow({ ...fields, productId });
+    await tx.db.updateTable('variants').set(row).where('id', '=', id).execute();
+  }
+}
+
+async function settleOptions(tx, productIds, movesFrom) {
   for (const product of await readProducts(tx, (query) => query.where('id', 'in', productIds))) {
-    const [clash] = optionClashes(product.variants);
+    const [clash] = optionClashes(product.variants.filter(({ id }) => movesFrom.get(id) !== product.id));
     if (clash) throw refused('options_clash', clash.message);
     const optionNames = JSON.stringify(optionNamesOf(product.variants));
     if (optionNames === JSON.stringify(product.optionNames)) continue;
@@ -91,30 +104,26 @@ async function settleOptions(tx, productIds) {
 /**
  * Saves whole products in one transaction, and returns their ids. Each edit is
  * `{ id?, fields, categoryPath?, variants: [{ id?, fields, warehouseQty? }] }`, where no `id` means new.
- * A variant listed under another product than its own moves there.
+ * A variant listed under another product than its own moves there. `movesFrom` maps each variant that
+ * moves, now or in a later call, to the product that it leaves.
  */
-export const saveProducts = (store, edits) =>
+export const saveProducts = (store, edits, movesFrom = new Map()) =>
   store.transact(async (tx) => {
     const tree = await lockCategories(tx);
     const productIds = [];
-    const fresh = [];
-    for (const edit of edits) {
-      const productId = await saveFields(tx, tree, edit);
-      productIds.push(productId);
-      for (const variant of edit.variants ?? []) {
-        if (variant.id) {
-          const row = variantShape.toRow({ ...variant.fields, productId });
-          await tx.db.updateTable('variants').set(row).where('id', '=', variant.id).execute();
-        } else {
-          fresh.push({ ...variant, productId });
-        }
-      }
+    for (const edit of edits) productIds.push(await saveFields(tx, tree, edit));
+    const variants = edits.flatMap(
+      (edit, at) => edit.variants?.map((variant) => ({ ...variant, productId: productIds[at] })) ?? [],
+    );
+    const changed = variants.filter(({ id }) => id);
+    await changeVariants(tx, changed);
+    for (const part of inParts(variants.filter(({ id }) => !id))) await addVariants(tx, part);
+
+    const left = changed.flatMap(({ id }) => movesFrom.get(id) ?? []);
+    for (const ids of inParts([...new Set([...productIds, ...left])])) {
+      await settleOptions(tx, ids, movesFrom);
+      await catalogueChanged(tx, ids);
     }
-    for (let from = 0; from < fresh.length; from += VARIANTS_AT_ONCE) {
-      await addVariants(tx, fresh.slice(from, from + VARIANTS_AT_ONCE));
-    }
-    await settleOptions(tx, productIds);
-    await catalogueChanged(tx, productIds);
     return productIds;
   });
 

@@ -32,7 +32,7 @@ const selectVariants = prepared((db, _slot, oneOf) =>
 const emptyCatalogue = () => ({
   version: -1,
   categories: [],
-  /** Only products that can be bought: active, with an active variant. */
+  /** Only products that can be bought: active, with an active variant that has a price. */
   products: new Map(),
   search: new ProductSearch(),
   /** Await this before using `search`, which is first filled after the server is ready. */
@@ -123,7 +123,7 @@ async function readEntries(store, ids) {
   }
   for (const { id, productId, sku, priceCents, active } of await selectVariants(store, { ids })) {
     const entry = entries.get(productId);
-    if (entry && active) {
+    if (entry && active && priceCents > 0) {
       entry.variants.push({ id, sku });
       entry.fromPriceCents = Math.min(entry.fromPriceCents, priceCents);
     } else entry?.withdrawnIds.push(id);

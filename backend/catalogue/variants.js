@@ -32,6 +32,7 @@ const selectByProduct = prepared((db, slot) =>
   withWarehouseStock(db)
     .where('variants.productId', '=', slot('id'))
     .where('variants.active', '=', 1)
+    .where('priceCents', '>', 0)
     .orderBy('variants.id'),
 );
 
@@ -39,11 +40,11 @@ const selectProduct = prepared((db, slot) =>
   db.selectFrom('products').selectAll().where('id', '=', slot('id')).where('active', '=', 1),
 );
 
-/** Variants with their product's name and picture. One of an inactive product is inactive itself. */
+/** Variants with their product's name and picture. One at $0, or of an inactive product, is inactive. */
 export async function readVariants(store, ids) {
   const rows = await selectByIds(store, { ids });
   for (const row of rows) {
-    row.active &&= row.productActive;
+    row.active &&= row.priceCents > 0 ? row.productActive : 0;
     row.pictureId = JSON.parse(row.pictureIds)[0] ?? null;
   }
   return rows;

@@ -55,14 +55,18 @@ export const line = (most) => {
 const shortLine = line(LIMITS.text);
 const shortText = paragraphs(LIMITS.text);
 
-const nameWithout = (lostMacron) => (cell) => {
-  const text = shortLine(cell);
-  if (lostMacron.test(text)) throw new BadValue(`${quoted(text)} seems to have lost a macron. ${RETYPE}`);
-  return text;
-};
+const nameWithout =
+  (lostMacron, read = shortLine) =>
+  (cell) => {
+    const text = read(cell);
+    if (lostMacron.test(text)) throw new BadValue(`${quoted(text)} seems to have lost a macron. ${RETYPE}`);
+    return text;
+  };
 
 // Saving as plain "CSV" turns a vowel with a macron into a question mark. A product's name may end in one.
-export const name = nameWithout(/\?\p{Ll}/u);
+const MARK_IN_A_WORD = /\?\p{Ll}/u;
+export const name = nameWithout(MARK_IN_A_WORD);
+export const productName = nameWithout(MARK_IN_A_WORD, line(200));
 export const placeName = nameWithout(/\?/);
 
 const SCIENTIFIC = /^\d([.,]\d+)?E\+\d+$/i;
@@ -109,7 +113,14 @@ const NUMBER_FORMS = [
 ];
 const SIGN = /^[-−–]\s*(.*)$|^(.*)-$|^\((.*)\)$/;
 
+// The patterns above and below would take minutes over a long run of spaces.
+function refuseIfLong(cell) {
+  if (typeof cell === 'string' && cell.length > 50)
+    throw new BadValue(`${quoted(cell)} is too long to be a number.`);
+}
+
 function withoutSign(text) {
+  refuseIfLong(text);
   const match = SIGN.exec(text);
   return match ? [-1, (match[1] ?? match[2] ?? match[3]).trim()] : [1, text.replace(/^\+/, '')];
 }
@@ -150,6 +161,7 @@ const CURRENCY = /^([-−–(]?)\s*(?:NZD\s*\$?|(?:NZ)?\$)\s*|\s*(?:NZD|\$)$/i;
 
 /** Dollars, as cents, which may be negative. */
 export function signedMoney(cell) {
+  refuseIfLong(cell);
   const bare = typeof cell === 'string' ? cell.replace(CURRENCY, '$1').trim() : cell;
   const cents = scaled(bare, 2, { example: '19.99', tooFine: 'has a fraction of a cent' });
   if (Math.abs(cents) > MOST_CENTS) throw new BadValue(`${quoted(cell)} is ten million dollars or more.`);
@@ -163,6 +175,9 @@ const notNegative = (read) => (cell) => {
 };
 
 export const money = notNegative(signedMoney);
+// A table rounds a formula's result to the cent for these, and watches how their commas are used.
+for (const read of [money, signedMoney]) read.isMoney = true;
+
 export const quantity = notNegative(wholeNumber);
 
 export const dollars = (cents) => (cents / 100).toFixed(2);

@@ -51,6 +51,15 @@ export async function gatherRows(table, keyOf) {
   return records;
 }
 
+/** Refuses the file if a key is one that `matcher` knows, but for the zeros that Excel has dropped. */
+export function refuseLostZeros(records, matcher, column, report) {
+  for (const [key, { row }] of records) {
+    const fault = matcher.lostZerosFault(key, records);
+    if (fault) report.problem(row, column, fault);
+  }
+  report.refuseIfFaulty();
+}
+
 const MACRON_VOWEL = /[āēīōūĀĒĪŌŪ]/g;
 
 // Other systems often cannot hold a macron, so "Taupo" or "Taup?" leaves "Taupō" as it is.

@@ -1,13 +1,14 @@
 import { BadValue, quoted } from './cells.js';
 
+/** What accounting systems call the column. */
+export const SKU_ALIASES = ['item code', 'item no', 'item number', 'stock code', 'part no', 'part number'];
+
 const caseless = (code) => code.toLowerCase();
 
-// What is left of a code once Excel has read it as a number, or someone has retyped it in another case.
-const likeness = (code) => (/^\d*\.?\d+$/.test(code) ? String(Number(code)) : caseless(code));
+const withoutZeros = (code) => code.replace(/^0+(?=\d)/, '');
 
-/** Whether `code` is what Excel leaves of `stored`, as 417 is of 00417. */
-export const hasLostZeros = (code, stored) =>
-  /^[\d.]+$/.test(code) && stored.length > code.length && code.padStart(stored.length, '0') === stored;
+// What is left of a code once Excel has read it as a number, or someone has retyped it in another case.
+const likeness = (code) => (/^\d*\.?\d+$/.test(code) ? String(Number(code)) : caseless(withoutZeros(code)));
 
 /** Finds the store's SKU for one that was typed. It serves product codes and account numbers too. */
 export class SkuMatcher {
@@ -39,8 +40,15 @@ export class SkuMatcher {
   /** One of our SKUs that is not `text` but could be mistaken for it. */
   lookalike = (text) => this.#alike(text)[0];
 
-  /** Our SKU that `text` would be if it had lost its leading zeros. */
-  withZeros = (text) => this.#alike(text).find((ours) => hasLostZeros(text, ours));
+  /** Why `text` cannot be added, if it is one of ours without its leading zeros and `alongside` lacks ours. */
+  lostZerosFault(text, alongside = new Set()) {
+    if (this.#skus.has(text)) return undefined;
+    const ours = this.#alike(text).find((code) => withoutZeros(code) === text && !alongside.has(code));
+    return (
+      ours &&
+      `${quoted(text)} is ${quoted(ours)} without its leading zeros, which Excel drops. Put them back, in a column formatted as Text. If it really is new, import a file that has both.`
+    );
+  }
 
   /** A workbook keeps a number without the zeros that it shows, so its 17 may be our 0017. */
   refuseIfUnclear(cell) {

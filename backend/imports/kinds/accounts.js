@@ -4,7 +4,8 @@ import { squash } from '#rules/text';
 import { saveTradingAccount } from '../../accounts/tradingEditing.js';
 import * as cells from '../cells.js';
 import { inPages } from '../pages.js';
-import { gatherRows, planEdit } from '../records.js';
+import { gatherRows, planEdit, refuseLostZeros } from '../records.js';
+import { SkuMatcher } from '../skus.js';
 import { openTable } from '../table.js';
 import { nzDay } from '../times.js';
 
@@ -21,7 +22,11 @@ function accountNumber(cell) {
 }
 
 export const columns = {
-  trading_account_no: { read: accountNumber, field: 'number' },
+  trading_account_no: {
+    read: accountNumber,
+    field: 'number',
+    aliases: ['account no', 'account number', 'account code', 'customer code'],
+  },
   credit_limit: { read: cells.money, field: 'creditLimitCents', show: cells.dollars },
   name: { read: cells.name },
   // Only staff read this one, so it may hold an extension or a second number.
@@ -47,6 +52,7 @@ export async function check(bytes, job) {
   const accounts = new Map();
   for await (const page of accountPages(store))
     for (const account of page) accounts.set(account.accountKey, account);
+  refuseLostZeros(records, new SkuMatcher(accounts), table.key, report);
 
   const edits = [];
   for (const [key, record] of records) {

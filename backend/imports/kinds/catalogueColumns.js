@@ -1,6 +1,9 @@
 import { MOST_LEVELS, splitPath } from '../../catalogue/categoryEditing.js';
 import { MOST_PICTURES } from '../../catalogue/editing.js';
 import * as cells from '../cells.js';
+import { SKU_ALIASES } from '../skus.js';
+
+export const MOST_OPTIONS = 6;
 
 const pathText = cells.line(600);
 
@@ -14,8 +17,14 @@ function categoryPath(cell) {
   return names.map(cells.name);
 }
 
+function optionValue(cell) {
+  const value = cells.name(cell);
+  if (value.includes('|')) throw new cells.BadValue('Give one value. Each variant has a row of its own.');
+  return value;
+}
+
 export const productColumns = {
-  name: { read: cells.name, needed: true, aliases: ['product name'] },
+  name: { read: cells.productName, needed: true, aliases: ['product name', 'item name'] },
   brand: { read: cells.name, needed: true },
   category: { read: categoryPath, needed: true },
   description: { read: cells.paragraphs(10_000) },
@@ -36,18 +45,33 @@ export const variantColumns = {
     needed: true,
     field: 'priceCents',
     show: cells.dollars,
-    aliases: ['price excl GST', 'price ex GST'],
+    aliases: [
+      'price excl GST',
+      'price ex GST',
+      'price exc GST',
+      'price excluding GST',
+      'sell price',
+      'selling price',
+      'unit price',
+    ],
   },
-  options: { read: cells.pairs(cells.name, 6) },
+  options: { read: cells.pairs(cells.name, MOST_OPTIONS) },
   active: { read: cells.yesOrNo },
+};
+
+/** Options that may have a column to themselves. Each has its usual name first in `optionNames`. */
+export const optionColumns = {
+  size: { read: optionValue, optionNames: ['Size'] },
+  colour: { read: optionValue, optionNames: ['Colour', 'Color'], aliases: ['color'] },
 };
 
 const { product_code, ...ownColumns } = variantColumns;
 
 export const columns = {
-  sku: { read: cells.code },
+  sku: { read: cells.code, aliases: SKU_ALIASES },
   product_code,
   ...productColumns,
   ...ownColumns,
+  ...optionColumns,
   warehouse_qty: { read: cells.wholeNumber },
 };
