@@ -1,5 +1,6 @@
 import { invalid } from '../core/errors.js';
 import { releaseOrdersOf } from '../orders/privacy.js';
+import { rememberDeletedSessions } from './deletedSessions.js';
 import { hashPassword, passwordMatches } from './passwords.js';
 import { readProfile } from './profile.js';
 import { dropResetCode } from './resetCodes.js';
@@ -44,6 +45,7 @@ export async function deleteAccount(store, userId, { password }) {
   const asOwner = await confirmPassword(store, userId, password, 'password');
   await asOwner(async (tx) => {
     await releaseOrdersOf(tx, userId);
+    await rememberDeletedSessions(tx, userId);
     // Sessions, addresses, the cart, enquiries and any reset code go with the row.
     await tx.db.deleteFrom('users').where('id', '=', userId).execute();
   });
