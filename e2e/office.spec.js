@@ -70,7 +70,7 @@ test('staff verify a buyer, who orders on account, and take the order through to
   }
 
   await staff.openOrder(number);
-  await staff.page.getByText('Mark as settled').click();
+  await staff.click(staff.page.getByText('Mark as settled'));
   await staff.press('Yes, it is settled');
   await staff.see(`Marked ${number} settled`);
   await expectCredit(app, '$2,000.00');
@@ -120,7 +120,7 @@ test('staff accept a cancel request, which refunds the card and frees the stock'
   await app.see('Cancellation requested');
 
   await staff.follow('Orders');
-  await staff.page.getByRole('link', { name: 'Cancel requests' }).click();
+  await staff.click(staff.page.getByRole('link', { name: 'Cancel requests' }));
   await staff.follow(number);
   await staff.press('Accept: cancel and refund $58.31');
   await staff.see('Refunded');
@@ -144,7 +144,7 @@ test('cancelling an account order gives its credit back', async ({ app, staff, s
   await expectCredit(app, formatMoney(me.availableCreditCents - 4451));
 
   await step(staff, number, 'Start processing');
-  await staff.page.getByText('Cancel this order').click();
+  await staff.click(staff.page.getByText('Cancel this order'));
   await staff.press('Yes, cancel');
   await staff.see(`${number} is now cancelled`);
   await expectTimeline(app, number, ['Placed', 'Processing', 'Cancelled']);
@@ -179,7 +179,7 @@ test('HTML in a product name, reference or enquiry shows as text to buyer and st
   for (const section of ['Orders', 'Catalogue', 'Stock', 'Enquiries', 'Activity']) {
     await staff.search(section, 'onerror');
     await showsAsText(staff.page);
-    await staff.page.locator('tbody a').first().click();
+    await staff.click(staff.page.locator('tbody a').first());
     await showsAsText(staff.page);
   }
 });

@@ -109,11 +109,13 @@ test('a new product, with a picture, is on the phone', async ({ staff, app }) =>
   await app.see('Low stock (4)');
 });
 
-test('saving one form asks before it loses typing in another', async ({ staff: { page, open, press } }) => {
+test('saving one form asks before it loses typing in another', async ({
+  staff: { page, open, press, click },
+}) => {
   await open('/products/1');
   await page.getByLabel('Brand').pressSequentially(' Pro');
   const asked = page.waitForEvent('dialog').then((dialog) => dialog.dismiss().then(() => dialog.type()));
-  await page.getByRole('button', { name: 'Save variants' }).click({ noWaitAfter: true });
+  await click(page.getByRole('button', { name: 'Save variants' }), { noWaitAfter: true });
   expect(await asked).toBe('beforeunload');
   await press('Save details');
   await expect(page.getByRole('status')).toHaveText('Saved.');

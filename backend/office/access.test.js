@@ -42,12 +42,15 @@ test('every route but sign-in and the assets needs a staff session', async (t) =
       ...(method === 'POST' && stranger.formOptions({ status: 'cancelled' })),
       headers: { authorization: `Bearer ${buyer.token}` },
     };
-    const { status, headers } = await stranger.send(withIds(path), options);
-    assert.deepEqual(
-      [status, headers.get('location')?.split('?')[0]],
-      [303, '/office/sign-in'],
-      `${method} ${path}`,
-    );
+    const { status, headers, text } = await stranger.send(withIds(path), options);
+    // A form is answered with the sign-in page itself, which keeps it.
+    if (status === 401) assert.match(text, /Staff sign-in/, path);
+    else
+      assert.deepEqual(
+        [status, headers.get('location')?.split('?')[0]],
+        [303, '/office/sign-in'],
+        `${method} ${path}`,
+      );
   }
   assert.deepEqual(await everything(store), before);
   assert.equal((await stranger.signIn(buyer.email, PASSWORD)).status, 422);

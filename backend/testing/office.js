@@ -7,6 +7,15 @@ import { startSampleShop } from './files.js';
 const ENTITIES = { amp: '&', lt: '<', gt: '>', quot: '"', '#39': "'" };
 const decode = (html) => html.replace(/&(amp|lt|gt|quot|#39);/g, (_, name) => ENTITIES[name]);
 
+/** Where the form with this button posts, and its hidden fields. */
+function formWith({ html }, label) {
+  const forms = [...html.matchAll(/<form [^>]*action="\/office([^"]*)"[^]*?<\/form>/g)];
+  const form = forms.find(([html]) => buttons({ html }).includes(label));
+  assert.ok(form, `"${label}" is not among the buttons: ${buttons({ html })}`);
+  const hidden = [...form[0].matchAll(/type="hidden" name="([^"]+)" value="([^"]*)"/g)];
+  return [decode(form[1]), Object.fromEntries(hidden.map(([, ...pair]) => pair.map(decode)))];
+}
+
 /** Browses the back office over HTTP with a cookie jar. Each call gives `{ status, path, html, text, headers }`. */
 export function officeClient(url) {
   const cookies = new Map();
@@ -42,6 +51,12 @@ export function officeClient(url) {
     formOptions,
     get: (path) => follow(send(path)),
     post: (path, fields) => follow(send(path, formOptions(fields))),
+
+    /** Presses a button on a page as it was drawn, however long ago, having typed `fields`. */
+    press(page, label, fields) {
+      const [path, hidden] = formWith(page, label);
+      return this.post(path, { ...hidden, ...fields });
+    },
 
     /** `files` are `[field, name, contents]`. */
     upload(path, fields, files) {

@@ -3,6 +3,7 @@ import { refused } from '../../core/errors.js';
 import { addressOf, limitFailures } from '../../core/http/limits.js';
 import { formHandler } from '../forms.js';
 import { SESSION_COOKIE } from '../guard.js';
+import { keptIn, showSignIn } from '../keptForm.js';
 import { finish, render } from '../render.js';
 import { endSession, SESSION_MS, staffEmail, startSession } from '../staff.js';
 
@@ -16,10 +17,7 @@ export default function signIn(app, store) {
   const limitEmail = app.limit('staff-sign-in-email', { max: 10, minutes: 15 });
 
   const show = (request, reply) =>
-    render(reply, 'signIn', {
-      title: 'Sign in',
-      next: `/office${destination(request.body.next ?? request.query.next)}`,
-    });
+    showSignIn(reply, `/office${destination(request.body.next ?? request.query.next)}`, keptIn(request.body));
 
   app.get('/sign-in', PUBLIC, (request, reply) =>
     request.staff ? finish(reply, destination(request.query.next)) : show(request, reply),
@@ -39,12 +37,14 @@ export default function signIn(app, store) {
       const token = await limitFailures(limits, attempt, Boolean);
       if (!token) throw refused('bad_credentials', 'That email and password do not match a staff sign-in.');
       reply.setCookie(SESSION_COOKIE, token, { maxAge: SESSION_MS / 1000 });
-      return finish(reply, destination(next));
+      const [to, kept] = [destination(next), keptIn(request.body)];
+      if (!kept) return finish(reply, to);
+      return render(reply, 'keptForm', { title: 'Your change is not saved yet', to, kept });
     }),
   );
 
-  app.post('/sign-out', async (request, reply) => {
-    await endSession(store, request.cookies[SESSION_COOKIE]);
+  app.post('/sign-out', PUBLIC, async (request, reply) => {
+    if (request.staff) await endSession(store, request.cookies[SESSION_COOKIE]);
     return finish(reply.clearCookie(SESSION_COOKIE), '/sign-in', 'You are signed out.');
   });
 }
