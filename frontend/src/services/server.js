@@ -32,7 +32,7 @@ async function call(name, send) {
     if (sentWith && sentWith !== token && !PUBLIC_READS.includes(name)) throw new ApiError(0);
     return reply;
   } catch (error) {
-    if (error.status === 401 && sentWith && sentWith === token) onUnauthorised();
+    if (error.status === 401 && sentWith && sentWith === token) onUnauthorised(error);
     throw error;
   }
 }

@@ -4,6 +4,7 @@ import { attempts } from './attempts';
 import { cartStore } from './cart';
 import { deviceStore } from './deviceStorage';
 import { drafts } from './drafts';
+import { farewell } from './farewell';
 import { forgetPersonalCache } from './offlineCache';
 import { queryClient } from './queryClient';
 import { searches } from './recentSearches';
@@ -25,7 +26,8 @@ function becomeGuest() {
   eraseToken().catch(() => {});
 }
 
-function onUnauthorised() {
+function onUnauthorised(error) {
+  if (error.body.accountDeleted) return forgetDeletedAccount();
   becomeGuest();
   lapse.setState({ lapsed: true });
 }
@@ -56,6 +58,11 @@ export async function startSession({ token, user }) {
 export function clearPhone() {
   becomeGuest();
   [...OWNED_STORES, session].forEach((store) => store.reset());
+}
+
+export function forgetDeletedAccount() {
+  clearPhone();
+  farewell.setState({ due: true });
 }
 
 export function signOut() {

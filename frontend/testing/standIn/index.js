@@ -10,12 +10,12 @@ import { FIXTURES } from './fixtures';
 import * as orders from './orders';
 import { locationOf } from './shelves';
 import * as staff from './staff';
-import { copy, refusal, state } from './state';
+import { copy, state } from './state';
 
 function answer(handler, token, args, isPublic) {
   orders.expireUnpaidOrders();
   const user = state.sessions.get(token);
-  if (!user && !isPublic) throw refusal(401, 'unauthorized', 'Sign in to continue.');
+  if (!user && !isPublic) throw accounts.refusalOfToken(token);
   return copy(handler({ user, token }, ...args.map(copy)));
 }
 
