@@ -45,9 +45,10 @@ async function dropStaleUploads(store) {
 }
 
 /** Keeps an upload and starts checking it. Returns its run's id. */
-export async function previewUpload(store, { kind, file, pictures, countedAt, by }) {
+export async function previewUpload(store, { kind, file, pictures, countedAt, lastModified, by }) {
   await dropStaleUploads(store);
-  const id = await startRun(store, { kind, fileName: file.name, by, countedAt, state: 'checking' });
+  const savedAt = countedAt === null ? Math.min(lastModified ?? Infinity, store.clock.now()) : null;
+  const id = await startRun(store, { kind, fileName: file.name, by, countedAt, savedAt, state: 'checking' });
   await keepUpload(store, id, [file, ...pictures]);
   startWorker(store, id, 'checking');
   return id;

@@ -1,7 +1,11 @@
 import { pipeline } from 'node:stream/promises';
 import { Argument } from 'commander';
 import { withStore } from '../core/command.js';
+import { storePlace } from '../core/settings.js';
 import { EXPORT_KINDS, IMPORT_KINDS } from './limits.js';
+
+// A new store begins with one of these.
+const FIRST_KINDS = ['centres', 'catalogue'];
 
 /** Once a second, so that a small file shows none. */
 function progressPrinter() {
@@ -19,6 +23,8 @@ async function runImport(store, kind, file, { dryRun, countedAt }) {
   const { countTime } = await import('./times.js');
   if (countedAt !== undefined && kind !== 'stock') throw new Error('--counted-at is only for stock files.');
 
+  // First, so that it is there too when a file is refused for being aimed at the wrong store.
+  console.log(`Store: ${storePlace(store.settings)}`);
   const stop = new AbortController();
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => stop.abort(new Error(`Stopped by ${signal}.`)));
@@ -51,8 +57,13 @@ export function addCommands(program) {
     .addArgument(new Argument('<kind>').choices(IMPORT_KINDS))
     .argument('<file>')
     .option('--dry-run', 'check the file and show what would change')
-    .option('--counted-at <time>', 'when the stock was counted, such as 6:00 or "1/2/2027 6:00" (NZ time)')
-    .action((kind, file, options) => withStore((store) => runImport(store, kind, file, options)));
+    .option(
+      '--counted-at <time>',
+      'when the stock was counted: now, 6:00 or "1/2/2027 6:00" in NZ (default: when the file was last saved)',
+    )
+    .action((kind, file, options) =>
+      withStore((store) => runImport(store, kind, file, options), { create: FIRST_KINDS.includes(kind) }),
+    );
 
   program
     .command('export')

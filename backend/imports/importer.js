@@ -5,6 +5,7 @@ import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promi
 import { formatDateTime } from '#rules/nzTime';
 import { digest } from '../core/secrets.js';
 import { BadValue, quoted } from './cells.js';
+import { settleCountTime } from './countTime.js';
 import * as accounts from './kinds/accounts.js';
 import * as catalogue from './kinds/catalogue.js';
 import * as centres from './kinds/centres.js';
@@ -26,10 +27,11 @@ function noPictures() {
   throw new BadValue('This picture was not given with the file.');
 }
 
-async function check(kind, bytes, job) {
+async function check(kind, bytes, job, file) {
   let plan;
   try {
     if (bytes.length > MOST_FILE_BYTES) throw new FileProblem(TOO_LARGE);
+    if (kind === 'stock') job.countedAt = await settleCountTime(job.store, job.report, file);
     plan = await KINDS[kind].check(bytes, job);
   } catch (error) {
     if (!(error instanceof FileProblem)) throw error;
@@ -41,16 +43,15 @@ async function check(kind, bytes, job) {
 
 /**
  * Checks a file's bytes and returns `{ report, write }`, or throws FileRefused. Nothing changes until
- * `write()` is called. `onProgress(stage, fraction)` follows both.
+ * `write()` is called. `onProgress(stage, fraction)` follows both. A stock file's time comes from
+ * `countedAt`, if staff gave one, and `savedAt`. `runId` is this import's own run, if it has one yet.
  */
 export async function planImport(store, kind, bytes, options = {}) {
-  const { readPicture = noPictures, startedAt = store.clock.now(), onProgress, signal } = options;
+  const { readPicture = noPictures, countedAt, savedAt, runId, onProgress, signal } = options;
   const report = new Report(KINDS[kind].unit);
   const fileHash = digest(bytes);
   const unfinished = await unfinishedRun(store, kind);
   const resumes = unfinished?.fileHash === fileHash;
-  // A second try keeps the first one's count time, or goods that left in between would come back.
-  const countedAt = options.countedAt ?? (resumes ? unfinished.countedAt : startedAt);
   if (unfinished) {
     const what = `The import of ${quoted(unfinished.fileName)} on ${formatDateTime(unfinished.appliedAt)} was interrupted`;
     report.note(null, null, `${what}. ${resumes ? 'This one finishes it.' : 'Only part of it was written.'}`);
@@ -61,17 +62,17 @@ export async function planImport(store, kind, bytes, options = {}) {
     await pause();
     signal?.throwIfAborted();
   };
-  const job = { store, report, countedAt, readPicture, progress: progressOf('checking', nextTurn) };
-  const plan = await check(kind, bytes, job);
+  const job = { store, report, countedAt: null, readPicture, progress: progressOf('checking', nextTurn) };
+  const plan = await check(kind, bytes, job, { countedAt, savedAt, fileHash, runId });
 
   async function write() {
     const progress = progressOf('importing', () => sleep(PAUSE_BETWEEN_WRITES_MS));
     for await (const fraction of KINDS[kind].write(plan, job)) await progress(fraction);
   }
-  return { report, write, fileHash, countedAt };
+  return { report, write, fileHash, countedAt: job.countedAt };
 }
 
-/** Imports a file's bytes and returns the report. `countedAt` is in milliseconds. */
+/** Imports a file's bytes and returns the report. It takes the options of `planImport` too. */
 export async function importBytes(store, kind, bytes, options = {}) {
   const { dryRun, fileName = kind, by = 'command line' } = options;
   let percent = 0;
@@ -110,7 +111,8 @@ export async function importBytes(store, kind, bytes, options = {}) {
 
 async function readWithinLimit(path) {
   try {
-    if ((await stat(path)).size <= MOST_FILE_BYTES) return await readFile(path);
+    const { size, mtimeMs } = await stat(path);
+    if (size <= MOST_FILE_BYTES) return { bytes: await readFile(path), savedAt: Math.round(mtimeMs) };
   } catch (error) {
     const causes = { ENOENT: 'There is no such file.', EISDIR: 'That is a folder, not a file.' };
     throw new BadValue(causes[error.code] ?? `The file cannot be read (${error.code}).`);
@@ -125,10 +127,10 @@ export async function importFile(store, kind, path, options) {
     if (isAbsolute(relative) || /^\.\.([/\\]|$)|:[/\\]/.test(relative)) {
       throw new BadValue('Give the name of a file beside this one, or in a folder beside it.');
     }
-    return readWithinLimit(join(dirname(path), relative));
+    return readWithinLimit(join(dirname(path), relative)).then(({ bytes }) => bytes);
   }
-  const bytes = await readWithinLimit(path).catch((error) => {
+  const { bytes, savedAt } = await readWithinLimit(path).catch((error) => {
     throw new Error(`${path}: ${error.message}`);
   });
-  return importBytes(store, kind, bytes, { fileName: basename(path), readPicture, ...options });
+  return importBytes(store, kind, bytes, { fileName: basename(path), savedAt, readPicture, ...options });
 }

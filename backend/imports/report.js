@@ -1,10 +1,14 @@
 // What an import found and did, as plain data: the command line prints it and the back office stores it.
 import { formatMoney } from '#rules/money';
-import { groupThousands as count } from '#rules/text';
+import { counted, groupThousands as count } from '#rules/text';
 import { quoted } from './cells.js';
 
 const MOST_PROBLEMS = 200;
 const MOST_EXAMPLES = 500;
+const SAMPLE_LINES = 20;
+
+export const AS_COUNTED_NOW =
+  'import it with --counted-at now (in the back office, type now under Counted at)';
 
 /** The file cannot be imported, and nothing was changed. `report.problems` says why. */
 export class FileRefused extends Error {
@@ -28,9 +32,13 @@ export class Report {
   updated = 0;
   unchanged = 0;
   skipped = 0;
+  left = 0;
+  /** For a stock file, a sentence on when it was counted. */
+  countTime = null;
   // Each list keeps its first entries, as { row, column, message }, and counts the rest in `more`.
   problems = { items: [], more: 0 };
   swings = { items: [], more: 0 };
+  newer = { items: [], more: 0 };
   skips = { items: [], more: 0 };
   notes = { items: [], more: 0 };
   changes = { items: [], more: 0 };
@@ -67,6 +75,12 @@ export class Report {
     this.mention(row, describe);
   }
 
+  /** A stock figure that the file would have changed, but for a newer count. */
+  leave(row, describe) {
+    this.left += 1;
+    keep(this.newer, row, null, describe);
+  }
+
   /** Lists a change that is not one of those counted. */
   mention(row, describe) {
     keep(this.changes, row, null, describe);
@@ -95,10 +109,32 @@ function keep(list, row, column, describe) {
   else list.more += 1;
 }
 
-export function summarise({ unit, added, updated, unchanged, skipped }) {
+export function summarise({ unit, added, updated, unchanged, skipped, left }) {
   const counts = `${count(added)} added, ${count(updated)} updated, ${count(unchanged)} unchanged`;
-  return `${unit}: ${counts}${skipped ? `, ${count(skipped)} skipped` : ''}.`;
+  return `${unit}: ${counts}${skipped ? `, ${count(skipped)} skipped` : ''}${left ? `, ${count(left)} left` : ''}.`;
 }
+
+/** What to say under the summary about a stock file's count time. */
+export const describeTiming = ({ countTime, left }) =>
+  [
+    countTime,
+    left &&
+      `A newer count is kept for ${counted(left, 'figure')}. For this file to overwrite ${left === 1 ? 'that' : 'them'}, ${AS_COUNTED_NOW}.`,
+  ].filter(Boolean);
+
+const LIST_TITLES = {
+  swings: 'Prices that halve or double',
+  newer: 'Left, having a newer count',
+  notes: 'Notes',
+  skips: 'Skipped',
+  changes: 'Changes',
+};
+
+/** The lists that have anything in them, as `{ name, title, items, more }`, with the most pressing first. */
+export const listsOf = (report) =>
+  Object.entries(report.problems.items.length > 0 ? { problems: 'Problems' } : LIST_TITLES)
+    .map(([name, title]) => ({ name, title, ...report[name] }))
+    .filter(({ items }) => items?.length > 0);
 
 function describeList(title, { items, more }, most = items.length) {
   if (items.length === 0) return [];
@@ -113,11 +149,12 @@ function describeList(title, { items, more }, most = items.length) {
 /** The report as text for a terminal. */
 export function describeReport(report, heading, { withChanges = false } = {}) {
   if (report.problems.items.length > 0) return describeList(heading, report.problems).join('\n');
+  const most = { newer: SAMPLE_LINES, changes: SAMPLE_LINES };
   return [
     `${heading} ${summarise(report)}`,
-    ...describeList('Prices that halve or double:', report.swings),
-    ...(withChanges ? describeList('Changes:', report.changes, 20) : []),
-    ...describeList('Skipped:', report.skips),
-    ...describeList('Notes:', report.notes),
+    ...describeTiming(report),
+    ...listsOf(report)
+      .filter(({ name }) => withChanges || name !== 'changes')
+      .flatMap((list) => describeList(`${list.title}:`, list, most[list.name])),
   ].join('\n');
 }

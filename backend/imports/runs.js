@@ -47,19 +47,30 @@ export async function readRun(store, id) {
   return row && asRun(row);
 }
 
-/** The last import of this kind to be applied, if it stopped part-way. */
-export async function unfinishedRun(store, kind) {
-  const row = await store.db
+const lastApplied = (store, kind) =>
+  store.db
     .selectFrom('importRuns')
-    .selectAll()
     .where('kind', '=', kind)
     .where('appliedAt', 'is not', null)
     .orderBy('appliedAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+    .limit(1);
+
+/** The last import of this kind to be applied, if it stopped part-way. */
+export async function unfinishedRun(store, kind) {
+  const row = await lastApplied(store, kind).selectAll().executeTakeFirst();
   const run = row && asRun(row);
   return run?.state === 'interrupted' ? run : null;
+}
+
+/** The count time of the last import of these bytes as stock, other than the run `runId`. */
+export async function earlierCountTime(store, fileHash, runId) {
+  const row = await lastApplied(store, 'stock')
+    .select('countedAt')
+    .where('fileHash', '=', fileHash)
+    .$if(runId !== undefined, (query) => query.where('id', '!=', runId))
+    .executeTakeFirst();
+  return row?.countedAt;
 }
 
 /** Runs `work`, recording a sign of life and `percent()` twice a second. */

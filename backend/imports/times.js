@@ -1,9 +1,7 @@
 import { DateTime } from 'luxon';
 import { NZ_ZONE } from '#rules/nzTime';
-import { DAY, MINUTE } from '../core/time.js';
+import { CLOCK_DRIFT_MS } from '../stock/countTimes.js';
 import { BadValue, day, quoted, timeOfDay } from './cells.js';
-
-const OLDEST_COUNT_DAYS = 31;
 
 // Swedish writes times in the ISO order, and this is many times quicker than Luxon over a long export.
 const STAMP = new Intl.DateTimeFormat('sv-SE', {
@@ -24,16 +22,14 @@ function asIso(text, now) {
   return time ? `${date ? day(date) : nzDay(now)}T${time}` : '';
 }
 
-/** When stock was counted: "6:00" today, "1/2/2027 6:00am" or ISO 8601. NZ time unless it has an offset. */
+/** When stock was counted: "now", "6:00" today, "1/2/2027 6am" or ISO 8601. NZ time unless it has an offset. */
 export function countTime(text, now) {
+  if (/^now$/i.test(text.trim())) return now;
   const time = DateTime.fromISO(asIso(text.trim().slice(0, 100), now), { zone: NZ_ZONE }).toMillis();
   if (Number.isNaN(time)) {
-    throw new BadValue(`${quoted(text)} is not a count time. Write it like 6:00, or 1/2/2027 6:00.`);
+    throw new BadValue(`${quoted(text)} is not a count time. Write it like 6:00, 1/2/2027 6:00, or now.`);
   }
-  // The other system's clock may be a little ahead.
-  if (time > now + 5 * MINUTE) throw new BadValue(`The count time ${nzStamp(time)} (NZ) has not come yet.`);
-  if (time < now - OLDEST_COUNT_DAYS * DAY) {
-    throw new BadValue(`The count time ${nzStamp(time)} (NZ) is over ${OLDEST_COUNT_DAYS} days ago.`);
-  }
+  if (time > now + CLOCK_DRIFT_MS)
+    throw new BadValue(`The count time ${nzStamp(time)} (NZ) has not come yet.`);
   return Math.min(time, now);
 }

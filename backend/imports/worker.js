@@ -30,16 +30,19 @@ async function work(store, run) {
   const steps = async () => {
     const bytes = await readUpload(store, run.id, 0);
     const options = {
-      countedAt: run.countedAt,
-      startedAt: run.createdAt,
+      // The preview's time is worked out afresh unless staff gave it: the same file may have been applied since.
+      countedAt: run.savedAt === null ? run.countedAt : null,
+      savedAt: run.savedAt,
+      runId: run.id,
       readPicture,
       onProgress,
       signal: stop.signal,
     };
     // Applying checks again, since the store may have changed after the preview.
     const { report, write, fileHash, countedAt } = await planImport(store, run.kind, bytes, options);
+    await updateRun(store, run.id, { fileHash, countedAt });
     if (applying) await write();
-    return { state: applying ? 'done' : 'checked', percent: 100, report, fileHash, countedAt };
+    return { state: applying ? 'done' : 'checked', percent: 100, report };
   };
   const outcome = await whileAlive(store, run.id, () => percent, steps).catch((error) =>
     error instanceof FileRefused

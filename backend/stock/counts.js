@@ -1,24 +1,19 @@
 // Counts made by staff or another system. They set stock on hand and never touch what orders hold.
 import { CompiledQuery } from 'kysely';
 import { remembered } from '../core/store.js';
+import { lockCountTimes, saveCountTimes } from './countTimes.js';
+import { afterDepartures, departuresSince, placeKey } from './departures.js';
 
-/** Enough to make a transaction worth its flush to disk, and few enough that no buyer notices the wait. */
-export const COUNTS_AT_ONCE = 2000;
+export { NEVER_COUNTED } from './countTimes.js';
 
-/** The time of opening stock, and of any other figure that every count replaces. */
-export const NEVER_COUNTED = 0;
-
-export const placeKey = ({ variantId, locationId }) => `${variantId}@${locationId}`;
-
-/** What is left of a count once the goods that went out after it are taken off. */
-export const afterDepartures = (counted, departed = 0) => Math.max(0, counted - departed);
-
-const between = (query, firstVariantId, lastVariantId) =>
-  query.where('variantId', '>=', firstVariantId).where('variantId', '<=', lastVariantId);
+const FIGURES_A_STATEMENT = 100;
+const VARIANTS_A_STATEMENT = 1000;
 
 export const readLevels = (store, firstVariantId, lastVariantId) =>
-  between(store.db.selectFrom('stock'), firstVariantId, lastVariantId)
+  store.db
+    .selectFrom('stock')
     .select(['variantId', 'locationId', 'onHand', 'held'])
+    .where((eb) => eb.between('variantId', firstVariantId, lastVariantId))
     .orderBy('variantId')
     .orderBy('locationId')
     .execute();
@@ -33,49 +28,89 @@ export async function readLevelsAt(store, locationId) {
   return new Map(rows.map(({ variantId, onHand }) => [variantId, onHand]));
 }
 
-/** The quantities dispatched or collected after `time`, by `placeKey`. */
-export async function departuresSince(store, time, firstVariantId, lastVariantId) {
-  const rows = await between(store.db.selectFrom('stockDepartures'), firstVariantId, lastVariantId)
-    .select((eb) => ['variantId', 'locationId', eb.fn.sum('qty').as('qty')])
-    .where('leftAt', '>', time)
-    .groupBy(['variantId', 'locationId'])
-    .execute();
-  return new Map(rows.map((row) => [placeKey(row), row.qty]));
+// Building this statement takes longer than running it.
+const statementFor = (tx, figures) =>
+  remembered(
+    tx,
+    `countsStatement${figures}`,
+    () =>
+      tx.db
+        .insertInto('stock')
+        .values(Array(figures).fill({ variantId: 0, locationId: 0, productId: 0, onHand: 0 }))
+        .onConflict((clash) =>
+          clash
+            .columns(['variantId', 'locationId'])
+            .doUpdateSet((eb) => ({ onHand: eb.ref('excluded.onHand') })),
+        )
+        .compile().sql,
+  );
+
+async function setOnHand(tx, counts) {
+  for (let from = 0; from < counts.length; from += FIGURES_A_STATEMENT) {
+    const some = counts.slice(from, from + FIGURES_A_STATEMENT);
+    const parameters = [];
+    for (const count of some) parameters.push(count.variantId, count.locationId, count.productId, count.qty);
+    await tx.db.executeQuery(CompiledQuery.raw(statementFor(tx, some.length), parameters));
+  }
 }
 
-function setOnHand(tx, levels) {
-  const compile = () =>
-    tx.db
-      .insertInto('stock')
-      .values(levels.map(() => ({ variantId: 0, locationId: 0, productId: 0, onHand: 0 })))
-      .onConflict((clash) =>
-        clash
-          .columns(['variantId', 'locationId'])
-          .doUpdateSet((eb) => ({ onHand: eb.ref('excluded.onHand') })),
-      )
-      .compile().sql;
-  // Building a full batch's statement takes longer than running it.
-  const statement = levels.length === COUNTS_AT_ONCE ? remembered(tx, 'countsStatement', compile) : compile();
-  const parameters = [];
-  for (const level of levels) parameters.push(level.variantId, level.locationId, level.productId, level.qty);
-  return tx.db.executeQuery(CompiledQuery.raw(statement, parameters));
+async function writeFigures(tx, counts, countedAt) {
+  if (counts.length === 0) return;
+  // Writing first locks the rows, so nothing can leave unseen between these two steps.
+  await setOnHand(tx, counts);
+  const departed = await departuresSince(tx, countedAt, counts[0].variantId, counts.at(-1).variantId);
+  if (departed.size === 0) return;
+  const reduced = counts
+    .filter((count) => departed.has(placeKey(count)))
+    .map((count) => ({ ...count, qty: afterDepartures(count.qty, departed.get(placeKey(count))) }));
+  await setOnHand(tx, reduced);
 }
 
-/** Records `{ variantId, productId, locationId, qty }` counts, all made at `countedAt`. */
-export function recordCounts(store, counts, countedAt = store.clock.now()) {
-  // Orders lock stock in this same order, so neither can deadlock the other.
-  const sorted = counts.toSorted((a, b) => a.variantId - b.variantId || a.locationId - b.locationId);
-  return store.transact(async (tx) => {
-    for (let from = 0; from < sorted.length; from += COUNTS_AT_ONCE) {
-      const batch = sorted.slice(from, from + COUNTS_AT_ONCE);
-      // Writing first locks the rows, so nothing can leave unseen between these two steps.
-      await setOnHand(tx, batch);
-      const departed = await departuresSince(tx, countedAt, batch[0].variantId, batch.at(-1).variantId);
-      if (departed.size === 0) continue;
-      const reduced = batch
-        .filter((count) => departed.has(placeKey(count)))
-        .map((count) => ({ ...count, qty: afterDepartures(count.qty, departed.get(placeKey(count))) }));
-      if (reduced.length > 0) await setOnHand(tx, reduced);
+/** Counts in the order in which orders lock stock, so that neither can deadlock the other. */
+function inBatches(counts) {
+  const batches = [];
+  let batch;
+  for (const count of counts.toSorted((a, b) => a.variantId - b.variantId || a.locationId - b.locationId)) {
+    if (count.variantId !== batch?.variantIds.at(-1)) {
+      if (!batch || batch.variantIds.length === VARIANTS_A_STATEMENT)
+        batches.push((batch = { variantIds: [], counts: [] }));
+      batch.variantIds.push(count.variantId);
     }
-  });
+    batch.counts.push(count);
+  }
+  return batches;
 }
+
+/**
+ * Every count goes through here. Records `{ variantId, productId, locationId, qty }` counts, all made at
+ * `countedAt` (now, if it is left out), and returns those that lost to a newer count.
+ *
+ * A count that is known to match the stored figure may give that figure's time as `agreesWith`. Unless
+ * another count has come between, the figure then takes the new time without being written.
+ *
+ * Counts lock their times before their stock, so in a transaction that also ends a hold, call this first.
+ */
+export const recordCounts = (store, counts, countedAt) =>
+  store.transact(async (tx) => {
+    const outdated = [];
+    for (const batch of inBatches(counts)) {
+      const times = await lockCountTimes(tx, batch.variantIds);
+      // Another server's clock may be ahead, and a count made now must still be the newest.
+      const time =
+        countedAt ??
+        batch.counts.reduce((latest, count) => Math.max(latest, times.of(count)), tx.clock.now());
+      const changed = [];
+      for (const count of batch.counts) {
+        const last = times.of(count);
+        if (last > time) {
+          outdated.push(count);
+          continue;
+        }
+        if (count.agreesWith !== last) changed.push(count);
+        times.set(count, time);
+      }
+      await saveCountTimes(tx, times);
+      await writeFigures(tx, changed, countedAt ?? tx.clock.now());
+    }
+    return outdated;
+  });

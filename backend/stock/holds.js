@@ -1,7 +1,8 @@
 // How orders move stock. Each function takes lines of `{ variantId, qty }`, one for each variant.
 import { sql } from 'kysely';
 import { availableQty } from '#rules/stock';
-import { prepared, preparedInsert } from '../core/database/prepared.js';
+import { prepared } from '../core/database/prepared.js';
+import { recordDeparture } from './departures.js';
 
 const selectLocked = prepared((db, slot, oneOf) =>
   db
@@ -25,8 +26,6 @@ const updateLevels = prepared((db, slot) =>
     .where('locationId', '=', slot('locationId')),
 );
 
-const insertDeparture = preparedInsert('stockDepartures');
-
 /** Locks these variants' stock until the transaction ends, and gives what is available of each. */
 export async function lockStock(tx, locationId, variantIds) {
   const rows = await selectLocked(tx, { locationId, variantIds });
@@ -46,6 +45,6 @@ export async function endHold(tx, locationId, lines, { left }) {
   await lockStock(tx, locationId, variantIds);
   for (const { variantId, qty } of lines) {
     await updateLevels(tx, { variantId, locationId, heldChange: -qty, leaving: left ? qty : 0 });
-    if (left) await insertDeparture(tx, { variantId, locationId, qty, leftAt: tx.clock.now() });
+    if (left) await recordDeparture(tx, { variantId, locationId, qty, leftAt: tx.clock.now() });
   }
 }

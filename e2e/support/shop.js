@@ -31,7 +31,9 @@ export async function openShop(env) {
   const server = await startServer(settingsFor(folder, env), { clock });
   const api = apiClient(server.url);
   const load = (kind, rows) =>
-    importBytes(server.store, kind, Buffer.from(stringify(rows, { header: true })));
+    importBytes(server.store, kind, Buffer.from(stringify(rows, { header: true })), {
+      countedAt: clock.now(),
+    });
 
   return {
     url: server.url,

@@ -4,7 +4,7 @@ import { applyUpload, discardUpload, previewUpload, stopWorkers } from '../../im
 import { BadValue } from '../../imports/cells.js';
 import { exportCsv } from '../../imports/exporter.js';
 import { EXPORT_KINDS, IMPORT_KINDS, MOST_FILE_BYTES, TOO_LARGE } from '../../imports/limits.js';
-import { summarise } from '../../imports/report.js';
+import { describeTiming, listsOf, summarise } from '../../imports/report.js';
 import { asRun, unfinishedRun } from '../../imports/runs.js';
 import { countTime, nzDay } from '../../imports/times.js';
 import { hasUpload } from '../../imports/uploads.js';
@@ -23,15 +23,27 @@ function kind(text) {
   return text;
 }
 
+// The page's script sends this. It is negative for a file dated before 1970.
+function lastModified(text) {
+  if (!/^-?\d{1,16}(\.\d+)?$/.test(text))
+    throw new BadValue('The time of this file cannot be read. Choose it again.');
+  return Math.round(Number(text));
+}
+
 function readUpload(store, { body, uploads }) {
   const form = new Form(body);
-  const columns = { kind: { read: kind }, countedAt: { read: (text) => countTime(text, store.clock.now()) } };
-  const fields = form.read(columns, { blanks: { countedAt: null }, isNew: true });
+  const columns = {
+    kind: { read: kind },
+    countedAt: { read: (text) => countTime(text, store.clock.now()) },
+    lastModified: { read: lastModified },
+  };
+  const fields = form.read(columns, { blanks: { countedAt: null, lastModified: null }, isNew: true });
   if (fields.countedAt && fields.kind !== 'stock')
     form.errors.countedAt = 'Only a stock file has a count time.';
   const file = uploads.find(({ field }) => field === 'file');
   if (!file) form.errors.file = 'Choose a file.';
   else if (file.bytes.length > MOST_FILE_BYTES) form.errors.file = TOO_LARGE;
+  else if (form.errors.lastModified) form.errors.file = form.errors.lastModified;
   form.refuseIfFaulty();
   return { ...fields, file, pictures: uploads.filter(({ field }) => field === 'pictures') };
 }
@@ -70,6 +82,8 @@ export default function files(app, store) {
       title: run.fileName,
       run,
       summarise,
+      describeTiming,
+      lists: ['refused', 'checked', 'done'].includes(run.state) ? listsOf(run.report) : [],
       kept: await hasUpload(store, run.id),
     });
   }

@@ -3,6 +3,8 @@ import { readProduct } from '../../catalogue/editing.js';
 import { readLocations } from '../../centres/editing.js';
 import { quantity } from '../../imports/cells.js';
 import { readLevels, recordCounts } from '../../stock/counts.js';
+import { readCountTimes } from '../../stock/countTimes.js';
+import { COUNT_DUE_DAYS, withLastCounts } from '../../stock/locationCounts.js';
 import { WAREHOUSE } from '../../stock/locations.js';
 import { logged, recentChanges } from '../changeLog.js';
 import { formHandler, NO_CHANGES, readForm, rowOf } from '../forms.js';
@@ -18,8 +20,15 @@ async function levelsOf(store, variantId) {
   const levels = new Map(
     (await readLevels(store, variantId, variantId)).map((level) => [level.locationId, level]),
   );
+  const times = await readCountTimes(store, variantId, variantId);
   return (await readLocations(store)).map((location) =>
-    withAvailable({ location, onHand: 0, held: 0, ...levels.get(location.id) }),
+    withAvailable({
+      location,
+      countedAt: times.of({ variantId, locationId: location.id }),
+      onHand: 0,
+      held: 0,
+      ...levels.get(location.id),
+    }),
   );
 }
 
@@ -37,6 +46,8 @@ async function withTotals(store, variant) {
     held: sum(levels, 'held'),
   };
 }
+
+const lastCounts = async (store) => withLastCounts(store, await readLocations(store));
 
 export default function stock(app, store) {
   app.get('/stock', async (request, reply) => {
@@ -63,7 +74,8 @@ export default function stock(app, store) {
     const list = await paged(request, query);
     const variants = [];
     for (const variant of list.rows) variants.push(await withTotals(store, variant));
-    return render(reply, 'stock/list', { title: 'Stock', list, variants });
+    const locations = await lastCounts(store);
+    return render(reply, 'stock/list', { title: 'Stock', list, variants, locations, COUNT_DUE_DAYS });
   });
 
   async function show(request, reply) {
@@ -84,7 +96,8 @@ export default function stock(app, store) {
       const { id: variantId, productId, sku } = await rowOf(store, request, 'variants', 'SKU');
       const levels = await levelsOf(store, variantId);
       const columns = Object.fromEntries(levels.map(({ location }) => [location.id, { read: quantity }]));
-      const typed = readForm(request.body, columns, { prefix: 'at' });
+      const stored = Object.fromEntries(levels.map(({ location, onHand }) => [location.id, onHand]));
+      const typed = readForm(request.body, columns, { prefix: 'at', stored });
       const counted = levels.filter(({ location }) => location.id in typed);
       if (counted.length === 0) return finish(reply, `/stock/${variantId}`, NO_CHANGES);
 
