@@ -12,6 +12,7 @@ export const isUnpaid = (order) => order.status === 'placed' && order.paymentSta
 export class ShopModel {
   orders = [];
   departures = [];
+  countTimes = new Map();
 
   /** `onHand[variant][place]`, `prices[variant]` and `limits[account]`. Place 0 is the warehouse. */
   constructor({ onHand, prices, limits, now }) {
@@ -121,10 +122,14 @@ export class ShopModel {
     return (order.settled = true);
   }
 
+  /** Says whether the count stood, which it does unless there is a newer one. */
   count(variant, place, qty, countedAt) {
+    if (this.countTimes.get(`${variant}@${place}`) > countedAt) return false;
+    this.countTimes.set(`${variant}@${place}`, countedAt);
     const since = this.departures.filter(
       (left) => left.variant === variant && left.place === place && left.at > countedAt,
     );
     this.onHand[variant][place] = Math.max(0, qty - sum(since.map((left) => left.qty)));
+    return true;
   }
 }

@@ -185,9 +185,10 @@ const STEPS = {
     inputs: { variant, place, qty: fc.nat(30), minutesAgo: fc.constantFrom(0, 5, 45, 700) },
     async run({ model, store, variants, centre }, { variant, place, qty, minutesAgo }) {
       const countedAt = model.now - minutesAgo * MINUTE;
-      model.count(variant, place, qty, countedAt);
+      const stood = model.count(variant, place, qty, countedAt);
       const row = [variants[variant].sku, place ? centre.code : 'warehouse', qty];
       await load(store, 'stock', csv('sku,location,qty', row), { countedAt });
+      if (!stood) return 'older than the last count';
       return model.onHand[variant][place] < qty && 'less goods that left';
     },
   },

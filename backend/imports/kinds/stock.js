@@ -4,6 +4,7 @@ import { readLevels, recordCounts } from '../../stock/counts.js';
 import { readCountTimes } from '../../stock/countTimes.js';
 import { afterDepartures, departuresSince, placeKey } from '../../stock/departures.js';
 import { recordLocationsCounted } from '../../stock/locationCounts.js';
+import { SKU_ALIASES } from '../skus.js';
 import { Grid, variantPages } from './stockGrid.js';
 import { readRows } from './stockRows.js';
 
@@ -14,9 +15,26 @@ const CHANGES_AT_ONCE = 2000;
 const COUNTS_AT_ONCE = 10_000;
 
 export const columns = {
-  sku: {},
-  location: { aliases: ['centre', 'branch'] },
-  qty: { aliases: ['quantity', 'on hand', 'qty on hand'] },
+  sku: { aliases: SKU_ALIASES },
+  location: {
+    aliases: ['location', 'centre', 'trade centre', 'branch', 'site'].flatMap((place) => [
+      place,
+      `${place} code`,
+      `${place} name`,
+    ]),
+  },
+  qty: {
+    aliases: [
+      'quantity',
+      'on hand',
+      'qty on hand',
+      'quantity on hand',
+      'on hand qty',
+      'stock on hand',
+      'soh',
+      'qoh',
+    ],
+  },
 };
 
 export const unit = 'Stock figures';

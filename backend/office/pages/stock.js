@@ -32,8 +32,9 @@ async function levelsOf(store, variantId) {
   );
 }
 
-async function withTotals(store, variant) {
+async function withTotals(store, variant, openLocations) {
   const levels = (await readLevels(store, variant.id, variant.id)).map(withAvailable);
+  const onSale = levels.filter(({ locationId }) => openLocations.some(({ id }) => id === locationId));
   const warehouse = sum(
     levels.filter(({ locationId }) => locationId === WAREHOUSE),
     'available',
@@ -42,12 +43,10 @@ async function withTotals(store, variant) {
     ...variant,
     options: JSON.parse(variant.options),
     warehouse,
-    centres: sum(levels, 'available') - warehouse,
+    centres: sum(onSale, 'available') - warehouse,
     held: sum(levels, 'held'),
   };
 }
-
-const lastCounts = async (store) => withLastCounts(store, await readLocations(store));
 
 export default function stock(app, store) {
   app.get('/stock', async (request, reply) => {
@@ -72,9 +71,10 @@ export default function stock(app, store) {
       )
       .orderBy('sku');
     const list = await paged(request, query);
+    const open = (await readLocations(store)).filter(({ active }) => active);
+    const locations = await withLastCounts(store, open);
     const variants = [];
-    for (const variant of list.rows) variants.push(await withTotals(store, variant));
-    const locations = await lastCounts(store);
+    for (const variant of list.rows) variants.push(await withTotals(store, variant, open));
     return render(reply, 'stock/list', { title: 'Stock', list, variants, locations, COUNT_DUE_DAYS });
   });
 
@@ -84,7 +84,9 @@ export default function stock(app, store) {
       title: `Stock of ${variant.sku}`,
       variant: { ...variant, options: JSON.parse(variant.options) },
       product: await readProduct(store, variant.productId),
-      levels: await levelsOf(store, variant.id),
+      levels: (await levelsOf(store, variant.id)).filter(
+        ({ location, onHand, held }) => location.active || onHand + held > 0,
+      ),
       changes: await recentChanges(store, `stock:${variant.id}`),
     });
   }
