@@ -1,10 +1,14 @@
 // A sheet read through one kind's columns. Faults go to the report with their row and column.
-import { BadValue, money, quoted, signedMoney, unguard } from './cells.js';
+import { BadValue, quoted, unguard } from './cells.js';
+import { isBlank, listTitles, nameKey } from './header.js';
 import { FileProblem } from './report.js';
-import { isBlank, nameKey, openSheet } from './sheet.js';
+import { openSheet } from './sheet.js';
 
 const DECIMAL_COMMA = /,\d\d?$/;
 const COMMA_AND_THREE_DIGITS = /^\D*[1-9]\d{0,2},\d{3}$/;
+
+/** Rounds half away from zero, as a spreadsheet shows it, once floating-point noise is dropped. */
+const toTheCent = (dollars) => (Math.sign(dollars) * Math.round((Math.abs(dollars) * 100).toFixed(6))) / 100;
 
 /**
  * `columns` maps each column's name, key first, to `{ read, aliases?, needed?, field?, show? }`: its reader,
@@ -18,9 +22,9 @@ export async function openTable(bytes, { columns, isPlace = () => false }, job) 
     names.flatMap((name) => (columns[name].aliases ?? []).map((title) => [nameKey(title), name])),
   );
   const sheet = await openSheet(bytes, {
-    key: names[0],
+    names,
+    isKey: (key) => (exact.get(key) ?? alias.get(key)) === names[0],
     isKnown: (key) => exact.has(key) || alias.has(key) || isPlace(key),
-    expected: names.join(', '),
   });
 
   const titles = sheet.header.cells.map((cell, index) => ({
@@ -33,25 +37,36 @@ export async function openTable(bytes, { columns, isPlace = () => false }, job) 
   const others = [];
   for (const column of titles.filter(({ title }) => title !== '')) {
     const name = exact.get(column.key) ?? (present.has(alias.get(column.key)) ? null : alias.get(column.key));
-    if (indexes.has(name))
-      throw new FileProblem(`Two columns are both ${name}. Remove one.`, sheet.header.number);
+    if (indexes.has(name)) {
+      const both = `${quoted(titles[indexes.get(name)].title)} and ${quoted(column.title)}`;
+      throw new FileProblem(
+        `Two columns are both ${name}: ${both}. Remove or rename one.`,
+        sheet.header.number,
+      );
+    }
     if (name) indexes.set(name, column.index);
     else others.push(column);
   }
-  return new Table(sheet, columns, indexes, others, job);
+  const places = others.filter(({ key }) => isPlace(key)).map(({ title, index }) => [title, index]);
+  return new Table({ sheet, columns, indexes, others, imported: [...indexes, ...places] }, job);
 }
 
 class Table {
   #commas = new Map();
 
-  constructor(sheet, columns, indexes, others, { report, progress }) {
-    Object.assign(this, { sheet, columns, indexes, others, report, progress });
-    [this.key] = Object.keys(columns);
-    this.headerRow = sheet.header.number;
+  constructor(parts, { report, progress }) {
+    Object.assign(this, parts, { report, progress });
+    [this.key] = Object.keys(this.columns);
+    this.headerRow = this.sheet.header.number;
   }
 
   has(name) {
     return this.indexes.has(name);
+  }
+
+  /** What to say when a column that is needed is not there. */
+  missing(name) {
+    return `The ${name} column is missing. The file has ${listTitles(this.sheet.header)}.`;
   }
 
   /** Says which columns were left out, so that a misspelt title does not go unnoticed. */
@@ -61,14 +76,14 @@ class Table {
     this.report.note(this.headerRow, null, `These columns were ignored: ${titles}.`);
   }
 
-  /** Visits each row but blank ones and repeats of the header. */
+  /** Visits each row but blank ones, repeats of the header and those that could not be read. */
   async eachRow(visit) {
     const { header } = this.sheet;
     const keyIndex = this.indexes.get(this.key);
     let visited = 0;
     for await (const { rows, fraction } of this.sheet.chunks()) {
       for (const row of rows) {
-        if (row.cells.every(isBlank)) continue;
+        if (this.#reportFault(row) || row.cells.every(isBlank)) continue;
         const repeatsHeader =
           row.cells[keyIndex] === header.cells[keyIndex] &&
           row.cells.every((cell, i) => cell === header.cells[i]);
@@ -86,13 +101,15 @@ class Table {
     return unguard(row.cells[this.indexes.get(name)]);
   }
 
-  /** False, with a problem, if an unquoted separator has pushed cells past the header. */
-  fits(row) {
-    const width = this.sheet.header.cells.length;
-    if (row.cells.length <= width || row.cells.slice(width).every(isBlank)) return true;
-    const advice = 'Put quotation marks around any value that holds a comma or semicolon.';
-    this.report.problem(row.number, null, `This row has more cells than the header. ${advice}`);
-    return false;
+  fits() {
+    return true;
+  }
+
+  #reportFault({ number, fault, cellFaults }) {
+    const [column = null, index] = (cellFaults && this.imported.find(([, at]) => cellFaults[at])) ?? [];
+    const message = fault ?? cellFaults?.[index];
+    if (message) this.report.problem(number, column, message);
+    return Boolean(message);
   }
 
   /** The cell's value, undefined if it is blank, or null if it is faulty. */
@@ -100,7 +117,7 @@ class Table {
     if (isBlank(cell)) return undefined;
     try {
       const value = reader(cell);
-      if (reader === money || reader === signedMoney) this.#watchCommas(row, title, cell);
+      if (reader.isMoney) this.#watchCommas(row, title, cell);
       return value ?? undefined;
     } catch (error) {
       if (!(error instanceof BadValue)) throw error;
@@ -111,10 +128,11 @@ class Table {
 
   /** The row's non-blank values by column name, or null if any is faulty or the key is missing. */
   values(row) {
-    if (!this.fits(row)) return null;
     const values = {};
-    for (const name of this.indexes.keys()) {
-      const value = this.read(row, name, this.columns[name].read, this.cell(row, name));
+    for (const [name, index] of this.indexes) {
+      const [{ read }, cell] = [this.columns[name], this.cell(row, name)];
+      const isWorkedOut = read.isMoney && typeof cell === 'number' && row.formulas?.includes(index);
+      const value = this.read(row, name, read, isWorkedOut ? toTheCent(cell) : cell);
       if (value !== undefined) values[name] = value;
     }
     if (values[this.key] === undefined) {

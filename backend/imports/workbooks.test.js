@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import { assertRefused, load, onHand, withSamples, workbook } from '../testing/files.js';
+import { assertRefused, exportedRows, load, onHand, withSamples, workbook } from '../testing/files.js';
 import { openTestStore } from '../testing/store.js';
 
 const SHEET = 'xl/worksheets/sheet1.xml';
@@ -22,6 +23,8 @@ const withCellB2 = (rows, cell) =>
   edited(workbook(rows), SHEET, (xml) => xml.replace(/<c r="B2".*?<\/c>/, cell));
 const withRowsAdded = (rows) =>
   edited(workbook(STOCK), SHEET, (xml) => xml.replace('</sheetData>', `${rows}$&`));
+
+const savedByLibreOffice = (name) => readFile(new URL(`../testing/workbooks/${name}.xlsx`, import.meta.url));
 
 async function assertReadsStock(t, file) {
   const store = await withSamples(await openTestStore(t));
@@ -68,4 +71,62 @@ test('a workbook that unpacks into more cells than memory holds is refused', asy
   const farCell = (_, at) => `<row r="${at + 3}"><c r="XFD${at + 3}"><v>1</v></c></row>`;
   const file = await withRowsAdded(Array.from({ length: 30_000 }, farCell).join(''));
   await assertRefused(await openTestStore(t), 'stock', file, /too many cells/);
+});
+
+test('prices from formulas are rounded to the cent, past a merged title and a hidden copy of the sheet', async (t) => {
+  const store = await withSamples(await openTestStore(t));
+  // 19.99 × 1.035, 1 × 1.005, and a formula whose result is "".
+  await load(store, 'catalogue', await savedByLibreOffice('priceRise'));
+  const prices = (await exportedRows(store, 'catalogue')).map(({ sku, price }) => [sku, price]);
+  assert.deepEqual(Object.fromEntries(prices), { 'GLV-M': '20.69', 'GLV-L': '1.01', '0017': '1299.00' });
+
+  const typed = await workbook([
+    ['sku', 'price'],
+    ['GLV-M', 20.689],
+  ]);
+  await assertRefused(store, 'catalogue', typed, /Row 2, price: .*fraction of a cent/);
+});
+
+test('a merged cell in an imported column is refused', async (t) => {
+  const store = await withSamples(await openTestStore(t));
+  await assertRefused(store, 'catalogue', await savedByLibreOffice('mergedPrice'), /Row 2, price: .*merged/);
+});
+
+test('a formula with no saved result is refused in an imported column, and only there', async (t) => {
+  const store = await withSamples(await openTestStore(t));
+  for (const [kind, column] of [
+    ['stock', 'warehouse'],
+    ['catalogue', 'price'],
+  ]) {
+    for (const result of ['', '<v/>']) {
+      const file = await withCellB2([['sku', column], STOCK[1]], `<c r="B2"><f>1+1</f>${result}</c>`);
+      await assertRefused(
+        store,
+        kind,
+        file,
+        new RegExp(`Row 2, ${column}: This formula has no saved result`),
+      );
+    }
+  }
+  const wholeRow = await withRowsAdded('<row r="3"><c r="A3"><f>A2</f></c><c r="B3"><f>B2</f></c></row>');
+  await assertRefused(store, 'stock', wholeRow, /Row 3, sku: This formula has no saved result/);
+
+  const rows = [
+    ['sku', 'Notes', 'warehouse'],
+    ['GLV-M', 0, 4321],
+  ];
+  await assertReadsStock(t, withCellB2(rows, '<c r="B2"><f>1+1</f></c>'));
+});
+
+test('a workbook with one giant cell is refused', async (t) => {
+  const store = await openTestStore(t);
+  const giant = 'a'.repeat(2_000_000);
+  const files = [
+    workbook([STOCK[0], [giant, 1]]),
+    withCellB2(STOCK, `<c r="B2" t="inlineStr"><is><t>${giant}</t></is></c>`),
+    edited(workbook(STOCK), 'xl/sharedStrings.xml', (xml) =>
+      xml.replace('</sst>', `<si>${'<r><t>a</t></r>'.repeat(100_000)}</si>$&`),
+    ),
+  ];
+  for (const file of files) await assertRefused(store, 'stock', await file, /holds over 256 kB/);
 });
