@@ -4,6 +4,7 @@ import { MOST_ROW_BYTES } from './limits.js';
 import { FileProblem } from './report.js';
 
 const MOST_UNPACKED_BYTES = 400 * 1024 * 1024;
+const WINDOW_BYTES = 16 * 1024;
 
 export const TOO_MANY_CELLS =
   'The workbook has too many cells. Delete any stray ones far from the table, or save it as "CSV UTF-8".';
@@ -12,8 +13,11 @@ const GIANT_CELL = `A cell in the workbook holds over ${MOST_ROW_BYTES / 1024} k
 async function refuseLongRun(stream, marker) {
   let run = 0;
   for await (const chunk of stream) {
-    run = chunk.includes(marker) ? 0 : run + chunk.length;
-    if (run > MOST_ROW_BYTES) throw new FileProblem(GIANT_CELL);
+    for (let at = 0; at < chunk.length; at += WINDOW_BYTES) {
+      const window = chunk.subarray(at, at + WINDOW_BYTES);
+      run = window.includes(marker) ? 0 : run + window.length;
+      if (run > MOST_ROW_BYTES) throw new FileProblem(GIANT_CELL);
+    }
   }
 }
 

@@ -70,7 +70,7 @@ test('a tab that holds only a chart is passed over', (t) =>
 test('a workbook that unpacks into more cells than memory holds is refused', async (t) => {
   const farCell = (_, at) => `<row r="${at + 3}"><c r="XFD${at + 3}"><v>1</v></c></row>`;
   const file = await withRowsAdded(Array.from({ length: 30_000 }, farCell).join(''));
-  await assertRefused(await openTestStore(t), 'stock', file, /too many cells/);
+  await assertRefused(await openTestStore(t), 'stock', zipSync(unzipSync(file)), /too many cells/);
 });
 
 test('prices from formulas are rounded to the cent, past a merged title and a hidden copy of the sheet', async (t) => {
