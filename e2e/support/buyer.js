@@ -1,10 +1,12 @@
 import { expect } from '@playwright/test';
 import { DEMO_PASSWORD } from '../../backend/demo/people.js';
 import { TEST_CARDS } from '../../backend/payments/testProcessor.js';
+import { doubleTap, tapDeliberately } from './taps.js';
 
 /** Drives the app as a buyer does: by what is written on the screen. */
 export function buyerOn(page, shop) {
   const byRole = (role) => (name) => page.getByRole(role, { name, exact: typeof name === 'string' });
+  const ready = tapDeliberately(page);
   const app = {
     page,
     button: byRole('button'),
@@ -20,8 +22,10 @@ export function buyerOn(page, shop) {
     sheet: () => page.getByRole('dialog'),
     centreRows: () => page.getByTestId('centre-list').locator('[aria-expanded]:visible'),
 
-    open: (path = '/') => page.goto(shop.url + path),
+    open: (path = '/') => ready.then(() => page.goto(shop.url + path)),
     tap: (name) => app.button(name).click(),
+    /** Takes a button's name or any locator. */
+    doubleTap: (control, options) => doubleTap(control.click ? control : app.button(control), options),
     see: (text) => expect(app.text(text).first()).toBeVisible(),
 
     /** Scrolls as a finger would until a row, which a long list may not have drawn yet, is on screen. */

@@ -64,12 +64,33 @@ export const field = (label) => screen.getByLabelText(label);
 export const see = async (text) => expect(await screen.findAllByText(text)).not.toHaveLength(0);
 export const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
 
-export async function tap(name, role = 'button') {
+let touchedAt = 0;
+
+/** One touch, timed `afterMs` from the last. Nothing is laid out here, so all land on one spot unless moved by `x`. */
+export function touch(control, { afterMs = 1000, x = 0 } = {}) {
+  touchedAt += afterMs;
+  fireEvent.press(control, { nativeEvent: { pageX: x, pageY: 0, timestamp: touchedAt } });
+}
+
+async function touchWhenReady(name, role) {
   const control = await find(role, name);
   await waitFor(() => expect(control).toBeEnabled());
-  fireEvent.press(control);
+  touch(control);
   await wait(50);
+  return control;
+}
+
+export async function tap(name, role = 'button') {
+  await touchWhenReady(name, role);
   await wait(600);
+}
+
+/** Two taps 200 ms apart. `landsOn` finds what is under the finger by then, if that is something else. */
+export async function doubleTap(name, { role = 'button', landsOn } = {}) {
+  const control = await touchWhenReady(name, role);
+  await wait(150);
+  touch(landsOn ? landsOn() : control, { afterMs: 200 });
+  await wait(650);
 }
 
 export async function fill(fields) {

@@ -4,6 +4,7 @@ import { useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE, TOUCH } from '../../constants/theme';
+import { TapSurface } from '../../context/taps';
 import { themedStyles, useColours } from '../../context/theme';
 import { IconButton } from '../ui/Button';
 import { Column, Row } from '../ui/Stack';
@@ -56,9 +57,11 @@ export function Screen({ title, root, header, ownBanner, children }) {
   const paddingBottom = useBottomInset();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      {header ?? <TitleBand title={title} root={root} />}
-      {!ownBanner && <OfflineBanner />}
-      <View style={[styles.body, { paddingBottom }]}>{children}</View>
+      <TapSurface>
+        {header ?? <TitleBand title={title} root={root} />}
+        {!ownBanner && <OfflineBanner />}
+        <View style={[styles.body, { paddingBottom }]}>{children}</View>
+      </TapSurface>
     </KeyboardAvoidingView>
   );
 }

@@ -1,5 +1,6 @@
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { RADIUS, SPACE, TOUCH } from '../../constants/theme';
+import { useSingleTap } from '../../context/taps';
 import { themedStyles, useColours } from '../../context/theme';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
@@ -7,7 +8,10 @@ import { colourOfTone, Text } from './Text';
 
 const TONES = { main: 'onBrand', danger: 'onBrand', outline: 'brand', link: 'brand' };
 
-/** `kind` is 'main' or 'danger' (keys that sink), 'outline' or 'link'. `spoken` replaces the label for screen readers. */
+/**
+ * `kind` is 'main' or 'danger' (keys that sink), 'outline' or 'link'. `spoken` replaces the label for screen readers.
+ * Make it `wary` if it confirms a change or destroys something, as a 'danger' key always does.
+ */
 export function Button({
   label,
   spoken,
@@ -17,11 +21,13 @@ export function Button({
   compact,
   busy,
   disabled,
+  wary = kind === 'danger',
   onPress,
   style,
 }) {
   const styles = useStyles();
   const colours = useColours();
+  const press = useSingleTap({ onPress, disabled: disabled || busy, wary });
   const isKey = kind === 'main' || kind === 'danger';
   const ink = disabled ? 'muted' : (tone ?? TONES[kind]);
   return (
@@ -29,8 +35,7 @@ export function Button({
       role="button"
       aria-label={spoken ?? label}
       aria-busy={busy}
-      disabled={Boolean(disabled || busy)}
-      onPress={onPress}
+      {...press}
       style={[styles.slot, style]}
     >
       {({ pressed }) => (

@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { Overlay } from '../../context/overlay';
 import { SheetOpen } from '../../context/sheet';
+import { TapSurface, useSingleTap } from '../../context/taps';
 import { themedStyles, useReducedMotion } from '../../context/theme';
 import { useDialog } from '../../hooks/useDialog';
 import { IconButton } from './Button';
@@ -24,6 +25,11 @@ const DISMISS_AFTER = 100;
 const useNativeDriver = Platform.OS !== 'web';
 
 const settle = (offset) => Animated.timing(offset, { toValue: 0, duration: 140, useNativeDriver }).start();
+
+function Outside({ onPress }) {
+  const press = useSingleTap({ onPress });
+  return <Pressable {...press} accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} />;
+}
 
 function Panel({ open, title, onClose, tall, footer, children }) {
   const styles = useStyles();
@@ -50,7 +56,7 @@ function Panel({ open, title, onClose, tall, footer, children }) {
       enabled={open}
       style={[styles.scrim, { paddingTop: insets.top + SPACE.lg }]}
     >
-      <Pressable onPress={onClose} accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} />
+      <Outside onPress={onClose} />
       <Animated.View
         {...dialog.panel}
         style={[
@@ -83,7 +89,9 @@ export function Sheet(props) {
   const open = useContext(SheetOpen);
   return (
     <Overlay shown={open}>
-      <Panel {...props} open={open} />
+      <TapSurface>
+        <Panel {...props} open={open} />
+      </TapSurface>
     </Overlay>
   );
 }

@@ -39,6 +39,7 @@ export function Stepper({ qty, onAsk, label = 'Quantity', disabled }) {
         label={`${verb} ${label.replace(/^./, (first) => first.toLowerCase())}`}
         tone={off ? 'muted' : 'brand'}
         disabled={off}
+        repeats
         onPress={press}
         style={[styles.circle, off && styles.off]}
       />
