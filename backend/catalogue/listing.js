@@ -1,6 +1,6 @@
 import { LIMITS } from '#rules/limits';
 import { compareText } from '#rules/text';
-import { requireCentre } from '../centres/centres.js';
+import { shelvesOf } from '../centres/centres.js';
 import { parseId } from '../core/ids.js';
 import { readVersions } from '../core/versions.js';
 import { onlyInStock, productTotals } from '../stock/levels.js';
@@ -34,7 +34,7 @@ export async function listProducts(store, query) {
   const { centreId, brand, inStock, page = 1 } = query;
   const { pageSize } = LIMITS;
   const versions = await readVersions(store);
-  const locationId = centreId ? (await requireCentre(store, centreId, versions)).id : WAREHOUSE;
+  const locationId = centreId ? await shelvesOf(store, centreId, versions) : WAREHOUSE;
   const catalogue = await currentCatalogue(store, versions);
   if (query.q) await catalogue.indexed;
   const found = matching(catalogue, query);

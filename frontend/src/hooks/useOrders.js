@@ -27,7 +27,8 @@ export function useOrder(id) {
       queryFn: () => server.getOrder(id),
       initialData: () => inList(listed()?.data),
       initialDataUpdatedAt: () => listed()?.dataUpdatedAt,
-      refetchInterval: ({ state }) => state.data && isAwaitingPayment(state.data) && AWAITING_PAYMENT_POLL_MS,
+      refetchInterval: ({ state: { data } }) =>
+        Boolean(data && (isAwaitingPayment(data) || data.unresolved)) && AWAITING_PAYMENT_POLL_MS,
     }),
   );
 }

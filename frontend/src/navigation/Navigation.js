@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { FulfilmentSheet } from '../components/centres/FulfilmentSheet';
 import { SheetSlot } from '../components/layout/SheetSlot';
 import { useColours, useReducedMotion } from '../context/theme';
+import { useFarewell } from '../hooks/useFarewell';
 import { fulfilmentSheet } from '../hooks/useSheet';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { AddressesScreen } from '../screens/account/AddressesScreen';
@@ -116,6 +117,7 @@ export function Navigation() {
     [page],
   );
   useSignInOnLapse(container, ready);
+  useFarewell(container, ready);
   return (
     <NavigationContainer
       ref={container}

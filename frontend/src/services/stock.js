@@ -4,7 +4,11 @@ import { omit } from '../utils/objects';
 import { queryClient } from './queryClient';
 import { server } from './server';
 
-const directoryOf = ({ items, asOf }) => ({ items: items.map((centre) => omit(centre, 'stock')), asOf });
+const directoryOf = ({ items, asOf, closedForGood }) => ({
+  items: items.map((centre) => omit(centre, 'stock')),
+  asOf,
+  closedForGood,
+});
 
 export const readCentres = async () => directoryOf(await server.getCentres());
 
@@ -15,6 +19,7 @@ export async function readStock(scope) {
   const readAt = Date.now();
   const entries = Object.entries(reply.warehouse).map(([variantId, warehouse]) => {
     const centres = Object.fromEntries(reply.items.map((centre) => [centre.id, centre.stock[variantId]]));
+    for (const { id } of reply.closedForGood) centres[id] = 0;
     const levels = { warehouse, centres, asOf: reply.asOf, readAt };
     // Replies can arrive out of order.
     queryClient.setQueryData(['stock', variantId], (held) => (held?.asOf > levels.asOf ? undefined : levels));

@@ -124,6 +124,7 @@ export function getCentres(_, { variantIds = [], productId } = {}) {
         stock: stockAt(centre.id),
       }))
       .sort(byName),
+    closedForGood: state.closedCentres,
     warehouse: stockAt(WAREHOUSE),
     asOf: timestamp(),
   };
