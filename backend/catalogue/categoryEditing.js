@@ -1,4 +1,5 @@
 import { fold } from '#rules/text';
+import { prepared } from '../core/database/prepared.js';
 import { conflict, invalid, notFound } from '../core/errors.js';
 import { catalogueChanged } from './changes.js';
 import { inShopOrder } from './tree.js';
@@ -13,6 +14,7 @@ const siblingKey = (parentId, name) => `${parentId}/${fold(name)}`;
 export class CategoryTree {
   #byId = new Map();
   #bySiblingKey = new Map();
+  #byParent = new Map();
 
   static async read(store) {
     const tree = new CategoryTree();
@@ -23,6 +25,8 @@ export class CategoryTree {
   add(category) {
     this.#byId.set(category.id, category);
     this.#bySiblingKey.set(siblingKey(category.parentId, category.name), category);
+    if (!this.#byParent.has(category.parentId)) this.#byParent.set(category.parentId, []);
+    this.#byParent.get(category.parentId).push(category);
     return category;
   }
 
@@ -30,7 +34,7 @@ export class CategoryTree {
 
   child = (parentId, name) => this.#bySiblingKey.get(siblingKey(parentId, name));
 
-  children = (parentId) => [...this.#byId.values()].filter((category) => category.parentId === parentId);
+  children = (parentId) => this.#byParent.get(parentId) ?? [];
 
   /** The category and those above it, top level first. */
   lineage = (id) => (id === null ? [] : [...this.lineage(this.get(id).parentId), this.get(id)]);
@@ -46,8 +50,24 @@ export class CategoryTree {
   /** Each category with its `path`, parents before their children. */
   list = (parentId = null) =>
     this.children(parentId)
-      .sort(inShopOrder)
+      .toSorted(inShopOrder)
       .flatMap((category) => [{ ...category, path: this.path(category.id) }, ...this.list(category.id)]);
+}
+
+const selectCounts = prepared((db, _slot, oneOf) =>
+  db
+    .selectFrom('products')
+    .select((eb) => ['categoryId', eb.fn.countAll().as('count')])
+    .where(oneOf('categoryId', 'ids'))
+    .groupBy('categoryId'),
+);
+
+/** How many products are in or under each of these categories, by its id. */
+export async function countProducts(store, tree, categories) {
+  const families = categories.map(({ id }) => tree.family(id));
+  const rows = await selectCounts(store, { ids: [...new Set(families.flat())] });
+  const own = new Map(rows.map(({ categoryId, count }) => [categoryId, count]));
+  return new Map(families.map((ids) => [ids[0], ids.reduce((sum, id) => sum + (own.get(id) ?? 0), 0)]));
 }
 
 /** Takes the catalogue's lock, which lets one editor in at a time, and reads the tree as it then stands. */

@@ -41,6 +41,19 @@ export const unit = 'Trading accounts';
 export const settledThroughFault = (store, day) =>
   day > nzDay(store.clock.now()) ? `${day} has not come yet. Dates are read day first.` : null;
 
+/** Why a form cannot open an account with this number, if it cannot. */
+export async function newNumberFault(store, number) {
+  const key = accountKey(number);
+  const padded = Array.from({ length: LIMITS.accountNo }, (_, zeros) => '0'.repeat(zeros) + key);
+  const rows = await store.db
+    .selectFrom('tradingAccounts')
+    .select('accountKey')
+    .where('accountKey', 'in', padded)
+    .execute();
+  const stored = new Set(rows.map((row) => row.accountKey));
+  return stored.has(key) ? 'This account already exists.' : new SkuMatcher(stored).lostZerosFault(key);
+}
+
 const accountPages = (store) => inPages(store.db.selectFrom('tradingAccounts').selectAll(), 'accountKey');
 
 export async function check(bytes, job) {

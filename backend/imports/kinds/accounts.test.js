@@ -5,6 +5,7 @@ import { moveOrder } from '../../orders/status.js';
 import { addBuyer, orderRequest } from '../../testing/buyers.js';
 import { assertRefused, csv, exportedRows, load, startSampleShop, withSamples } from '../../testing/files.js';
 import { openTestStore } from '../../testing/store.js';
+import { newNumberFault } from './accounts.js';
 
 test('an accounts file sets limits and balances by number, and verifies nobody', async (t) => {
   const shop = await startSampleShop(t);
@@ -61,4 +62,21 @@ test('a faulty accounts file is refused whole', async (t) => {
   await refuses('TA-300,5,3/10/2027', /Row 3, settled_through: 2027-10-03 has not come yet/);
   await refuses('Total,6,', /a total, not an account/);
   await refuses('--,6,', /letter or digit/);
+});
+
+test('a number that has lost its leading zeros is refused, unless the file has both', async (t) => {
+  const store = await openTestStore(t);
+  const file = (...rows) => csv('trading_account_no,credit_limit', ...rows);
+  await load(store, 'accounts', file('00417,100'));
+  const cause = /"417" is "00417" without its leading zeros, which Excel drops/;
+  await assertRefused(store, 'accounts', file('417,900'), [/Row 2, trading_account_no/, cause]);
+  assert.match(await newNumberFault(store, '4-17'), cause);
+  assert.equal(await newNumberFault(store, '4170'), undefined);
+
+  await load(store, 'accounts', file('417,900', '00417,100'));
+  assert.equal((await load(store, 'accounts', file('417,800'))).updated, 1);
+  assert.deepEqual(
+    (await exportedRows(store, 'accounts')).map((row) => row.credit_limit),
+    ['100.00', '800.00'],
+  );
 });

@@ -86,7 +86,7 @@ test('saving a form changes only what was typed, and can clear a field', async (
     'v1.options': 'Fit: M',
     'v2.options': 'Fit: L',
   });
-  assert.match(page.text, /price "19.99" to "25.00"/);
+  assert.match(page.text, /Price "19.99" to "25.00"/);
   const [medium, large] = await exportedRows(store, 'catalogue');
   assert.deepEqual(
     [medium.name, medium.description, medium.price, large.price, large.options],

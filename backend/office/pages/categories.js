@@ -1,9 +1,23 @@
-import { CategoryTree, removeCategory, saveCategory } from '../../catalogue/categoryEditing.js';
+import {
+  CategoryTree,
+  countProducts,
+  removeCategory,
+  saveCategory,
+} from '../../catalogue/categoryEditing.js';
 import { notFound } from '../../core/errors.js';
 import * as cells from '../../imports/cells.js';
-import { describeFields } from '../../imports/records.js';
 import { logged, recentChanges } from '../changeLog.js';
-import { choiceOfId, formHandler, idOf, isEmpty, NO_CHANGES, readForm, rowOf } from '../forms.js';
+import { describeEdit } from '../editSummary.js';
+import {
+  choiceOfId,
+  formHandler,
+  idOf,
+  isEmpty,
+  NO_CHANGES,
+  readForm,
+  requireAsShown,
+  rowOf,
+} from '../forms.js';
 import { filtered, paged } from '../lists.js';
 import { PICTURE_UPLOAD, savePictures } from '../pictures.js';
 import { finish, render } from '../render.js';
@@ -24,18 +38,12 @@ const blanks = { parentId: null, sortOrder: null };
 export default function categories(app, store) {
   app.get('/categories', async (request, reply) => {
     const tree = await CategoryTree.read(store);
-    const counts = await store.db
-      .selectFrom('products')
-      .select((eb) => ['categoryId', eb.fn.countAll().as('count')])
-      .groupBy('categoryId')
-      .execute();
-    const own = new Map(counts.map(({ categoryId, count }) => [categoryId, count]));
     const list = await paged(
       request,
       filtered(tree.list(), request, ({ path }) => path),
     );
-    const productCount = (id) => tree.family(id).reduce((sum, member) => sum + (own.get(member) ?? 0), 0);
-    return render(reply, 'categories/list', { title: 'Categories', list, productCount });
+    const productCounts = await countProducts(store, tree, list.rows);
+    return render(reply, 'categories/list', { title: 'Categories', list, productCounts });
   });
 
   async function show(request, reply) {
@@ -81,32 +89,37 @@ export default function categories(app, store) {
       ),
     );
 
-  editForm('', (request, reply, category) => {
-    const fields = readForm(request.body, FORM, { blanks: { ...blanks, sortOrder: 0 } });
+  editForm('', async (request, reply, category) => {
+    const tree = await CategoryTree.read(store);
+    const columns = { ...FORM, parentId: { ...FORM.parentId, show: (id) => tree.get(id) && tree.path(id) } };
+    const fields = readForm(request.body, columns, { blanks: { ...blanks, sortOrder: 0 }, stored: category });
     if (isEmpty(fields)) return finish(reply, `/categories/${category.id}`, NO_CHANGES);
     return save(
       request,
       reply,
       category.id,
       fields,
-      `${category.name}: ${describeFields(category, fields, FORM)}`,
+      `${category.name}: ${describeEdit(category, fields, columns)}`,
     );
   });
 
   editForm(
     '/picture',
-    async (request, reply, { id, name }) => {
+    async (request, reply, { id, name, pictureId: current }) => {
+      requireAsShown(request.body, { pictureId: current });
       const [pictureId] = await savePictures(store, request, 'picture');
       return save(request, reply, id, { pictureId }, `${name}: changed the picture`);
     },
     PICTURE_UPLOAD,
   );
 
-  editForm('/picture/remove', (request, reply, { id, name }) =>
-    save(request, reply, id, { pictureId: null }, `${name}: removed the picture`),
-  );
+  editForm('/picture/remove', (request, reply, { id, name, pictureId }) => {
+    requireAsShown(request.body, { pictureId });
+    return save(request, reply, id, { pictureId: null }, `${name}: removed the picture`);
+  });
 
-  editForm('/remove', async (request, reply, { id, name }) => {
+  editForm('/remove', async (request, reply, { id, name, parentId }) => {
+    requireAsShown(request.body, { name, parentId });
     await logged(store, request, async (tx) => {
       await removeCategory(tx, id);
       return { subject: 'categories', summary: `Removed category ${name}` };

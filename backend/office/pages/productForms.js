@@ -1,7 +1,14 @@
+import { counted } from '#rules/text';
+import { CategoryTree } from '../../catalogue/categoryEditing.js';
+import { optionSpeller, spellingsBeside } from '../../catalogue/spellings.js';
+import { isUnpriced, NEEDS_PRICE } from '../../catalogue/unpriced.js';
 import { quantity } from '../../imports/cells.js';
 import { columns } from '../../imports/kinds/catalogueColumns.js';
-import { describeFields } from '../../imports/records.js';
-import { choiceOfId, isEmpty } from '../forms.js';
+import { describeEdit } from '../editSummary.js';
+import { choiceOfId, Form, isEmpty } from '../forms.js';
+import { markTakenCodes } from './productCodes.js';
+
+const MOST_VARIANTS_DESCRIBED = 50;
 
 const {
   sku,
@@ -17,63 +24,113 @@ const {
   active,
 } = columns;
 
-export const PRODUCT_FORM = {
+const productForm = (tree) => ({
   code: { read: product_code.read },
   name,
   brand,
-  categoryId: { read: choiceOfId },
+  categoryId: { read: choiceOfId, show: tree.path },
   description,
   specs,
   standards,
   active: product_active,
-};
+});
 
 const VARIANT_FORM = { sku, options, price, active };
 const NEW_VARIANT_FORM = { sku, options, price, warehouseQty: { read: quantity } };
-const NEW_ROWS = ['new0.', 'new1.', 'new2.'];
 
 const blanks = { description: '', specs: {}, standards: [], options: {}, warehouseQty: 0 };
 
-export const readProductFields = (form, options) => form.read(PRODUCT_FORM, { blanks, ...options });
+/** The numbers of the rows for new variants in which something was typed. */
+function filledRows(body) {
+  const numbers = Object.entries(body).flatMap(([name, text]) => {
+    const match = /^new(0|[1-9]\d{0,5})\./.exec(name);
+    return match && text.trim() ? Number(match[1]) : [];
+  });
+  return [...new Set(numbers)].sort((a, b) => a - b);
+}
 
-/** The variants that the form changes or adds, as `saveProducts` takes them. */
-export function readVariants(form, stored) {
+/** The rows to draw for new variants: any that were typed, and always a blank one last. */
+export function newRows(typed = {}) {
+  const filled = filledRows(typed);
+  return [...new Set([0, 1, 2, ...filled, (filled.at(-1) ?? 0) + 1])];
+}
+
+/** The variants that the form changes or adds, each with the `prefix` of its fields and what it `was`. */
+function readVariants(form, stored) {
   const changed = stored
-    .map((variant) => {
-      const prefix = `v${variant.id}.`;
-      const fields = form.read(VARIANT_FORM, { blanks, prefix });
-      return {
-        id: variant.id,
-        prefix,
-        fields,
-        summary: `${variant.sku} ${describeFields(variant, fields, VARIANT_FORM)}`,
-      };
+    .map((was) => {
+      const prefix = `v${was.id}.`;
+      return { id: was.id, was, prefix, fields: form.read(VARIANT_FORM, { blanks, prefix, stored: was }) };
     })
     .filter(({ fields }) => !isEmpty(fields));
 
-  const filledIn = (prefix) => Object.keys(NEW_VARIANT_FORM).some((column) => form.typed(prefix + column));
-  const added = NEW_ROWS.filter(filledIn).map((prefix) => {
+  const added = filledRows(form.body).map((row) => {
+    const prefix = `new${row}.`;
     const { warehouseQty, ...fields } = form.read(NEW_VARIANT_FORM, { blanks, prefix, isNew: true });
-    return { prefix, fields, warehouseQty, summary: `added ${fields.sku}` };
+    return { prefix, fields, warehouseQty };
   });
   return [...changed, ...added];
 }
 
-/** Refuses the form if it has any fault, a product code or SKU that is already in use included. */
-export async function refuseTakenCodes(store, form, { id, fields, variants }) {
-  const owner = (table, column, value) =>
-    store.db.selectFrom(table).select('id').where(column, '=', value).executeTakeFirst();
-
-  const product = fields.code && (await owner('products', 'code', fields.code));
-  if (product && product.id !== id) form.errors.code = 'Another product has this code.';
-
-  const typed = new Set();
-  for (const variant of variants.filter(({ fields }) => fields.sku)) {
-    const other = await owner('variants', 'sku', variant.fields.sku);
-    if (typed.has(variant.fields.sku) || (other && other.id !== variant.id)) {
-      form.errors[`${variant.prefix}sku`] = 'Another variant has this SKU.';
-    }
-    typed.add(variant.fields.sku);
+function markUnpriced(form, { fields, variants }, product) {
+  const edited = { ...product, ...fields };
+  for (const variant of variants) {
+    if (variant.was && isUnpriced(product, variant.was)) continue;
+    if (isUnpriced(edited, { active: true, ...variant.was, ...variant.fields }))
+      form.errors[`${variant.prefix}price`] ??= NEEDS_PRICE;
   }
+  const revealed = fields.active && product?.variants.find((variant) => isUnpriced(edited, variant));
+  if (revealed) form.errors.active = `${revealed.sku}: ${NEEDS_PRICE}`;
+}
+
+async function followSpellings(store, { id, fields, variants }, product) {
+  const withOptions = variants.filter((variant) => variant.fields.options);
+  if (!fields.brand && withOptions.length === 0) return;
+  const spellings = await spellingsBeside(store, id);
+  fields.brand &&= spellings.brands.of(fields.brand);
+  if (fields.brand === product?.brand) delete fields.brand;
+
+  const retyped = new Set(withOptions.map(({ was }) => was));
+  const others = product?.variants.filter((variant) => variant.active && !retyped.has(variant));
+  const spell = optionSpeller(others ?? [], spellings);
+  for (const variant of withOptions) variant.fields.options = spell(variant.fields.options);
+}
+
+/** What a product's form asks for, as `saveProducts` takes it. A new product has no `product` yet. */
+export async function readProductEdit(store, body, product) {
+  const form = new Form(body);
+  const edit = {
+    id: product?.id,
+    fields: form.read(productForm(await CategoryTree.read(store)), {
+      blanks,
+      isNew: !product,
+      stored: product,
+    }),
+    variants: readVariants(form, product?.variants ?? []),
+  };
+  if (!product && edit.variants.length === 0)
+    form.errors['new0.sku'] = 'A product needs at least one variant.';
+  markUnpriced(form, edit, product);
+  await markTakenCodes(store, form, edit);
   form.refuseIfFaulty();
+  await followSpellings(store, edit, product);
+  return edit;
+}
+
+/** An edit of a stored product, for its History. */
+export function describeProductEdit(product, { fields, variants }, tree) {
+  const { code, ...details } = productForm(tree);
+  const labelled = { product_code: { ...code, field: 'code' }, ...details };
+  const rest = variants.length - MOST_VARIANTS_DESCRIBED;
+  return [
+    describeEdit(product, fields, labelled),
+    ...variants
+      .slice(0, MOST_VARIANTS_DESCRIBED)
+      .map(({ was, fields }) =>
+        was ? `${was.sku} ${describeEdit(was, fields, VARIANT_FORM)}` : `added ${fields.sku}`,
+      ),
+    rest > 0 && `and ${counted(rest, 'more variant')}`,
+  ]
+    .filter(Boolean)
+    .join('; ');
 }

@@ -1,14 +1,17 @@
 import { counted } from '#rules/text';
 import { CategoryTree } from '../../catalogue/categoryEditing.js';
 import { changePictures, readProduct, readProducts, saveProducts } from '../../catalogue/editing.js';
+import { unpricedVariants } from '../../catalogue/unpriced.js';
 import { parseId } from '../../core/ids.js';
-import { describeFields } from '../../imports/records.js';
 import { logged, recentChanges } from '../changeLog.js';
-import { Form, formHandler, idOf, isEmpty, NO_CHANGES } from '../forms.js';
-import { asked, matching, paged } from '../lists.js';
+import { formHandler, idOf, isEmpty, NO_CHANGES, requireAsShown } from '../forms.js';
+import { asked, countOf, matching, paged } from '../lists.js';
 import { PICTURE_UPLOAD, savePictures } from '../pictures.js';
 import { finish, render } from '../render.js';
-import { PRODUCT_FORM, readProductFields, readVariants, refuseTakenCodes } from './productForms.js';
+import { describeProductEdit, newRows, readProductEdit } from './productForms.js';
+
+// All of a product's variants are one form, at about 300 bytes each.
+const LARGE_FORM = { bodyLimit: 8 * 1024 * 1024 };
 
 const categoryChoices = (tree) => tree.list().map(({ id, path }) => [id, path]);
 
@@ -16,6 +19,8 @@ async function listProducts(store, request, tree) {
   const [search, categoryId] = [asked(request, 'q'), parseId(asked(request, 'category'))];
   let query = store.db.selectFrom('products').select('id').orderBy('code');
   if (categoryId) query = query.where('categoryId', 'in', tree.family(categoryId));
+  if (asked(request, 'unpriced'))
+    query = query.where('id', 'in', unpricedVariants(store).select('productId'));
   if (search) {
     const bySku = store.db
       .selectFrom('variants')
@@ -23,7 +28,7 @@ async function listProducts(store, request, tree) {
       .where(matching(search, ['sku']));
     query = query.where((eb) => eb.or([matching(search, ['code', 'name', 'brand']), eb('id', 'in', bySku)]));
   }
-  const list = await paged(request, query, ['category']);
+  const list = await paged(request, query, ['category', 'unpriced']);
   const ids = list.rows.map(({ id }) => id);
   const products =
     ids.length > 0 ? await readProducts(store, (all) => all.where('id', 'in', ids).orderBy('code')) : [];
@@ -38,6 +43,7 @@ export default function products(app, store) {
       title: 'Products',
       tree,
       categories: categoryChoices(tree),
+      unpricedCount: await countOf(unpricedVariants(store)),
       ...found,
     });
   });
@@ -45,17 +51,16 @@ export default function products(app, store) {
   const showNew = async (_request, reply) =>
     render(reply, 'products/new', {
       title: 'New product',
+      newRows: newRows(reply.locals?.typed),
       categories: categoryChoices(await CategoryTree.read(store)),
     });
   app.get('/products/new', showNew);
 
   app.post(
     '/products/new',
+    LARGE_FORM,
     formHandler(showNew, async (request, reply) => {
-      const form = new Form(request.body);
-      const edit = { fields: readProductFields(form, { isNew: true }), variants: readVariants(form, []) };
-      if (edit.variants.length === 0) form.errors['new0.sku'] = 'A product needs at least one variant.';
-      await refuseTakenCodes(store, form, edit);
+      const edit = await readProductEdit(store, request.body);
       const { id } = await logged(store, request, async (tx) => {
         const [id] = await saveProducts(tx, [edit]);
         return { id, subject: `product:${id}`, summary: `Created product ${edit.fields.code}` };
@@ -69,68 +74,73 @@ export default function products(app, store) {
     return render(reply, 'products/edit', {
       title: product.name,
       product,
+      newRows: newRows(reply.locals?.typed),
       categories: categoryChoices(await CategoryTree.read(store)),
       changes: await recentChanges(store, `product:${product.id}`),
     });
   }
   app.get('/products/:id', show);
 
-  /** `prepare` reads the form, and gives `{ save(tx), summary }`, or nothing if nothing changed. */
+  /** `prepare` reads the form, and gives a `save(tx)` that returns its summary, or nothing if nothing changed. */
   const editForm = (path, prepare, options = {}) =>
     app.post(
       `/products/:id${path}`,
       options,
       formHandler(show, async (request, reply) => {
         const product = await readProduct(store, idOf(request, 'product'));
-        const change = await prepare(request, product);
-        if (!change) return finish(reply, `/products/${product.id}`, NO_CHANGES);
-        await logged(store, request, async (tx) => {
-          await change.save(tx);
-          return { subject: `product:${product.id}`, summary: `${product.code}: ${change.summary}` };
-        });
+        const save = await prepare(request, product);
+        if (!save) return finish(reply, `/products/${product.id}`, NO_CHANGES);
+        await logged(store, request, async (tx) => ({
+          subject: `product:${product.id}`,
+          summary: `${product.code}: ${await save(tx)}`,
+        }));
         return finish(reply, `/products/${product.id}`, 'Saved.');
       }),
     );
 
-  editForm('', async ({ body }, product) => {
-    const form = new Form(body);
-    const edit = { id: product.id, fields: readProductFields(form), variants: [] };
-    await refuseTakenCodes(store, form, edit);
-    if (isEmpty(edit.fields)) return null;
-    const tree = await CategoryTree.read(store);
-    const columns = { ...PRODUCT_FORM, categoryId: { show: (id) => (tree.get(id) ? tree.path(id) : id) } };
-    return { save: (tx) => saveProducts(tx, [edit]), summary: describeFields(product, edit.fields, columns) };
-  });
-
-  editForm('/variants', async ({ body }, product) => {
-    const form = new Form(body);
-    const edit = { id: product.id, fields: {}, variants: readVariants(form, product.variants) };
-    await refuseTakenCodes(store, form, edit);
-    if (edit.variants.length === 0) return null;
-    return {
-      save: (tx) => saveProducts(tx, [edit]),
-      summary: edit.variants.map(({ summary }) => summary).join('; '),
+  async function prepareEdit({ body }, product) {
+    const edit = await readProductEdit(store, body, product);
+    if (isEmpty(edit.fields) && edit.variants.length === 0) return null;
+    return async (tx) => {
+      await saveProducts(tx, [edit]);
+      return describeProductEdit(product, edit, await CategoryTree.read(tx));
     };
-  });
+  }
+  editForm('', prepareEdit, LARGE_FORM);
+  editForm('/variants', prepareEdit, LARGE_FORM);
+
+  const picturesEdit =
+    ({ body }, product, summary, change) =>
+    async (tx) => {
+      await changePictures(tx, product.id, (ids) => {
+        requireAsShown(body, { pictures: ids.join() });
+        return change(ids);
+      });
+      return summary;
+    };
 
   editForm(
     '/pictures',
-    async (request, { id }) => {
+    async (request, product) => {
       const added = await savePictures(store, request, 'pictures');
-      const save = (tx) => changePictures(tx, id, (ids) => [...ids, ...added]);
-      return { save, summary: `added ${counted(added.length, 'picture')}` };
+      return picturesEdit(request, product, `added ${counted(added.length, 'picture')}`, (ids) => [
+        ...ids,
+        ...added,
+      ]);
     },
     PICTURE_UPLOAD,
   );
 
-  editForm('/pictures/remove', ({ body }, { id }) => ({
-    save: (tx) => changePictures(tx, id, (ids) => ids.filter((other) => other !== body.picture)),
-    summary: 'removed a picture',
-  }));
+  editForm('/pictures/remove', (request, product) =>
+    picturesEdit(request, product, 'removed a picture', (ids) =>
+      ids.filter((id) => id !== request.body.picture),
+    ),
+  );
 
-  editForm('/pictures/first', ({ body }, { id }) => ({
-    save: (tx) =>
-      changePictures(tx, id, (ids) => (ids.includes(body.picture) ? [body.picture, ...ids] : ids)),
-    summary: 'changed the first picture',
-  }));
+  editForm('/pictures/first', (request, product) =>
+    picturesEdit(request, product, 'changed the first picture', (ids) => [
+      ...ids.filter((id) => id === request.body.picture),
+      ...ids,
+    ]),
+  );
 }
