@@ -1,7 +1,8 @@
 // Products and variants as staff read and change them, inactive ones included.
 import { recordShape } from '../core/database/records.js';
 import { invalid, notFound, refused } from '../core/errors.js';
-import { NEVER_COUNTED, recordCounts } from '../stock/counts.js';
+import { recordCounts } from '../stock/counts.js';
+import { NEVER_COUNTED } from '../stock/countTimes.js';
 import { WAREHOUSE } from '../stock/locations.js';
 import { ensureCategory, lockCategories } from './categoryEditing.js';
 import { catalogueChanged } from './changes.js';

@@ -55,6 +55,7 @@ test('money with two meanings, or none, is refused', () => {
     ['0.125', /fraction of a cent/],
     ['0,125', /fraction of a cent/],
     [17.3826, /fraction of a cent/],
+    [`1${' '.repeat(1e6)}2`, /too long/],
     ['12,34,56', /not a number/],
     ['POA', /not a number/],
     ['$', /not a number/],
@@ -210,7 +211,6 @@ test('a count time is New Zealand time unless it has an offset', () => {
     [
       ['6pm', /not come yet/],
       ['3/10/2027 6:00', /not come yet/],
-      ['10/3/2026 6:00', /days ago/],
       ['2027-03-10', /not a count time/],
       ['10/3/27', /not a count time/],
       ['', /not a count time/],

@@ -59,7 +59,3 @@ export class SkuMatcher {
     );
   }
 }
-
-export class SkuLookalikes extends SkuMatcher {
-  of = this.lookalike;
-}

@@ -1,12 +1,14 @@
 /**
  * The stored products to which a file gives another code, by that code. A product whose variants all go
- * to a free code is still the same product, so it keeps its pictures, its text and its id.
+ * to a free code is still the same product, so it keeps its pictures, its text and its id. An
+ * inactive variant that the file leaves out goes with it.
  */
 function findRecoded(file, stored) {
   const recoded = new Map();
   const newCodes = new Map();
   for (const product of stored.products.values()) {
-    const targets = new Set(product.variants.map(({ sku }) => file.variants.get(sku)?.productCode));
+    const counting = product.variants.filter(({ sku, active }) => active || file.variants.has(sku));
+    const targets = new Set(counting.map(({ sku }) => file.variants.get(sku)?.productCode));
     const [code] = targets;
     if (targets.size !== 1 || code === undefined || code === product.code || recoded.has(code)) continue;
     // Where codes change hands, only the names tell a renumbering from variants changing products.

@@ -31,6 +31,7 @@ const allProducts = (store) => readProducts(store, (query) => query.orderBy('id'
 
 test('a product whose variants all take a new code is the same product', async (t) => {
   const store = await withSamples(await openTestStore(t));
+  await load(store, 'catalogue', csv('sku,product_code,price,active', 'GLV-OLD,GLV,5,no'));
   const [before] = await allProducts(store);
   const report = await load(store, 'catalogue', csv('sku,product_code', 'GLV-M,G1', 'GLV-L,G1'));
   const products = await allProducts(store);

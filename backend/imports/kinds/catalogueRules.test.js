@@ -60,7 +60,7 @@ test('a variant stored at $0 is kept, and cannot be ordered until it has a price
   const buyer = await addBuyer(shop, { creditLimitCents: 100_000 });
   const { status, body } = await buyer.order(orderRequest([[free, 5]]));
   assert.equal(status, 409);
-  assert.match(JSON.stringify(body), /"reason":"(inactive|unavailable)"/);
+  assert.match(JSON.stringify(body), /"reason":"inactive"/);
 
   const report = await load(store, 'catalogue', await exported(store, 'catalogue'));
   assert.equal(report.unchanged, 3);
