@@ -284,6 +284,7 @@ test('random orders, payments, expiries, cancellations, status changes and impor
       'settle: true',
     ],
     ...['advance: collected', 'advance: delivered', 'askToCancel: 200', 'importStock: less goods that left'],
+    'importStock: older than the last count',
   ];
   assert.deepEqual(
     wanted.filter((outcome) => !seen.has(outcome)),

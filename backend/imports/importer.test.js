@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { writeFile } from 'node:fs/promises';
+import { readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
+import { readSettings, storePlace } from '../core/settings.js';
 import { HOUR, systemClock } from '../core/time.js';
 import {
   csv,
@@ -17,7 +18,7 @@ import {
   SAMPLES,
   withSamples,
 } from '../testing/files.js';
-import { openTestStore } from '../testing/store.js';
+import { freshEnvironment, openTestStore } from '../testing/store.js';
 
 const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
 
@@ -71,6 +72,38 @@ test('the commands import, preview and export', async (t) => {
   assert.deepEqual([imported.code, (await onHand(store))['GLV-M@HBY']], [0, 1250]);
   assert.match(imported.stdout, /Row 6: "Total" is not a SKU/);
   assert.equal((await run(store, 'export', 'stock')).stdout, await exported(store, 'stock'));
+});
+
+test('an import names its store, then the prices that halve or double', async (t) => {
+  const store = await withSamples(await openTestStore(t));
+  const file = await saved(store, csv('sku,price,note', 'GLV-M,39.97,', 'GLV-L,39.98,', '0017,649.50,'));
+  for (const flags of [['--dry-run'], []]) {
+    const [place, , ...lines] = (await run(store, 'import', 'catalogue', file, ...flags)).stdout.split('\n');
+    assert.equal(place, `Store: ${storePlace(store.settings)}`);
+    assert.deepEqual(lines.slice(0, 4), [
+      'Prices that halve or double:',
+      '  Row 3: "GLV-L": $19.99 to $39.98',
+      '  Row 4: "0017": $1,299.00 to $649.50',
+      'Notes:',
+    ]);
+  }
+});
+
+test('only centres or a catalogue can begin a store', async (t) => {
+  const nowhere = await freshEnvironment();
+  t.after(nowhere.remove);
+  const file = await saved(nowhere, SAMPLES.centres);
+  for (const args of [
+    ['import', 'stock', file],
+    ['import', 'accounts', file],
+    ['export', 'stock'],
+  ]) {
+    const { code, stdout, stderr } = await run(nowhere, ...args);
+    assert.deepEqual([code, stdout], [1, '']);
+    assert.ok(stderr.includes(storePlace(readSettings(nowhere.env))), stderr);
+  }
+  assert.deepEqual(await readdir(nowhere.env.DATA_DIR), ['file.csv']);
+  assert.equal((await run(nowhere, 'import', 'centres', file)).code, 0);
 });
 
 test('a failed command exits non-zero and names its cause', async (t) => {

@@ -83,6 +83,12 @@ test('goods that leave between the upload and Apply are taken off', async (t) =>
   );
 });
 
+test('a price that halves or doubles is shown above Apply', async (t) => {
+  const { preview } = await fileShop(t);
+  const { text } = await preview('catalogue', csv('sku,price', 'GLV-M,21', '0017,1'));
+  assert.match(text, /halve or double Row Column Detail 3 "0017": \$1,299.00 to \$1.00 .* Apply /);
+});
+
 test("a catalogue's pictures are uploaded with it", async (t) => {
   const { api, clock, preview, apply } = await fileShop(t);
   const file = csv('sku,images', 'GLV-M,photos/Glove.png');

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { onHand } from '../../testing/files.js';
+import { DAY, HOUR } from '../../core/time.js';
+import { csv, load, onHand } from '../../testing/files.js';
 import { shownValues, startOffice } from '../../testing/office.js';
 
 test('stock shows on hand, held and available, and an edit sets on hand only', async (t) => {
@@ -27,6 +28,42 @@ test('saving a page that was opened before a dispatch does not bring the goods b
   await office.post('/stock/1', { ...shown, at1: '4' });
   const levels = await onHand(store);
   assert.deepEqual([levels['GLV-M@warehouse'], levels['GLV-M@HBY']], [7, 4]);
+});
+
+test('a figure that has changed since the page was opened is not overwritten unseen', async (t) => {
+  const { office, store } = await startOffice(t);
+  const shown = shownValues(await office.get('/stock/1'));
+  await office.post('/stock/1', { ...shown, at0: '2' });
+  const page = await office.post('/stock/1', { ...shown, at0: '9' });
+  assert.deepEqual([page.status, (await onHand(store))['GLV-M@warehouse']], [409, 2]);
+  assert.match(page.text, /changed to "2".* 10 Mar 2027/);
+});
+
+test('a location is flagged once no file has counted it for four days', async (t) => {
+  const { office, store, clock } = await startOffice(t);
+  const count = (place, ago) =>
+    load(store, 'stock', csv(`sku,${place}`, 'GLV-M,0'), { countedAt: clock.now() - ago });
+  await count('warehouse', 0);
+  await count('warehouse', 9 * DAY);
+  await count('Hornby', 4 * DAY - HOUR);
+  assert.match(
+    (await office.get('/stock')).text,
+    /counted Taupō in the last 4 days.*Taupō No count on record Overdue Warehouse 10 Mar[^O]+Hornby 6 Mar/,
+  );
+
+  clock.advance(HOUR);
+  await office.post('/stock/1', { at1: '4' });
+  assert.match((await office.get('/stock')).text, /counted Hornby, Taupō in the last 4 days/);
+});
+
+test('a centre that has closed for good is neither flagged nor counted as available', async (t) => {
+  const { office, store } = await startOffice(t);
+  await load(store, 'stock', csv('sku,warehouse,Hornby', 'GLV-M,10,4'));
+  await load(store, 'centres', csv('code,active', 'HBY,no', 'TUO,no'));
+  const { text } = await office.get('/stock?q=glv-m');
+  assert.doesNotMatch(text, /Overdue|Taupō/);
+  assert.match(text, /Size: M 10 0 0/);
+  assert.match((await office.get('/stock/1')).text, /Hornby \(closed\)(?!.*Taupō)/);
 });
 
 test("a centre's details, hours and closed dates reach buyers", async (t) => {
