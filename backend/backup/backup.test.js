@@ -4,11 +4,11 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { sqliteFile } from '../core/database/index.js';
 import { Crew } from '../faults/crew.js';
-import { runCommand } from '../faults/processes.js';
 import { eventually, openShop, wellStocked } from '../faults/shop.js';
 import { savePicture } from '../media/pictures.js';
 import { pictureUrl } from '../media/urls.js';
-import { orderRequest } from '../testing/buyers.js';
+import { orderRequest, PASSWORD } from '../testing/buyers.js';
+import { fails, succeeds } from '../testing/commands.js';
 import { everything, picture } from '../testing/files.js';
 
 async function embeddedShop(t) {
@@ -20,18 +20,6 @@ async function embeddedShop(t) {
   const folder = join(shop.env.DATA_DIR, 'backups');
   await mkdir(folder);
   return { ...shop, folder, file: join(folder, 'monday'), live: sqliteFile(shop.env.DATA_DIR) };
-}
-
-async function succeeds(env, ...args) {
-  const { code, output } = await runCommand(env, ...args);
-  assert.equal(code, 0, output);
-  return output;
-}
-
-async function fails(env, args, message) {
-  const { code, output } = await runCommand(env, ...args);
-  assert.equal(code, 1, output);
-  assert.match(output, message);
 }
 
 async function placeOneOrder(shop, signal) {
@@ -64,7 +52,11 @@ test('a backup taken under load restores to a working, whole store', async (t) =
   const restored = await shop.serve(elsewhere);
   assert.equal((await fetch(restored.url + pictureUrl(shop.pictureId, 'detail'))).status, 200);
   const request = orderRequest([[shop.variants[0], 1]], { reference: 'after the restore' });
-  assert.equal((await restored.order(shop.onAccount[0], request)).status, 201);
+  const signedIn = await restored.api.post('/auth/login', {
+    email: shop.onAccount[0].email,
+    password: PASSWORD,
+  });
+  assert.equal((await restored.order(signedIn.body, request)).status, 201);
   await restored.signal('SIGTERM');
   await shop.look((store) => crew.check(store, { promised }), elsewhere);
 });
@@ -76,7 +68,7 @@ test('restoring over a crashed store gives exactly the backup, and keeps the sto
   await placeOneOrder(shop, 'SIGKILL');
 
   const [, keptAs] = (await succeeds(shop.env, 'restore', shop.file)).match(/kept as (.+)\.\n/);
-  assert.deepEqual(await shop.look(everything), backedUp);
+  assert.deepEqual(await shop.look(everything), { ...backedUp, sessions: [] });
   assert.match(await succeeds(shop.env, 'restore', keptAs), /1 order\./);
 });
 
@@ -87,7 +79,7 @@ test('a store that is damaged beyond opening can be restored', async (t) => {
   await writeFile(shop.live, 'not a database any more'.repeat(500));
   await fails(shop.env, ['backup', shop.file], /Cannot open the database/);
   await succeeds(shop.env, 'restore', shop.file);
-  assert.deepEqual(await shop.look(everything), backedUp);
+  assert.deepEqual(await shop.look(everything), { ...backedUp, sessions: [] });
 });
 
 test('restore refuses a bad file, or a store in use, and changes nothing', async (t) => {

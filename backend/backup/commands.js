@@ -31,8 +31,9 @@ export function addCommands(program) {
     .description('replace the embedded store with a backup (stop the server first)')
     .action(async (file) => {
       const { restore } = await import('./restore.js');
-      const { counts, keptAs } = await restore(embeddedSettings('pg_restore'), resolve(file));
+      const { describeRestore } = await import('./restoreReport.js');
+      const { counts, ...outcome } = await restore(embeddedSettings('pg_restore'), resolve(file));
       console.log(`Restored ${contents(counts)}.`);
-      if (keptAs) console.log(`The store it replaced is kept as ${keptAs}.`);
+      for (const line of describeRestore(outcome)) console.log(line);
     });
 }

@@ -1,7 +1,12 @@
 import { existsSync } from 'node:fs';
 import { chmod, copyFile, mkdir, rename, rm } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import { sqliteFile } from '../core/database/index.js';
+import { makePrivate } from '../core/database/privateFiles.js';
 import { openStore } from '../core/store.js';
+import { changedOrders, countDropped, listRevived } from './comparison.js';
+import { writeOrders } from './ordersFile.js';
+import { lastIds, reopen } from './reopening.js';
 import { inFolderBeside, inspect, publish, withDatabase } from './storeFile.js';
 
 /** Every open connection holds a shared lock on the file, so the exclusive one is free only when none is. */
@@ -18,8 +23,9 @@ function checkUnused(live) {
   }
 }
 
-async function keepAside(live) {
-  const keptAs = `${live}.before-restore-${new Date().toISOString().replace(/[:.]/g, '-')}`;
+async function keepAside(live, time) {
+  const keptAs = `${live}.before-restore-${time}`;
+  makePrivate(live);
   await copyFile(live, keptAs);
   // Only a damaged store still has a log at this point.
   if (existsSync(`${live}-wal`)) await rename(`${live}-wal`, `${keptAs}-wal`);
@@ -43,18 +49,54 @@ async function prepare(settings, file) {
   }
 }
 
+/** Gives undefined where the store is too damaged to answer. */
+function readIfAble(file, read) {
+  try {
+    return withDatabase(file, read);
+  } catch (error) {
+    if (!error.code?.startsWith('SQLITE_')) throw error;
+    return undefined;
+  }
+}
+
+/** Keeps a copy of the store that `backup` is about to replace, and works out what would be lost with it. */
+async function retire(settings, backup) {
+  const live = sqliteFile(settings.dataDir);
+  const time = new Date().toISOString().replace(/[:.]/g, '-');
+  checkUnused(live);
+  const keptAs = await keepAside(live, time);
+  // Opening gives it the same tables as the backup. One that cannot be opened may still be readable.
+  await openStore(settings, { create: false }).then(
+    (store) => store.close(),
+    () => {},
+  );
+
+  const unfinished = join(dirname(backup), 'orders.csv');
+  const undone = readIfAble(live, (database) => {
+    database.prepare('attach ? as backup').run(backup);
+    return {
+      dropped: countDropped(database),
+      revived: listRevived(database),
+      orderCount: writeOrders(unfinished, changedOrders(database)),
+      ordersFile: join(settings.dataDir, `orders-since-backup-${time}.csv`),
+    };
+  });
+  if (undone?.orderCount > 0) await publish(unfinished, undone.ordersFile);
+  return { keptAs, undone, usedIds: readIfAble(live, lastIds) };
+}
+
 /** Replaces the store with a backup, keeping the one it replaces. A bad backup changes nothing. */
 export async function restore(settings, file) {
   const live = sqliteFile(settings.dataDir);
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
   return inFolderBeside(live, async (dataDir) => {
     const counts = await prepare({ ...settings, dataDir }, file);
-    const replacing = existsSync(live);
-    if (replacing) checkUnused(live);
-    const keptAs = replacing ? await keepAside(live) : null;
+    const backup = sqliteFile(dataDir);
+    const { keptAs, undone, usedIds } = existsSync(live) ? await retire(settings, backup) : {};
+    const nextNumber = reopen(backup, usedIds);
     // A log left by another store would be replayed into this one.
     for (const suffix of ['-wal', '-shm']) await rm(live + suffix, { force: true });
-    await publish(sqliteFile(dataDir), live);
-    return { counts, keptAs };
+    await publish(backup, live);
+    return { counts, nextNumber, keptAs, undone };
   });
 }

@@ -12,12 +12,14 @@ const FORMAT = {
   cast: { string: guardText, object: ({ cents }) => dollars(cents) },
 };
 
+export const csvText = (rows, options) => stringify(rows, { ...FORMAT, ...options });
+
 /** A kind as CSV text, piece by piece. */
 export async function* exportCsv(store, kind) {
   // Without a byte-order mark, Excel opens UTF-8 as Windows-1252 and garbles every macron.
   let bom = true;
   for await (const rows of { ...KINDS, orders }[kind].exportRows(store)) {
-    yield stringify(rows, { ...FORMAT, bom });
+    yield csvText(rows, { bom });
     bom = false;
     await nextTurn();
   }

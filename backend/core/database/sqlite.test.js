@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { Kysely, sql } from 'kysely';
+import { openTestStore } from '../../testing/store.js';
 import { isOutage } from './failures.js';
 import { sqliteDialect } from './sqlite.js';
 
@@ -35,4 +36,12 @@ test('when the disk fills in the middle of a shared commit, exactly the writes t
   );
   assert.ok(returned.includes(3) && !returned.includes(0) && !returned.includes(2));
   for (const { reason } of results) assert.ok(!reason || isOutage(reason), String(reason));
+});
+
+// No test can cut the power, and killing the process loses nothing even without this.
+test('a commit is flushed to disk before it returns', async (t) => {
+  const store = await openTestStore(t, { env: { DATABASE_URL: '' } });
+  const FULL = 2;
+  const { rows } = await store.transact((tx) => sql`pragma synchronous`.execute(tx.db));
+  assert.deepEqual(rows, [{ synchronous: FULL }]);
 });

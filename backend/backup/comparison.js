@@ -1,0 +1,80 @@
+// What a restore undoes. Each function takes the replaced store's connection, with the backup attached.
+// A creation time is part of a row's identity, since two stores can use one id for different things.
+const SAME_ROW = 'earlier.id = latest.id and earlier.createdAt = latest.createdAt';
+
+const IDENTITIES = {
+  orders: SAME_ROW,
+  users: SAME_ROW,
+  enquiries: SAME_ROW,
+  products: 'earlier.code = latest.code',
+  staff: 'earlier.email = latest.email',
+};
+
+/** Every row of the replaced store as `latest`, beside the backup's as `earlier` if it has one. */
+const fromReplaced = (table) =>
+  `from main.${table} latest left join backup.${table} earlier on ${IDENTITIES[table]}`;
+
+const fromBackup = (table) =>
+  `from backup.${table} earlier left join main.${table} latest on ${IDENTITIES[table]}`;
+
+const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value, key)]));
+
+/** How many rows of each table the backup lacks. */
+export const countDropped = (database) =>
+  mapValues(IDENTITIES, (_identity, table) =>
+    database
+      .prepare(`select count(*) ${fromReplaced(table)} where earlier.id is null`)
+      .pluck()
+      .get(),
+  );
+
+const REVIVALS = {
+  removedStaff: ['staff', 'latest.id is null'],
+  staffPasswords: ['staff', 'latest.passwordHash != earlier.passwordHash'],
+  buyerSignIns: [
+    'users',
+    'latest.passwordHash != earlier.passwordHash or latest.emailKey != earlier.emailKey',
+  ],
+  verifications: [
+    'users',
+    `earlier.tradingStatus = 'verified'
+      and (latest.tradingStatus is not 'verified' or latest.accountKey is not earlier.accountKey)`,
+    `earlier.email || ' for ' || earlier.tradingAccountNo`,
+  ],
+  deletedAccounts: ['users', 'latest.id is null'],
+};
+
+/** The people who regain each kind of access that they had lost or given up. */
+export const listRevived = (database) =>
+  mapValues(REVIVALS, ([table, condition, name = 'earlier.email']) =>
+    database
+      .prepare(`select ${name} ${fromBackup(table)} where ${condition} order by 1`)
+      .pluck()
+      .all(),
+  );
+
+const ORDER_CHANGES = {
+  placed: 'earlier.id is null',
+  moved: 'latest.status != earlier.status',
+  paid: `latest.paymentStatus = 'paid' and earlier.paymentStatus != 'paid'`,
+  refunded: 'earlier.id is not null and latest.refundedAt is not earlier.refundedAt',
+  settled: 'earlier.id is not null and latest.settledAt is not earlier.settledAt',
+  'asked to cancel': 'earlier.id is not null and latest.cancelRequestedAt is not earlier.cancelRequestedAt',
+};
+
+/** The orders that the backup lacks or has in an earlier state, each with what has happened `since`. */
+export function* changedOrders(database) {
+  const since = Object.entries(ORDER_CHANGES).map(
+    ([word, condition]) => `iif(${condition}, '${word}', null)`,
+  );
+  const orders = database.prepare(
+    `select latest.*, concat_ws(', ', ${since.join(', ')}) as since ${fromReplaced('orders')}
+      where since != '' order by latest.id`,
+  );
+  const linesOf = database.prepare('select * from main.orderLines where orderId = ? order by position');
+  const chargesOf = database.prepare('select * from main.charges where orderId = ? order by startedAt');
+  for (const order of orders.iterate()) {
+    yield { ...order, lines: linesOf.all(order.id), charges: chargesOf.all(order.id) };
+  }
+}
