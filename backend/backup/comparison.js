@@ -14,8 +14,10 @@ const IDENTITIES = {
 const fromReplaced = (table) =>
   `from main.${table} latest left join backup.${table} earlier on ${IDENTITIES[table]}`;
 
+/** The other way about, leaving out rows that the replaced store never had, as when it is a new, empty one. */
 const fromBackup = (table) =>
-  `from backup.${table} earlier left join main.${table} latest on ${IDENTITIES[table]}`;
+  `from backup.${table} earlier left join main.${table} latest on ${IDENTITIES[table]}
+    where earlier.id <= (select seq from main.sqlite_sequence where name = '${table}')`;
 
 const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value, key)]));
@@ -49,7 +51,7 @@ const REVIVALS = {
 export const listRevived = (database) =>
   mapValues(REVIVALS, ([table, condition, name = 'earlier.email']) =>
     database
-      .prepare(`select ${name} ${fromBackup(table)} where ${condition} order by 1`)
+      .prepare(`select ${name} ${fromBackup(table)} and (${condition}) order by 1`)
       .pluck()
       .all(),
   );

@@ -29,5 +29,5 @@ export const reopen = (file, used = {}) =>
     for (const entry of Object.entries(last)) insert.run(entry);
     // Closing would do this too, but would say nothing if the disk were too full for it.
     database.pragma('wal_checkpoint(truncate)');
-    return orderNumber(last.orders);
+    return orderNumber(last.orders + 1);
   });

@@ -65,6 +65,8 @@ async function retire(settings, backup) {
   const time = new Date().toISOString().replace(/[:.]/g, '-');
   checkUnused(live);
   const keptAs = await keepAside(live, time);
+  const usedIds = readIfAble(live, lastIds);
+  if (!usedIds) return { keptAs };
   // Opening gives it the same tables as the backup. One that cannot be opened may still be readable.
   await openStore(settings, { create: false }).then(
     (store) => store.close(),
@@ -82,7 +84,7 @@ async function retire(settings, backup) {
     };
   });
   if (undone?.orderCount > 0) await publish(unfinished, undone.ordersFile);
-  return { keptAs, undone, usedIds: readIfAble(live, lastIds) };
+  return { keptAs, undone, usedIds };
 }
 
 /** Replaces the store with a backup, keeping the one it replaces. A bad backup changes nothing. */

@@ -156,7 +156,7 @@ test('the sign-ins, verifications and deleted accounts that come back are named'
     `  ${changed.email}`,
     'Verifications that had ended, and are back:',
     `  ${rejected.email} for TA-7`,
-    'Accounts that their buyers deleted, and are back:',
+    'Deleted accounts that are back:',
     `  ${deleted.email}`,
   ]);
 });
@@ -167,6 +167,10 @@ test("the released version's backup restores over the released version's store",
   await writeFile(file, await releasedBackup());
   assert.match(await succeeds(env, 'restore', file), /11 orders\.\n.*W1010012[^]*No orders/);
   assert.deepEqual(await readFile(file), await releasedBackup());
+
+  const justBegun = { ...env, DATA_DIR: join(env.DATA_DIR, 'another machine') };
+  await succeeds(justBegun, 'staff', 'add', 'staff@example.com');
+  assert.doesNotMatch(await succeeds(justBegun, 'restore', file), /trade@/, 'a new store has deleted nobody');
 
   const server = await startTestServer(t, { env });
   t.after(remove);

@@ -13,7 +13,7 @@ const REVIVED = {
   staffPasswords: 'Staff whose earlier password works again (use "staff reset"):',
   buyerSignIns: 'Buyers whose earlier email or password works again:',
   verifications: 'Verifications that had ended, and are back:',
-  deletedAccounts: 'Accounts that their buyers deleted, and are back:',
+  deletedAccounts: 'Deleted accounts that are back:',
 };
 
 function* describeUndone({ dropped, revived, orderCount, ordersFile }) {

@@ -3,6 +3,7 @@ import { keepCatalogueCurrent } from '../catalogue/snapshot.js';
 import { expireUnpaidOrders } from '../orders/expiry.js';
 import { reconcilePayments } from '../payments/reconcile.js';
 import { forgetOldPaymentSessions } from '../payments/sessions.js';
+import { forgetOldDepartures } from '../stock/departures.js';
 import { forgetOldAttempts } from './attempts.js';
 import { emptyLog } from './database/log.js';
 import { HOUR, MINUTE, SECOND } from './time.js';
@@ -16,6 +17,7 @@ const CHORES = [
   [forgetOldAttempts, MINUTE],
   [forgetIdleSessions, HOUR],
   [forgetOldPaymentSessions, HOUR],
+  [forgetOldDepartures, HOUR],
 ];
 
 /** Runs each chore now and then at its interval. Gives a function that stops them and waits for any under way. */

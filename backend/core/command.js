@@ -4,7 +4,7 @@ import { readSettings } from './settings.js';
  * Opens the store that the environment names for the length of one command. A missing store usually means
  * a forgotten setting, so only a command that can begin a store asks to `create` it.
  */
-export async function withStore(work, { create = true } = {}) {
+export async function withStore(work, { create = false } = {}) {
   const { openStore } = await import('./store.js');
   const store = await openStore(readSettings(), { create });
   try {

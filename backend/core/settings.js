@@ -34,7 +34,9 @@ export function readSettings(env = process.env) {
 export function storePlace({ databaseUrl, dataDir }) {
   if (!databaseUrl) return dataDir;
   const url = URL.parse(databaseUrl);
-  return url ? `${url.protocol}//${url.host}${url.pathname}` : 'DATABASE_URL';
+  // An unescaped slash in a password would put the rest of it in the path.
+  if (!url || url.pathname.includes('@')) return 'DATABASE_URL';
+  return `${url.protocol}//${url.host}${url.pathname}`;
 }
 
 function readPort(value) {

@@ -8,7 +8,7 @@ import Database from 'better-sqlite3';
 import { addBuyer, ADDRESS, PASSWORD } from '../../testing/buyers.js';
 import { succeeds } from '../../testing/commands.js';
 import { startTestServer } from '../../testing/server.js';
-import { atOnce, openShop, TO_DELIVERED } from '../../testing/shop.js';
+import { atOnce, openShop } from '../../testing/shop.js';
 import { startChores } from '../chores.js';
 import { sqliteFile } from './index.js';
 
@@ -41,7 +41,7 @@ test('a deleted account is in no file by the time of the reply, even while other
   const shop = await openShop(t, EMBEDDED);
   const leaver = await addBuyer(shop, PERSON);
   await leaver.post('/me/addresses', { ...ADDRESS, line1: '1 Quillon Road' });
-  await shop.move((await shop.place(1, {}, leaver)).order, ...TO_DELIVERED);
+  await shop.move((await shop.place(1, {}, leaver)).order, 'cancelled');
   assert.equal(await isOnDisk(shop, 'quillon'), true);
 
   await Promise.all([leaver.delete('/me', { password: PASSWORD }), atOnce(8, () => shop.place())]);
@@ -56,7 +56,7 @@ test('a chore erases what a reader was holding on to, and what is anonymised lat
   const reader = new Database(sqliteFile(shop.env.DATA_DIR));
   reader.exec('begin; select count(*) from users');
   assert.equal((await leaver.delete('/me', { password: PASSWORD })).status, 204);
-  await shop.move(order, ...TO_DELIVERED.slice(0, 1), 'cancelled');
+  await shop.move(order, 'cancelled');
   assert.equal(await isOnDisk(shop, 'quillon'), true);
   reader.close();
 
