@@ -98,11 +98,12 @@ async function assets(app) {
 
 async function pages(app, { store }) {
   app.removeAllContentTypeParsers();
-  // A product's variants are one form, so a form may be larger than any API call.
-  await app.register(formbody, {
-    bodyLimit: 2 ** 21,
-    parser: (text) => Object.fromEntries(new URLSearchParams(text)),
+  // A product's variants are one form, so a form may be larger than any API call. The limit is set on each
+  // route, because the server's own overrides a parser's.
+  app.addHook('onRoute', (route) => {
+    route.bodyLimit ??= 2 ** 21;
   });
+  await app.register(formbody, { parser: (text) => Object.fromEntries(new URLSearchParams(text)) });
   await app.register(view, {
     engine: { eta: new Eta(TEMPLATES) },
     root: here('views'),

@@ -46,3 +46,11 @@ test('an upload sent after the session ended leads back to its page, and says wh
   assert.match(asked.text, /choose the file again/);
   assert.equal((await signIn(asked)).path, '/products/1');
 });
+
+test("a form as large as 1,000 variants' is kept whole", async (t) => {
+  const { office, clock, signIn } = await lateShift(t);
+  const fields = Array.from({ length: 8000 }, (_, at) => [`v${at}.options`, 'Size: XL | Colour: Navy']);
+  clock.advance(SESSION_MS);
+  const kept = await signIn(await office.post('/products/1/variants', Object.fromEntries(fields)));
+  assert.equal(kept.html.match(/Colour: Navy/g).length, 8000);
+});

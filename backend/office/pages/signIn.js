@@ -5,7 +5,7 @@ import { formHandler } from '../forms.js';
 import { SESSION_COOKIE } from '../guard.js';
 import { keptIn, showSignIn } from '../keptForm.js';
 import { finish, render } from '../render.js';
-import { endSession, SESSION_MS, staffEmail, startSession } from '../staff.js';
+import { endSession, SESSION_MS, staffWithEmail, startSession } from '../staff.js';
 
 const PUBLIC = { config: { public: true } };
 
@@ -14,7 +14,8 @@ const destination = (next) => /^\/office(\/[a-z][\w/.%?=&+-]{0,500})$/.exec(next
 
 export default function signIn(app, store) {
   const limitAddress = app.limit('staff-sign-in-address', { max: 60, minutes: 15 });
-  const limitEmail = app.limit('staff-sign-in-email', { max: 10, minutes: 15 });
+  const limitHere = app.limit('staff-sign-in', { max: 10, minutes: 15 });
+  const limitEmail = app.limit('staff-sign-in-email', { max: 100, minutes: 15 });
 
   const show = (request, reply) =>
     showSignIn(reply, `/office${destination(request.body.next ?? request.query.next)}`, keptIn(request.body));
@@ -28,10 +29,12 @@ export default function signIn(app, store) {
     PUBLIC,
     formHandler(show, async (request, reply) => {
       const { email = '', password = '', next } = request.body;
-      // With the address in the key, a stranger's guesses cannot lock a member of staff out.
+      const member = staffWithEmail(email);
+      // A stranger at another address has to work ten times as hard to lock a member of staff out.
       const limits = [
         [limitAddress, addressOf(request)],
-        [limitEmail, `${addressOf(request)} ${staffEmail(email)}`],
+        [limitHere, `${addressOf(request)} ${member}`, member],
+        [limitEmail, member, member],
       ];
       const attempt = () => startSession(store, email, password.slice(0, LIMITS.passwordMax));
       const token = await limitFailures(limits, attempt, Boolean);

@@ -14,3 +14,9 @@ const unsaved = new Set();
 addEventListener('input', ({ target: { form } }) => form?.method === 'post' && unsaved.add(form));
 addEventListener('submit', ({ target }) => unsaved.delete(target));
 addEventListener('beforeunload', (event) => unsaved.size > 0 && event.preventDefault());
+
+// A browser does not send a file's date, and that is a stock file's count time.
+addEventListener('formdata', ({ target: form, formData }) => {
+  if (formData.has('lastModified'))
+    formData.set('lastModified', form.elements.file.files[0]?.lastModified ?? '');
+});
