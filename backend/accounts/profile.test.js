@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { addBuyer, ADDRESS } from '../testing/buyers.js';
+import { addBuyer, ADDRESS, PASSWORD } from '../testing/buyers.js';
 import { startTestServer } from '../testing/server.js';
 import { assertInvalid, assertRefused, atOnce } from '../testing/shop.js';
 
@@ -58,6 +58,16 @@ test('the first address is the default, and deleting the default promotes anothe
   );
   await buyer.delete(`/me/addresses/${site.id}`);
   assert.deepEqual(await defaultsOf(buyer), ['Yard']);
+});
+
+test('one email with macrons is one account, however it is spelt', async (t) => {
+  const server = await startTestServer(t);
+  const { id } = await addBuyer(server, { email: 'kia@māori.nz' });
+  for (const email of ['KIA@MĀORI.NZ', 'kia@ma\u0304ori.nz', 'kia@xn--mori-qsa.nz'])
+    assert.equal(
+      (await server.api.post('/auth/login', { email, password: PASSWORD })).body.user.id,
+      String(id),
+    );
 });
 
 test('retrying an address never adds it twice, and its key cannot save another', async (t) => {

@@ -10,13 +10,14 @@ import { idInPath, noContent, optionalKeyHeader } from '../core/http/fields.js';
 import { limitFailures } from '../core/http/limits.js';
 import { addAddress, deleteAddress, updateAddress } from './addresses.js';
 import { changeEmail, changePassword, deleteAccount } from './credentials.js';
+import { buyerWithId } from './lockouts.js';
 import { readProfile, updateProfile } from './profile.js';
 import { addressReply, userReply } from './replies.js';
 
 export default async function accountRoutes(app, { store }) {
   // Somebody who picks up an unlocked phone must not be able to guess its password at leisure.
   const wrongPasswords = app.limit('confirm-password', { max: 10, minutes: 15 });
-  const guarded = (session, work) => limitFailures([[wrongPasswords, session.userId]], work);
+  const guarded = ({ userId }, work) => limitFailures([[wrongPasswords, userId, buyerWithId(userId)]], work);
 
   app.get('/me', {
     schema: { summary: 'The signed-in user', response: { 200: userReply } },

@@ -7,11 +7,16 @@ import { useRefetchOnFocus } from './useRefetchOnFocus';
 export const useSignedIn = () => useStore(session, (state) => state.signedIn);
 
 /** The signed-in buyer's profile; `data` is undefined for a guest. */
-export function useMe() {
+export function useMe({ refetchInterval } = {}) {
   const enabled = useSignedIn();
   // A guest watches another key, so nothing of the last profile lingers in a screen that stays mounted.
   return useRefetchOnFocus(
-    useQuery({ queryKey: enabled ? ['me'] : ['guest'], queryFn: () => server.getMe(), enabled }),
+    useQuery({
+      queryKey: enabled ? ['me'] : ['guest'],
+      queryFn: () => server.getMe(),
+      enabled,
+      refetchInterval,
+    }),
   );
 }
 

@@ -1,17 +1,18 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { leaveSignIn } from '../navigation/moves';
+import { onceSaved } from '../services/outcomes';
 import { startSession } from '../services/session';
 import { useDraftForm } from './useDraftForm';
 
-/** A form that ends in a session. `request(parsed)` resolves with `{ token, user }`. */
-export function useSignInForm({ schema, values, request }) {
+/** A form that ends in a session. `request(parsed)` resolves with `{ token, user }`. With a `name`, its typing is kept. */
+export function useSignInForm({ name, schema, values, request }) {
   const navigation = useNavigation();
   const { params } = useRoute();
-  async function onSubmit(parsed, { finish }) {
-    const reply = await request(parsed);
-    finish();
-    const { cartKept } = await startSession(reply);
-    leaveSignIn(navigation, cartKept ? params?.then : undefined);
-  }
-  return useDraftForm({ schema, saved: { values }, onSubmit });
+  const onSubmit = (parsed, { finish }) =>
+    onceSaved(request(parsed), async (reply) => {
+      finish();
+      const { cartKept } = await startSession(reply);
+      leaveSignIn(navigation, cartKept ? params?.then : undefined);
+    });
+  return useDraftForm({ name, schema, saved: { values }, onSubmit });
 }

@@ -16,3 +16,14 @@ export class ApiError extends Error {
     return this.status >= 400 && this.status < 500 && this.status !== 408;
   }
 }
+
+export const NOT_KNOWN = 'We don’t know yet whether this went through.';
+
+/** A write that may have happened. `findOut()` asks again, and resolves with its reply if it did. */
+export class Unconfirmed extends ApiError {
+  constructor({ status }, findOut) {
+    super(status >= 500 ? status : 0);
+    this.message = `${this.status ? 'Something went wrong at our end.' : 'The shop did not answer.'} ${NOT_KNOWN}`;
+    this.findOut = findOut;
+  }
+}

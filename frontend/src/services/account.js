@@ -1,9 +1,13 @@
-// Changes to the account. Each one updates the cached profile, so every screen shows it at once.
-import { sameData } from '../utils/objects';
+// Changes to the account. Each one says how to find out whether it happened, should its reply be lost,
+// and updates the cached profile, so every screen shows it at once.
+import { accountKey } from '#rules/credit';
+import { isSamePlace } from '../utils/address';
+import { changedKeys, sameData } from '../utils/objects';
 import { forgetAttempt, sendOnce, unansweredAttempt } from './attempts';
+import { onceSaved, sendAndConfirm } from './outcomes';
 import { queryClient } from './queryClient';
 import { server } from './server';
-import { clearPhone } from './session';
+import { forgetDeletedAccount } from './session';
 
 const ME = ['me'];
 
@@ -15,17 +19,72 @@ function showMe(update) {
 
 const rereadMe = () => queryClient.invalidateQueries({ queryKey: ME });
 
+/** The profile as the server has it now, for a decision that a saved copy must not make. */
+export const readFreshMe = () => onceSaved(server.getMe(), showMe);
+
 /** A refusal may mean that another phone got there first, so the profile is read again. */
-async function change(request, show) {
+async function change(formName, { show, ...write }) {
   try {
-    const reply = await request;
-    show(reply);
-    return reply;
+    return await onceSaved(sendAndConfirm(formName, write), show);
   } catch (error) {
     if (error.status === 404 || error.status === 409) rereadMe();
     throw error;
   }
 }
+
+const inProfile = (find) => async () => find(await server.getMe());
+const holds = (record, changes) => changedKeys(record, changes).length === 0;
+
+function profileHolds(me, { tradingAccountNo: number, ...details }) {
+  const hasNumber = accountKey(me.tradingAccountNo) === accountKey(number) && me.tradingStatus !== 'rejected';
+  return holds(me, details) && (number === undefined || hasNumber);
+}
+
+export const updateProfile = (formName, { revision, ...changes }) =>
+  change(formName, {
+    changes,
+    send: () => server.updateMe({ ...changes, revision }),
+    learn: inProfile((me) => profileHolds(me, changes) && me),
+    show: showMe,
+  });
+
+export const changeEmail = (formName, details) =>
+  change(formName, {
+    send: () => server.changeEmail(details),
+    learn: inProfile((me) => me.email === details.email && me),
+    show: showMe,
+  });
+
+export const changePassword = (formName, { currentPassword, newPassword }) =>
+  sendAndConfirm(formName, {
+    send: () => server.changePassword({ currentPassword, newPassword }),
+    // Changing the new password to itself works only if it is already in force.
+    learn: () => server.changePassword({ currentPassword: newPassword, newPassword }).then(() => true),
+  });
+
+export const register = (formName, details) =>
+  sendAndConfirm(formName, {
+    send: () => server.register(details),
+    learn: () => server.login({ email: details.email, password: details.password }),
+  });
+
+export const resetPassword = (details) =>
+  sendAndConfirm('reset', {
+    send: () => server.resetPassword(details),
+    learn: () => server.login({ email: details.email, password: details.newPassword }),
+  });
+
+function alreadyDeleted(error) {
+  if (!error.body?.accountDeleted) throw error;
+  return true;
+}
+
+/** A call that is told the account has gone clears the phone by itself. */
+export const deleteAccount = (details) =>
+  sendAndConfirm('deletion', {
+    send: () => server.deleteMe(details).then(forgetDeletedAccount, alreadyDeleted),
+    learn: () => server.getMe().then(() => false, alreadyDeleted),
+  });
 
 function showAddresses(update) {
   showMe((me) => me && { ...me, addresses: update(me.addresses) });
@@ -43,15 +102,6 @@ const showAddress = (address) =>
     return all.sort((a, b) => b.isDefault - a.isDefault);
   });
 
-export const updateProfile = (changes) => change(server.updateMe(changes), showMe);
-export const changeEmail = (details) => change(server.changeEmail(details), showMe);
-export const updateAddress = (id, changes) => change(server.updateAddress(id, changes), showAddress);
-
-export const deleteAddress = (id) =>
-  change(server.deleteAddress(id), () => showAddresses((all) => all.filter((address) => address.id !== id)));
-
-const isSamePlace = (a, b) => ['label', 'line1', 'city'].every((field) => a[field] === b[field]);
-
 /**
  * After an unanswered try from this form, the same place is that address again, with any corrections.
  * Another place gets a key of its own, so it never replaces the first.
@@ -62,15 +112,36 @@ export function addAddress(formName, fields) {
   if (!isRetry) forgetAttempt(formName);
   const correct = (saved) =>
     isRetry && !sameData(earlier, fields) ? server.updateAddress(saved.id, fields) : saved;
-  return change(sendOnce(formName, fields, server.addAddress, correct), showAddress);
+  // A first address is the default without being asked.
+  const isIt = (address) => holds(address, { ...fields, isDefault: fields.isDefault || address.isDefault });
+  return change(formName, {
+    send: () => sendOnce(formName, fields, server.addAddress, correct),
+    learn: inProfile((me) => me.addresses.find(isIt)),
+    show(address) {
+      forgetAttempt(formName);
+      showAddress(address);
+    },
+  });
 }
+
+export const updateAddress = (formName, id, { revision, ...changes }) =>
+  change(formName, {
+    changes,
+    send: () => server.updateAddress(id, { ...changes, revision }),
+    learn: inProfile((me) => me.addresses.find((address) => address.id === id && holds(address, changes))),
+    show: showAddress,
+  });
+
+export const deleteAddress = (id) =>
+  change(`address/${id}/removal`, {
+    send: () => server.deleteAddress(id),
+    learn: inProfile((me) => me.addresses.every((address) => address.id !== id)),
+    show: () => showAddresses((all) => all.filter((address) => address.id !== id)),
+  });
 
 export function sendEnquiry(formName, enquiry) {
   if (!sameData(unansweredAttempt(formName)?.body, enquiry)) forgetAttempt(formName);
-  return sendOnce(formName, enquiry, server.sendEnquiry);
-}
-
-export async function deleteAccount(details) {
-  await server.deleteMe(details);
-  clearPhone();
+  // Its key makes sending it again the way to ask.
+  const send = () => sendOnce(formName, enquiry, server.sendEnquiry);
+  return sendAndConfirm(formName, { send, learn: send });
 }

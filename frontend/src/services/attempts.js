@@ -7,6 +7,9 @@ export const attempts = deviceStore('attempts');
 
 export const unansweredAttempt = (name) => attempts.getState().unanswered[name];
 
+export const noteAttempt = (name, attempt) =>
+  attempts.setState(({ unanswered }) => ({ unanswered: { ...unanswered, [name]: attempt } }));
+
 export const forgetAttempt = (name) =>
   attempts.setState(({ unanswered }) => ({ unanswered: omit(unanswered, name) }));
 
@@ -18,7 +21,7 @@ export const forgetAttempt = (name) =>
 export async function sendOnce(name, body, send, onReply = (reply) => reply) {
   const earlier = unansweredAttempt(name);
   const attempt = earlier ?? { key: randomUUID(), body };
-  attempts.setState(({ unanswered }) => ({ unanswered: { ...unanswered, [name]: attempt } }));
+  noteAttempt(name, attempt);
   try {
     await attempts.save();
   } catch {

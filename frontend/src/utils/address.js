@@ -12,3 +12,6 @@ export const addressValues = (address) =>
 
 export const addressText = ({ line1, line2, suburb, city, postcode }) =>
   [line1, line2, suburb !== city && suburb, `${city} ${postcode}`].filter(Boolean).join(', ');
+
+/** Whether a second save from one form corrects the first address, rather than giving another. */
+export const isSamePlace = (a, b) => ['label', 'line1', 'city'].every((field) => a[field] === b[field]);

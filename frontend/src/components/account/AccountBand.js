@@ -8,7 +8,7 @@ import { TitleBand } from '../layout/Screen';
 import { Badge } from '../ui/Badge';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { TRADING_WORDS } from './tradingWords';
+import { tradingWords } from './tradingWords';
 
 export const creditFigures = (me) => [
   ['Credit limit', formatMoney(me.creditLimit ?? 0)],
@@ -19,7 +19,7 @@ export const creditFigures = (me) => [
 /** The top of the Account tab: who is signed in and, once verified, their credit. It scrolls with the page. */
 export function AccountBand({ me }) {
   const styles = useStyles();
-  const { short, tone } = TRADING_WORDS[me.tradingStatus];
+  const { short, tone } = tradingWords(me);
   return (
     <TitleBand title="Account" root scrolls>
       <Row gap="between" top>

@@ -5,11 +5,12 @@ import { useToast } from '../../context/toast';
 import { useAction } from '../../hooks/useAction';
 import { useOnline } from '../../hooks/useOnline';
 import { deleteAddress, updateAddress } from '../../services/account';
+import { onceSaved } from '../../services/outcomes';
 import { addressText } from '../../utils/address';
+import { ActionFailure } from '../forms/Unanswered';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Failure } from '../ui/Notice';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
@@ -19,16 +20,16 @@ function SavedAddress({ address, hasOthers }) {
   const toast = useToast();
   const online = useOnline();
   const { id, label, isDefault } = address;
-  const makeDefault = useAction(async () => {
-    await updateAddress(id, { isDefault: true });
-    toast(`${label} is now your default`);
-  });
-  const remove = useAction(async () => {
+  const makeDefault = useAction(() =>
+    onceSaved(updateAddress('defaultAddress', id, { isDefault: true }), () =>
+      toast(`${label} is now your default`),
+    ),
+  );
+  const remove = useAction(() => onceSaved(deleteAddress(id), () => toast('Address deleted')));
+  async function askToRemove() {
     const message = `Past orders keep this address.${isDefault && hasOthers ? ' Another address becomes your default.' : ''}`;
-    if (!(await confirm({ title: `Delete ${label}?`, message, action: 'Delete address' }))) return;
-    await deleteAddress(id);
-    toast('Address deleted');
-  });
+    if (await confirm({ title: `Delete ${label}?`, message, action: 'Delete address' })) remove.run();
+  }
   const link = (text, props) => <Button kind="link" label={text} spoken={`${text}: ${label}`} {...props} />;
   return (
     <Card role="group" aria-label={label}>
@@ -51,10 +52,11 @@ function SavedAddress({ address, hasOthers }) {
           tone: 'bad',
           busy: remove.busy,
           disabled: !online,
-          onPress: remove.run,
+          wary: true,
+          onPress: askToRemove,
         })}
       </Row>
-      <Failure error={makeDefault.error ?? remove.error} />
+      <ActionFailure action={remove.error ? remove : makeDefault} />
     </Card>
   );
 }

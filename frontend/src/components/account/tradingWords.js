@@ -1,5 +1,4 @@
-/** Each trading status in plain words, with what happens next. */
-export const TRADING_WORDS = {
+const BY_STATUS = {
   none: {
     tone: 'plain',
     short: 'No trading account',
@@ -21,3 +20,13 @@ export const TRADING_WORDS = {
     next: 'We couldn’t confirm that you can use this account. Check the number against an invoice, then send it again.',
   },
 };
+
+const NO_LIMIT = 'This account has no credit limit yet, so it can’t take orders. Phone us to have one set.';
+const NO_CREDIT = 'This account’s credit is all in use. It can take orders again once some is paid off.';
+
+/** A buyer's trading status in plain words, with what happens next. */
+export function tradingWords({ tradingStatus, creditLimit, availableCreditCents }) {
+  const words = BY_STATUS[tradingStatus];
+  if (tradingStatus !== 'verified' || availableCreditCents > 0) return words;
+  return { ...words, tone: 'caution', next: creditLimit ? NO_CREDIT : NO_LIMIT };
+}

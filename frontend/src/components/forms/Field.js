@@ -80,6 +80,7 @@ export function Field({ form, name, label, kind = 'text', optional, hint, next, 
         aria-describedby={error || hint ? noteId : undefined}
         accessibilityHint={error ?? hint}
         invalid={Boolean(error)}
+        readOnly={form.locked}
         value={field.value}
         onChangeText={field.onChange}
         onBlur={field.onBlur}

@@ -4,6 +4,7 @@ import { Scroller } from '../layout/Scroller';
 import { Button } from '../ui/Button';
 import { Failure, Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+import { Unanswered } from './Unanswered';
 
 /** Why a button that needs the server is off. */
 export function OfflineReason({ action }) {
@@ -25,26 +26,36 @@ function Conflict({ changes, labels }) {
   return <Notice title="Changed on another phone" message={message} announce />;
 }
 
+/** Why the fields hold something other than what is saved. */
+function TypingNotice({ form: { news, dirty, restored, inDoubt, busy }, labels }) {
+  if (news?.conflict) return <Conflict changes={news.conflict} labels={labels} />;
+  if (news?.typedSince && dirty)
+    return <Notice message="That went through, but what you have typed since has not." announce />;
+  if (!restored) return null;
+  const unsaved = inDoubt || busy ? '' : ' It has not been saved yet.';
+  return <Notice tone="progress" message={`We kept what you typed earlier.${unsaved}`} />;
+}
+
 /** Fields that scroll, over a pinned button that the keyboard never covers. `labels` name fields in a conflict. */
 export function FormPage({ form, action = 'Save', kind, labels, children }) {
-  const online = useOnline();
+  const { inDoubt, error } = form;
+  // Retry stays on with no signal: trying is the quickest way to learn that it is back.
+  const cutOff = !useOnline() && !inDoubt;
   return (
     <>
-      <Scroller toTopOn={form.conflict}>
-        {form.conflict && <Conflict changes={form.conflict} labels={labels} />}
-        {form.restored && !form.conflict && (
-          <Notice tone="progress" message="We kept what you typed earlier. It has not been saved yet." />
-        )}
+      <Scroller toTopOn={form.news}>
+        <TypingNotice form={form} labels={labels} />
         {children}
       </Scroller>
       <PinnedBar>
-        <Failure error={form.error} />
-        {!online && <OfflineReason action={action.toLowerCase()} />}
+        {inDoubt ? <Unanswered error={error} /> : <Failure error={error} />}
+        {cutOff && !form.busy && <OfflineReason action={action.toLowerCase()} />}
         <Button
           kind={kind}
-          label={action}
+          label={inDoubt ? 'Retry' : action}
+          wary={kind === 'danger' || Boolean(form.news?.conflict)}
           busy={form.busy}
-          disabled={!online || form.canSubmit === false}
+          disabled={cutOff || form.canSubmit === false}
           onPress={() => form.submit()}
         />
       </PinnedBar>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { counted } from '#rules/text';
 import { AccountBand } from '../../components/account/AccountBand';
-import { TRADING_WORDS } from '../../components/account/tradingWords';
+import { tradingWords } from '../../components/account/tradingWords';
 import { OfflineBanner } from '../../components/layout/OfflineBanner';
 import { BandTop, Screen } from '../../components/layout/Screen';
 import { pageStyles, Scroller } from '../../components/layout/Scroller';
@@ -52,7 +52,7 @@ function Guest({ go }) {
 function Member({ go, query }) {
   const askToSignOut = useSignOut();
   const menu = (me) => {
-    const trading = TRADING_WORDS[me.tradingStatus];
+    const trading = tradingWords(me);
     const addresses =
       me.addresses.length > 0
         ? `${counted(me.addresses.length, 'address', 'addresses')}. Default: ${me.addresses[0].label}`

@@ -8,7 +8,8 @@ import { Checkbox } from '../../components/ui/Choice';
 import { Notice } from '../../components/ui/Notice';
 import { useEditForm } from '../../hooks/useEditForm';
 import { addAddress, updateAddress } from '../../services/account';
-import { ADDRESS_LABELS, addressValues } from '../../utils/address';
+import { onceSaved } from '../../services/outcomes';
+import { ADDRESS_LABELS, addressValues, isSamePlace } from '../../utils/address';
 
 const LABELS = { ...ADDRESS_LABELS, isDefault: 'Default address' };
 
@@ -18,20 +19,27 @@ function AddressForm({ me, addressId }) {
   const name = `address/${addressId ?? 'new'}`;
   const live = me.addresses.find(({ id }) => id === addressId);
   // If another phone deletes it meanwhile, the form keeps what it showed and can save that as a new address.
-  const [first] = useState(live);
+  const deleted = Boolean(addressId) && !live;
+  // Typing during a slow save keeps the form open, and may be a correction to what was just added.
+  const [added, setAdded] = useState(null);
+  function save(fields, { changes, revision }) {
+    if (live) return updateAddress(name, addressId, { ...changes, revision });
+    if (added && isSamePlace(added, fields)) return updateAddress(name, added.id, fields);
+    return onceSaved(addAddress(name, fields), setAdded);
+  }
   const form = useEditForm({
     name,
     schema: addressSchema,
-    record: live ?? first,
+    record: live,
     toValues,
-    save: (fields, { changes, revision }) =>
-      live ? updateAddress(addressId, { ...changes, revision }) : addAddress(name, fields),
+    save,
     done: 'Address saved',
+    sendsUnchanged: deleted,
   });
   const mustBeDefault = live?.isDefault || me.addresses.length === 0;
   return (
     <FormPage form={form} labels={LABELS}>
-      {addressId && !live && (
+      {deleted && (
         <Notice
           title="Deleted on another phone"
           message="Your typing is still here. Saving adds it as a new address."

@@ -1,19 +1,31 @@
 import { changeEmailSchema } from '#rules/schemas/account';
+import { email } from '#rules/schemas/fields';
 import { Field } from '../../components/forms/Field';
 import { FormPage } from '../../components/forms/FormPage';
 import { SignedInOnly } from '../../components/layout/SignedInOnly';
 import { Card, Fact } from '../../components/ui/Card';
 import { useEditForm } from '../../hooks/useEditForm';
 import { changeEmail } from '../../services/account';
+import { isInDoubt } from '../../services/outcomes';
 
+const FORM = 'email';
 const blank = () => ({ email: '', password: '' });
+
+// While a change is in doubt, the profile may already show the new email.
+const schemaFor = (me) =>
+  changeEmailSchema.extend({
+    email: email.refine(
+      (typed) => typed !== me.email || isInDoubt(FORM),
+      'That is already your email. Enter a different one',
+    ),
+  });
 
 function ChangeEmail({ me }) {
   const form = useEditForm({
-    name: 'email',
-    schema: changeEmailSchema,
+    name: FORM,
+    schema: schemaFor(me),
     toValues: blank,
-    save: (details) => changeEmail(details),
+    save: (details) => changeEmail(FORM, details),
     done: 'Email changed',
   });
   return (

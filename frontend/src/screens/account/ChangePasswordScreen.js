@@ -6,16 +6,17 @@ import { SignedInOnly } from '../../components/layout/SignedInOnly';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { useEditForm } from '../../hooks/useEditForm';
-import { server } from '../../services/server';
+import { changePassword } from '../../services/account';
 
+const FORM = 'password';
 const blank = () => ({ currentPassword: '', newPassword: '' });
 
 function ChangePassword() {
   const form = useEditForm({
-    name: 'password',
+    name: FORM,
     schema: changePasswordSchema,
     toValues: blank,
-    save: (passwords) => server.changePassword(passwords),
+    save: (passwords) => changePassword(FORM, passwords),
     done: 'Password changed',
   });
   return (

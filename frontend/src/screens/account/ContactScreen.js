@@ -13,7 +13,6 @@ import { SPACE } from '../../constants/theme';
 import { useEditForm } from '../../hooks/useEditForm';
 import { sendEnquiry } from '../../services/account';
 
-const FORM = 'enquiry';
 const VIEWS = [
   { value: 'message', label: 'Write to us', icon: 'chatbubble-outline' },
   { value: 'centres', label: 'Centres and hours', icon: 'storefront-outline' },
@@ -23,12 +22,14 @@ const TOPICS = ENQUIRY_TOPICS.map((value) => ({
   label: value.replace(/^./, (first) => first.toUpperCase()),
 }));
 
-function Contact({ route }) {
+function Contact({ orderNumber = '' }) {
+  // Each order has its own draft, so words about one are never sent against another.
+  const name = orderNumber ? `enquiry/${orderNumber}` : 'enquiry';
   const form = useEditForm({
-    name: FORM,
+    name,
     schema: enquirySchema,
-    toValues: () => ({ topic: 'order', orderNumber: route.params?.orderNumber ?? '', message: '' }),
-    save: (enquiry) => sendEnquiry(FORM, enquiry),
+    toValues: () => ({ topic: 'order', orderNumber, message: '' }),
+    save: (enquiry) => sendEnquiry(name, enquiry),
     done: 'Message sent. We will be in touch.',
   });
   const [view, setView] = useState('message');
@@ -62,8 +63,13 @@ function Contact({ route }) {
   );
 }
 
-export function ContactScreen(props) {
-  return <SignedInOnly title="Contact us">{() => <Contact {...props} />}</SignedInOnly>;
+export function ContactScreen({ route }) {
+  const orderNumber = route.params?.orderNumber;
+  return (
+    <SignedInOnly title="Contact us">
+      {() => <Contact key={orderNumber} orderNumber={orderNumber} />}
+    </SignedInOnly>
+  );
 }
 
 const styles = StyleSheet.create({ views: { paddingHorizontal: SPACE.md, paddingTop: SPACE.md } });

@@ -7,9 +7,7 @@ import { Icon } from '../../components/ui/Icon';
 import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useConfirm } from '../../context/confirm';
-import { useToast } from '../../context/toast';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import { showTab } from '../../navigation/moves';
 import { deleteAccount } from '../../services/account';
 
 const GOES = [
@@ -43,14 +41,10 @@ function Points({ title, points, icon, tone }) {
   );
 }
 
-function DeleteAccount({ navigation }) {
+function DeleteAccount() {
   const confirm = useConfirm();
-  const toast = useToast();
   async function onSubmit(details) {
-    if (!(await confirm(LAST_CHANCE))) return;
-    await deleteAccount(details);
-    toast('Your account has been deleted');
-    showTab(navigation, 'ShopTab');
+    if (form.inDoubt || (await confirm(LAST_CHANCE))) await deleteAccount(details);
   }
   const form = useDraftForm({ schema: deleteAccountSchema, saved: BLANK, onSubmit });
   return (
@@ -64,8 +58,6 @@ function DeleteAccount({ navigation }) {
   );
 }
 
-export function DeleteAccountScreen({ navigation }) {
-  return (
-    <SignedInOnly title="Delete account">{() => <DeleteAccount navigation={navigation} />}</SignedInOnly>
-  );
+export function DeleteAccountScreen() {
+  return <SignedInOnly title="Delete account">{() => <DeleteAccount />}</SignedInOnly>;
 }

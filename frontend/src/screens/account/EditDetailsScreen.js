@@ -8,15 +8,16 @@ import { Card, Section } from '../../components/ui/Card';
 import { useEditForm } from '../../hooks/useEditForm';
 import { updateProfile } from '../../services/account';
 
+const FORM = 'details';
 const toValues = (me) => ({ name: me.name, phone: formatPhone(me.phone), company: me.company ?? '' });
 
 function EditDetails({ me }) {
   const form = useEditForm({
-    name: 'details',
+    name: FORM,
     schema: profileSchema,
     record: me,
     toValues,
-    save: (_, { changes, revision }) => updateProfile({ ...changes, revision }),
+    save: (_, { changes, revision }) => updateProfile(FORM, { ...changes, revision }),
     done: 'Details saved',
   });
   return (

@@ -1,17 +1,27 @@
+import { useRef } from 'react';
 import { tradingStatusAfter } from '#rules/credit';
 import { tradingAccountSchema } from '#rules/schemas/account';
 import { creditFigures } from '../../components/account/AccountBand';
-import { TRADING_WORDS } from '../../components/account/tradingWords';
+import { tradingWords } from '../../components/account/tradingWords';
 import { FormPage } from '../../components/forms/FormPage';
 import { PROFILE_LABELS, TradingNumberField } from '../../components/forms/ProfileFields';
+import { ActionFailure } from '../../components/forms/Unanswered';
 import { SignedInOnly } from '../../components/layout/SignedInOnly';
 import { Button } from '../../components/ui/Button';
 import { Card, Fact } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
 import { useConfirm } from '../../context/confirm';
+import { useToast } from '../../context/toast';
+import { useMe } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useOnline } from '../../hooks/useOnline';
-import { updateProfile } from '../../services/account';
+import { readFreshMe, updateProfile } from '../../services/account';
+import { isInDoubt, onceSaved } from '../../services/outcomes';
+
+const FORM = 'trading';
+// Staff often verify a number while the buyer is on the phone to them, with this screen open.
+const POLL_MS = 5000;
 
 const toValues = (me) => ({ tradingAccountNo: me.tradingAccountNo ?? '' });
 
@@ -24,28 +34,41 @@ const lossWarning = (me, number) => ({
 
 function TradingAccount({ me }) {
   const confirm = useConfirm();
+  const toast = useToast();
   const online = useOnline();
   const verified = me.tradingStatus === 'verified';
   const rejected = me.tradingStatus === 'rejected';
-  async function save({ tradingAccountNo }, { revision }) {
-    const loses = verified && tradingStatusAfter(me, tradingAccountNo) !== 'verified';
-    if (loses && !(await confirm(lossWarning(me, tradingAccountNo)))) return false;
-    return updateProfile({ tradingAccountNo, revision });
+  // Retry does not ask again about a number that the buyer has just agreed to.
+  const agreedTo = useRef(undefined);
+  useMe({ refetchInterval: POLL_MS });
+
+  async function saveNumber(formName, tradingAccountNo, revision) {
+    const now = await readFreshMe();
+    const loses =
+      now.tradingStatus === 'verified' && tradingStatusAfter(now, tradingAccountNo) !== 'verified';
+    if (loses && !(isInDoubt(formName) && agreedTo.current === tradingAccountNo)) {
+      if (!(await confirm(lossWarning(now, tradingAccountNo)))) return false;
+      agreedTo.current = tradingAccountNo;
+    }
+    return updateProfile(formName, { tradingAccountNo, revision });
   }
   const form = useEditForm({
-    name: 'trading',
+    name: FORM,
     schema: tradingAccountSchema,
     record: me,
     toValues,
-    save,
+    save: ({ tradingAccountNo }, { revision }) => saveNumber(FORM, tradingAccountNo, revision),
     done: 'Trading account updated',
     sendsUnchanged: rejected,
   });
-  function remove() {
-    form.setValue('tradingAccountNo', '');
-    form.submit({ evenUnchanged: true });
-  }
-  const { tone, short, next } = TRADING_WORDS[me.tradingStatus];
+  const remove = useAction(() =>
+    onceSaved(saveNumber(`${FORM}/removal`, null, me.revision), (saved) => {
+      if (!saved) return;
+      toast('Trading account number removed');
+      form.finish();
+    }),
+  );
+  const { tone, short, next } = tradingWords(me);
   return (
     <FormPage
       form={form}
@@ -68,10 +91,13 @@ function TradingAccount({ me }) {
             tone="bad"
             icon="trash-outline"
             label="Remove this number"
-            disabled={!online}
-            onPress={remove}
+            wary
+            busy={remove.busy}
+            disabled={!online || form.busy}
+            onPress={() => remove.run()}
           />
         )}
+        <ActionFailure action={remove} />
       </Card>
     </FormPage>
   );

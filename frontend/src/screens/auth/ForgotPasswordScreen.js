@@ -9,12 +9,11 @@ import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { useSupplier } from '../../hooks/useAccount';
 import { useSignInForm } from '../../hooks/useSignInForm';
-import { server } from '../../services/server';
+import { resetPassword } from '../../services/account';
 
-const BLANK = { email: '', code: '', newPassword: '' };
-
-export function ForgotPasswordScreen({ navigation }) {
-  const form = useSignInForm({ schema: resetSchema, values: BLANK, request: server.resetPassword });
+export function ForgotPasswordScreen({ navigation, route }) {
+  const values = { email: route.params?.email ?? '', code: '', newPassword: '' };
+  const form = useSignInForm({ schema: resetSchema, values, request: resetPassword });
   return (
     <Screen title="Forgot password">
       <FormPage form={form} action="Set new password">

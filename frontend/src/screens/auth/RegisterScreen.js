@@ -6,12 +6,18 @@ import { Screen } from '../../components/layout/Screen';
 import { Card, Section } from '../../components/ui/Card';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSignInForm } from '../../hooks/useSignInForm';
-import { server } from '../../services/server';
+import { register } from '../../services/account';
 
+const FORM = 'register';
 const BLANK = { name: '', phone: '', company: '', email: '', password: '', tradingAccountNo: '' };
 
 export function RegisterScreen() {
-  const form = useSignInForm({ schema: registerSchema, values: BLANK, request: server.register });
+  const form = useSignInForm({
+    name: FORM,
+    schema: registerSchema,
+    values: BLANK,
+    request: (details) => register(FORM, details),
+  });
   useLeaveGuard(form);
   return (
     <Screen title="Register">

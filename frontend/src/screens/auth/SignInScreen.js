@@ -35,7 +35,7 @@ export function SignInScreen({ navigation, route }) {
           <Button
             kind="link"
             label="Forgot password?"
-            onPress={() => navigation.navigate('ForgotPassword', { then })}
+            onPress={() => navigation.navigate('ForgotPassword', { then, email: form.values.email })}
           />
         </Card>
         <Button
