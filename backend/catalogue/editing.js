@@ -121,10 +121,9 @@ export const saveProducts = (store, edits, movesFrom = new Map()) =>
     for (const part of inParts(variants.filter(({ id }) => !id))) await addVariants(tx, part);
 
     const left = changed.flatMap(({ id }) => movesFrom.get(id) ?? []);
-    for (const ids of inParts([...new Set([...productIds, ...left])])) {
-      await settleOptions(tx, ids, movesFrom);
-      await catalogueChanged(tx, ids);
-    }
+    const varied = new Set([...variants.map(({ productId }) => productId), ...left]);
+    for (const ids of inParts([...varied])) await settleOptions(tx, ids, movesFrom);
+    for (const ids of inParts([...productIds, ...new Set(left)])) await catalogueChanged(tx, ids);
     return productIds;
   });
 

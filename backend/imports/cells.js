@@ -116,7 +116,7 @@ const SIGN = /^[-−–]\s*(.*)$|^(.*)-$|^\((.*)\)$/;
 // The patterns above and below would take minutes over a long run of spaces.
 function refuseIfLong(cell) {
   if (typeof cell === 'string' && cell.length > 50)
-    throw new BadValue(`${quoted(cell)} is too long to be a number.`);
+    throw new BadValue(`${quoted(cell)} is not a number. It is far too long.`);
 }
 
 function withoutSign(text) {

@@ -7,7 +7,8 @@ class Gathered {
   values = {};
   rows = {};
 
-  constructor(row, key) {
+  constructor(table, row, key) {
+    this.table = table;
     this.row = row;
     this.key = key;
   }
@@ -17,14 +18,14 @@ class Gathered {
   }
 
   /** Adds a row's values. One that contradicts an earlier row is a problem. */
-  add(row, values, report, names = Object.keys(values)) {
+  add(row, values, names = Object.keys(values)) {
     for (const name of names) {
       if (values[name] === undefined) continue;
       if (this.values[name] === undefined) {
         this.values[name] = values[name];
         this.rows[name] = row;
       } else if (!isDeepStrictEqual(this.values[name], values[name])) {
-        report.problem(
+        this.table.report.problem(
           row,
           name,
           `Rows ${this.rows[name]} and ${row} give different values for ${this.label}.`,
@@ -34,8 +35,8 @@ class Gathered {
   }
 }
 
-export function gather(records, key, row, keyAsWritten = key) {
-  if (!records.has(key)) records.set(key, new Gathered(row, keyAsWritten));
+export function gather(table, records, key, row, keyAsWritten = key) {
+  if (!records.has(key)) records.set(key, new Gathered(table, row, keyAsWritten));
   return records.get(key);
 }
 
@@ -46,7 +47,7 @@ export async function gatherRows(table, keyOf) {
     const values = table.values(row);
     if (!values) return;
     const { [table.key]: key, ...rest } = values;
-    gather(records, keyOf(key), row.number, key).add(row.number, rest, table.report);
+    gather(table, records, keyOf(key), row.number, key).add(row.number, rest);
   });
   return records;
 }
@@ -84,12 +85,14 @@ export function differences(stored, values, columns) {
 }
 
 /** Whether a new record has every column that it needs. Each that it lacks is a problem. */
-export function hasNeeded(record, columns, noun, report) {
-  const missing = Object.keys(columns).filter(
-    (name) => columns[name].needed && record.values[name] === undefined,
-  );
-  for (const name of missing)
-    report.problem(record.row, name, `${record.label} is a new ${noun}, so it needs this.`);
+export function hasNeeded({ table, row, label, values }, columns, noun) {
+  const missing = Object.keys(columns).filter((name) => columns[name].needed && values[name] === undefined);
+  for (const name of missing) {
+    const advice = table.has(name) ? '' : ` ${table.missing(name)}`;
+    table.report.problem(row, name, `${label} is a new ${noun}, so it needs this.${advice}`);
+  }
+  // Without the column, every other new record would only say the same.
+  if (missing.some((name) => !table.has(name))) table.report.refuseIfFaulty();
   return missing.length === 0;
 }
 
@@ -120,7 +123,7 @@ export const describeChange = (record, stored, changed, columns, noun) =>
 
 /** Counts a record in the report, and returns the fields to save, or null if there is nothing to do. */
 export function planEdit(record, stored, columns, noun, report) {
-  if (!stored && !hasNeeded(record, columns, noun, report)) return null;
+  if (!stored && !hasNeeded(record, columns, noun)) return null;
   const changed = differences(stored, record.values, columns);
   if (stored && !changed) {
     report.unchanged += 1;

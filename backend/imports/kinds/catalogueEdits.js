@@ -68,7 +68,7 @@ function checkPrice({ key, label, row, rows, values }, was, product, { stored, r
 function planVariant(record, product, context) {
   const { stored, report } = context;
   const was = stored.variants.get(record.key);
-  if (!was && !hasNeeded(record, variantColumns, 'SKU', report)) return null;
+  if (!was && !hasNeeded(record, variantColumns, 'SKU')) return null;
   checkPrice(record, was, product, context);
   const changed = differences(was, record.values, variantColumns);
   if (!changed) return null;
@@ -88,7 +88,7 @@ function planVariant(record, product, context) {
 
 function planProduct(record, was, context) {
   const { report } = context;
-  if (!was && !hasNeeded(record, productColumns, 'product', report)) return null;
+  if (!was && !hasNeeded(record, productColumns, 'product')) return null;
   const changed = differences(was, { product_code: record.key, ...record.values }, PRODUCT_FIELDS);
   if (changed)
     report.mention(record.row, () => describeChange(record, was, changed, PRODUCT_FIELDS, 'product'));

@@ -39,27 +39,28 @@ function spellCategory(tree, names, row, report) {
 export async function readRows(table, stored, report) {
   const [skus, codes] = [new SkuMatcher(stored.variants), new SkuMatcher(stored.products)];
   const [products, variants] = [new Map(), new Map()];
-  const homeless = [];
+  const withoutCode = [];
+  const addToProduct = ({ productCode }, row, values) =>
+    gather(table, products, productCode, row).add(row, values, PRODUCT_NAMES);
   await table.eachRow((row) => {
     table.read(row, 'sku', (cell) => skus.refuseIfUnclear(cell), table.cell(row, 'sku'));
     const values = table.values(row);
     if (!values) return;
     values.product_code &&= codes.find(values.product_code) ?? values.product_code;
-    const variant = gather(variants, skus.find(values.sku) ?? values.sku, row.number);
-    variant.add(row.number, values, report, VARIANT_NAMES);
+    const variant = gather(table, variants, skus.find(values.sku) ?? values.sku, row.number);
+    variant.add(row.number, values, VARIANT_NAMES);
 
     variant.productCode = variant.values.product_code ?? stored.variants.get(variant.key)?.productCode;
-    if (variant.productCode === undefined) return homeless.push({ variant, row: row.number, values });
     values.brand &&= stored.spellings.brands.of(values.brand);
     values.category &&= spellCategory(stored.tree, values.category, row.number, report);
-    gather(products, variant.productCode, row.number).add(row.number, values, report, PRODUCT_NAMES);
+    if (variant.productCode === undefined) withoutCode.push([variant, row.number, values]);
+    else addToProduct(variant, row.number, values);
   });
-  for (const { variant, row, values } of homeless) {
-    if (skus.lostZerosFault(variant.key, variants)) continue;
-    hasNeeded({ row, values, label: variant.label }, variantColumns, 'SKU', report);
-  }
-  // A faulty row may be the one that names a product, so these stop before further checks can mislead.
+  // A faulty row may be the one that names a product, so this stops before further checks can mislead.
   refuseLostZeros(variants, skus, 'sku', report);
+  for (const [variant, row, values] of withoutCode) {
+    if (hasNeeded(variant, variantColumns, 'SKU')) addToProduct(variant, row, values);
+  }
   refuseLostZeros(products, codes, 'product_code', report);
 
   for (const product of products.values()) product.variants = [];

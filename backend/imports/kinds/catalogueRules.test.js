@@ -138,6 +138,15 @@ test('Size and Colour may be columns, and each leaves the other options alone', 
   await refuses(['sku,size', 'GLV-M,S | M'], /Row 2, size: Give one value/);
 });
 
+test("other systems' titles are understood, and a missing column is named beside those found", async (t) => {
+  const { loads, refuses } = await sampleCatalogue(t);
+  assert.equal((await loads('Item Code,Sell Price', 'GLV-M,21')).updated, 1);
+  await refuses(
+    ['Part No,Product Code,Name,Brand,Category,Amount', 'A,A,Axe,Kauri,Safety,5', 'B,B,Bar,Kauri,Safety,5'],
+    /Row 2, price: .*The price column is missing.*"Part No".*"Amount"\.$/,
+  );
+});
+
 test("a product's name has up to 200 characters", async (t) => {
   const { loads, refuses } = await sampleCatalogue(t);
   assert.equal((await loads('sku,name', `0017,${'x'.repeat(200)}`)).updated, 1);

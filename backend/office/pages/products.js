@@ -10,9 +10,6 @@ import { PICTURE_UPLOAD, savePictures } from '../pictures.js';
 import { finish, render } from '../render.js';
 import { describeProductEdit, newRows, readProductEdit } from './productForms.js';
 
-// All of a product's variants are one form, at about 300 bytes each.
-const LARGE_FORM = { bodyLimit: 8 * 1024 * 1024 };
-
 const categoryChoices = (tree) => tree.list().map(({ id, path }) => [id, path]);
 
 async function listProducts(store, request, tree) {
@@ -58,7 +55,6 @@ export default function products(app, store) {
 
   app.post(
     '/products/new',
-    LARGE_FORM,
     formHandler(showNew, async (request, reply) => {
       const edit = await readProductEdit(store, request.body);
       const { id } = await logged(store, request, async (tx) => {
@@ -106,8 +102,8 @@ export default function products(app, store) {
       return describeProductEdit(product, edit, await CategoryTree.read(tx));
     };
   }
-  editForm('', prepareEdit, LARGE_FORM);
-  editForm('/variants', prepareEdit, LARGE_FORM);
+  editForm('', prepareEdit);
+  editForm('/variants', prepareEdit);
 
   const picturesEdit =
     ({ body }, product, summary, change) =>
