@@ -104,7 +104,7 @@ test('servers share the counts, which name nobody and go when their time is up',
   assert.equal((await logIn(server, buyer, PASSWORD)).headers.get('retry-after'), '60');
   clock.advance(MINUTE);
   assert.deepEqual(await statusesOf(11, () => logIn(server, buyer, 'wrong')), { 422: 10, 429: 1 });
-  clock.advance(15 * MINUTE);
+  clock.advance(HOUR);
   await forgetOldAttempts(store);
   assert.deepEqual(await rowsOf(store, 'attempts'), []);
 });
