@@ -49,7 +49,7 @@ test('an order whose reply is lost, then a restart and another tap, is one order
 
   await app.open('/cart');
   await app.tap('Checkout');
-  await app.tap('Place order');
+  await app.tap('Send it again');
   await expect(app.heading('Order placed')).toBeVisible();
   const after = await ordersOf(shop, FOREMAN);
   expect(after.total).toBe(before.total + 1);

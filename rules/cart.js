@@ -48,6 +48,11 @@ export const lineChanges = (before, after) =>
     }))
     .filter(({ from, to }) => from !== to);
 
+export const fulfilmentOf = ({ deliveryType, centreId }) => ({
+  deliveryType,
+  centreId: deliveryType === 'pickup' ? centreId : null,
+});
+
 export const sameFulfilment = (a, b) => a.deliveryType === b.deliveryType && a.centreId === b.centreId;
 
 export const sameCart = (a, b) =>

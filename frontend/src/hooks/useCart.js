@@ -1,11 +1,14 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { lineProblem, qtyInCart } from '#rules/cart';
+import { fulfilmentOf, lineProblem, qtyInCart } from '#rules/cart';
 import { variantTitle } from '#rules/options';
 import { qtyFor } from '#rules/stock';
-import { cartStore, readVariants } from '../services/cart';
+import { useToast } from '../context/toast';
+import { cartStore, readVariants, removeLine, UNREAD_DETAILS } from '../services/cart';
+import { mirrorCart } from '../services/cartMirror';
 import { refetchAll, useRefetchOnFocus } from './useRefetchOnFocus';
 import { useCentres, useLevels, useStockRead } from './useStock';
 
@@ -13,14 +16,24 @@ export const useCartCount = () => useStore(cartStore, ({ cart }) => cart.lines.l
 
 export const useQtyInCart = (variantId) => useStore(cartStore, ({ cart }) => qtyInCart(cart, variantId));
 
+export const useCartNews = () => useStore(cartStore, (state) => state.news);
+
+const pullCart = () => void mirrorCart({ pull: true });
+
+/** Reads the server's cart whenever the screen comes into view, in case another phone has changed it. */
+export const useCartReadOnFocus = () => useFocusEffect(pullCart);
+
+/** Removes a line, and offers to undo it. */
+export function useRemoveLine() {
+  const toast = useToast();
+  return (line) => toast(`Removed ${line.title}`, { label: 'Undo', onPress: removeLine(line.variantId) });
+}
+
 /** The remembered `{ deliveryType, centreId }`. */
 export const useFulfilment = () =>
   useStore(
     cartStore,
-    useShallow(({ cart: { deliveryType, centreId } }) => ({
-      deliveryType,
-      centreId: deliveryType === 'pickup' ? centreId : null,
-    })),
+    useShallow(({ cart }) => fulfilmentOf(cart)),
   );
 
 /** The fulfilment with its `centre`, a `label` ("Pickup at Hornby") and a `where` phrase ("at Hornby"). */
@@ -60,11 +73,7 @@ export function useCartLines({ live = true } = {}) {
   const lines = useMemo(
     () =>
       cart.lines.map((stored, at) => {
-        const known = details[stored.variantId] ?? {
-          name: 'Item from your saved cart',
-          options: {},
-          active: true,
-        };
+        const known = details[stored.variantId] ?? UNREAD_DETAILS;
         const line = { ...stored, ...known, unitCents: known.priceCents, levels: allLevels[at] };
         const available = qtyFor(line.levels, cart);
         return { ...line, title: variantTitle(line), available, problem: lineProblem(line, available) };

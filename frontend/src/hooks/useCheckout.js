@@ -3,34 +3,30 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import { paymentMethodsFor } from '#rules/credit';
 import { orderTotals } from '#rules/money';
-import { formatPhone } from '#rules/phone';
 import { addressSchema, deliveryAddressSchema } from '#rules/schemas/account';
 import { id } from '#rules/schemas/fields';
 import { checkoutSchema } from '#rules/schemas/order';
-import { showConfirmation } from '../navigation/moves';
+import { useToast } from '../context/toast';
+import { showConfirmation, showTab } from '../navigation/moves';
 import { addAddress } from '../services/account';
 import { attempts, forgetAttempt } from '../services/attempts';
-import { currentCart, rememberAddress } from '../services/cart';
-import { dropDraft } from '../services/drafts';
-import { placeOrder, rereadStock } from '../services/orders';
+import { currentCart } from '../services/cart';
+import { CHECKOUT_FORM, contactValues, TYPED_ADDRESS } from '../services/checkoutDraft';
+import { placeOrder, rereadStock, resendOrder, withdrawOrder } from '../services/orders';
 import { queryClient } from '../services/queryClient';
 import { addressValues } from '../utils/address';
 import { pick, sameData } from '../utils/objects';
 import { useCartLines, useFulfilment } from './useCart';
 import { useDraftForm } from './useDraftForm';
 
-export const TYPED_ADDRESS = 'typed';
-const FORM = 'checkout';
 const ADDRESS_ATTEMPT = 'checkoutAddress';
 const ADDRESS_FIELDS = Object.keys(deliveryAddressSchema.shape);
 
 export const useUnansweredOrder = () => useStore(attempts, (state) => state.unanswered.order?.body);
 
-const contactOf = (me) => ({ name: me.name, phone: formatPhone(me.phone), email: me.email });
-
 function startingValues(me) {
   return {
-    contact: contactOf(me),
+    contact: contactValues(me),
     addressId: currentCart().addressId ?? me.addresses[0]?.id ?? TYPED_ADDRESS,
     address: pick(addressValues(), [...ADDRESS_FIELDS, 'label']),
     keepAddress: false,
@@ -40,18 +36,20 @@ function startingValues(me) {
   };
 }
 
-/** Sends an order, or the unanswered one again. After a success `sending` stays on while the screen slides away. */
+/** Sends an order, or settles the unanswered one. After a success `sending` stays on while the screen slides away. */
 export function useOrderSender() {
   const navigation = useNavigation();
   const [changes, setChanges] = useState([]);
   const [sending, setSending] = useState(false);
-  async function send(body) {
+  const toast = useToast();
+  const unanswered = useUnansweredOrder();
+  async function run(request, body) {
     setSending(true);
     try {
-      const order = await placeOrder(body);
-      rememberAddress(null);
-      dropDraft(FORM);
+      const order = await request(body);
       forgetAttempt(ADDRESS_ATTEMPT);
+      if (!order || order.status === 'cancelled') return showTab(navigation, 'Cart');
+      if (request === withdrawOrder) toast('That order had already gone through');
       showConfirmation(navigation, order.id);
     } catch (error) {
       setSending(false);
@@ -74,7 +72,13 @@ export function useOrderSender() {
       throw error;
     }
   }
-  return { send, sending, changes };
+  return {
+    send: (body) => run(placeOrder, body),
+    resend: () => run(resendOrder, unanswered),
+    withdraw: () => run(withdrawOrder),
+    sending,
+    changes,
+  };
 }
 
 /**
@@ -119,13 +123,14 @@ export function useCheckout(me, supplier, sender) {
       paymentMethod: methodOf(parsed),
     });
   }
-  const form = useDraftForm({ name: FORM, schema, saved, onSubmit });
+  const form = useDraftForm({ name: CHECKOUT_FORM, schema, saved, onSubmit });
+  const [kept] = useState(form.restored);
 
   // A saved profile shows first, and a fresher one may follow.
   const followProfile = useEffectEvent(() =>
-    form.rebase({ values: { ...form.base.values, contact: contactOf(me) } }),
+    form.rebase({ values: { ...form.base.values, contact: contactValues(me) } }),
   );
-  const profileMoved = !sameData(form.base.values.contact, contactOf(me));
+  const profileMoved = !sameData(form.base.values.contact, contactValues(me));
   useEffect(() => {
     if (profileMoved) followProfile();
   }, [profileMoved]);
@@ -135,6 +140,7 @@ export function useCheckout(me, supplier, sender) {
     byCourier && addressId !== TYPED_ADDRESS && !me.addresses.some((known) => known.id === addressId);
   return {
     form,
+    kept,
     lines,
     byCourier,
     methods,

@@ -24,6 +24,14 @@ const RECORDS = {
     mirrored: cart.nullable().default(null),
     unconfirmed: cart.nullable().default(null),
     leftOut: z.array(z.string()).default([]),
+    edits: z.record(z.string(), z.enum(['add', 'set'])).default({}),
+    writerId: z.string().optional(),
+    guestQty: z.record(z.string(), z.int()).nullable().default(null),
+    lastOrderKey: z.string().nullable().default(null),
+    checkoutFor: z.array(z.string()).nullable().default(null),
+    news: z
+      .looseObject({ changes: z.array(z.looseObject({ variantId: z.string(), from: z.int(), to: z.int() })) })
+      .default({ changes: [] }),
   }),
   drafts: z.object({
     forms: byName({ values: z.looseObject({}), base: z.looseObject({ values: z.looseObject({}) }) }).default(

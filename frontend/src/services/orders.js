@@ -1,11 +1,15 @@
 import { createStore } from 'zustand';
-import { reorderInto } from '#rules/cart';
-import { qtyFor } from '#rules/stock';
-import { sendOnce } from './attempts';
-import { currentCart, readVariants, removeLines, setCart } from './cart';
+import { fulfilmentOf, lineChanges, sameFulfilment, withOrderBack } from '#rules/cart';
+import { ApiError } from './ApiError';
+import { forgetAttempt, sendOnce, unansweredAttempt } from './attempts';
+import { cartStore, currentCart, takeOrdered } from './cart';
+import { absorb, mirrorCart, withCartSent } from './cartMirror';
+import { dismissNews, noteOnCart } from './cartNews';
+import { draftCheckoutFrom, dropCheckoutDraft } from './checkoutDraft';
 import { queryClient } from './queryClient';
 import { server } from './server';
-import { readStock } from './stock';
+
+const ATTEMPT = 'order';
 
 /** The open card sheet. Its address is a secret, so it stays out of navigation state and links. */
 export const cardSheet = createStore(() => ({ open: null }));
@@ -28,12 +32,59 @@ function showOrder(order) {
   return order;
 }
 
-/** Places the order, or sends an unanswered one again, and opens the card sheet if it is to be paid by card. */
+function takeBack({ order, cart, leftOut }) {
+  absorb(cart, withOrderBack(currentCart(), order).cart);
+  cartStore.setState((state) => ({ leftOut: [...state.leftOut, ...leftOut] }));
+  noteOnCart(`Order ${order.number} was cancelled, and its items were put back in your cart.`);
+}
+
+/** Brings the cart into line with the order that the attempt made, which may have been cancelled since. */
+async function takeIn({ order, paymentSession }) {
+  const returned = order.status === 'cancelled' && (await server.returnToCart(order.id));
+  takeOrdered(unansweredAttempt(ATTEMPT));
+  dropCheckoutDraft();
+  dismissNews();
+  if (returned) {
+    takeBack(returned);
+    draftCheckoutFrom(order);
+  }
+  if (paymentSession) openCardSheet(order, paymentSession);
+  return showOrder(order);
+}
+
+const send = (body) =>
+  sendOnce(ATTEMPT, body, server.placeOrder, takeIn).catch((error) => {
+    if (error.code === 'stale') absorb(error.body.current);
+    throw error;
+  });
+
+/** Mirroring waits while an order is unanswered, so it catches up afterwards. */
+const changingCart = (work) => withCartSent(work).finally(() => void mirrorCart({ pull: true }));
+
+const sameGoods = (a, b) =>
+  sameFulfilment(fulfilmentOf(a), fulfilmentOf(b)) && lineChanges(a, b).length === 0;
+
+/**
+ * Orders the cart on the screen, and opens the card sheet if it is to be paid by card.
+ * It is refused as `stale` if that is no longer the buyer's cart.
+ */
 export const placeOrder = (body) =>
-  sendOnce('order', body, server.placeOrder, ({ order, paymentSession }) => {
-    removeLines(order.lines.map((line) => line.variantId));
-    if (paymentSession) openCardSheet(order, paymentSession);
-    return showOrder(order);
+  changingCart(() => {
+    const { cart, mirrored } = cartStore.getState();
+    if (!sameGoods(body, cart)) throw new ApiError(409, { code: 'stale', message: 'Your cart has changed.' });
+    return send({ ...body, cartRevision: mirrored.revision });
+  });
+
+export const resendOrder = () => changingCart(() => send(unansweredAttempt(ATTEMPT).body));
+
+/** Gives up the unanswered order. Resolves with null, or with the order if it had been made after all. */
+export const withdrawOrder = () =>
+  changingCart(async () => {
+    const { order } = await server.withdrawOrder(unansweredAttempt(ATTEMPT).key);
+    if (order) await takeIn({ order });
+    else noteOnCart('The order was withdrawn. Nothing was ordered or charged.');
+    forgetAttempt(ATTEMPT);
+    return order;
   });
 
 /** A refusal means that the order has moved on, so it is read again. */
@@ -49,34 +100,16 @@ export const retryPayment = async (order) =>
 export const requestCancellation = async (order) =>
   showOrder(await actOn(order, server.requestCancellation(order.id)));
 
-/** Adds an order's lines to the cart at today's prices and stock. Resolves with what became of each. */
-export async function reorder(order) {
-  const variantIds = order.lines.map((line) => line.variantId);
-  const [variants, levels] = await Promise.all([readVariants(variantIds), readStock({ variantIds })]);
-  const today = (id) => ({
-    active: variants.find((variant) => variant.id === id).active,
-    available: qtyFor(levels[id], currentCart()),
-  });
-  const { cart, results } = reorderInto(currentCart(), order.lines, today, new Date().toISOString());
-  setCart(cart, variants);
-  return results;
-}
-
 /** Cancels an unpaid order and puts its lines back whole; the cart flags any that have since run short. */
 export async function cancelIntoCart(order) {
-  const cancelled = await requestCancellation(order);
-  // If it was paid in the meantime, this was only a request, and the goods are still on their way.
-  if (cancelled.status !== 'cancelled') return { cancelled: false };
-  const today = () => ({ active: true });
-  const { cart, results } = reorderInto(currentCart(), order.lines, today, new Date().toISOString());
-  const variants = order.lines.map((line) => ({
-    ...line,
-    id: line.variantId,
-    priceCents: line.unitCents,
-    active: true,
-  }));
-  setCart(cart, variants, {
-    leftOut: results.filter(({ added }) => !added).map(({ line }) => line.variantId),
+  // Reached through My Orders, it may be the very order that this phone never heard back about.
+  const waiting = unansweredAttempt(ATTEMPT);
+  if (waiting && sameGoods(waiting.body, order)) await withdrawOrder();
+  // First, so that the details are there even if the reply is lost.
+  draftCheckoutFrom(order);
+  await withCartSent(async () => {
+    const returned = await actOn(order, server.returnToCart(order.id));
+    if (!unansweredAttempt(ATTEMPT)) takeBack(returned);
+    showOrder(returned.order);
   });
-  return { cancelled: true };
 }

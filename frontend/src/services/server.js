@@ -26,14 +26,15 @@ async function call(name, send) {
   // A read starts once the screen that wants it has been drawn from the cache.
   if (name.startsWith('get')) await new Promise((resolve) => setTimeout(resolve));
   const sentWith = token;
+  // A slow reply to someone who has since signed out must not reach whoever holds the phone now.
+  const isForSomeoneElse = () => sentWith && sentWith !== token && !PUBLIC_READS.includes(name);
   try {
     const reply = await watchRequest(send);
-    // A slow reply to someone who has since signed out must not reach whoever holds the phone now.
-    if (sentWith && sentWith !== token && !PUBLIC_READS.includes(name)) throw new ApiError(0);
+    if (isForSomeoneElse()) throw new ApiError(0);
     return reply;
   } catch (error) {
     if (error.status === 401 && sentWith && sentWith === token) onUnauthorised(error);
-    throw error;
+    throw error.body?.current && isForSomeoneElse() ? new ApiError(0) : error;
   }
 }
 

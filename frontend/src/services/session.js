@@ -1,7 +1,9 @@
 // Who is signed in. `ownerId` outlives a 401: it says whose cart and drafts are on this phone.
 import { createStore } from 'zustand';
+import { lineChanges } from '#rules/cart';
 import { attempts } from './attempts';
-import { cartStore } from './cart';
+import { cartStore, currentCart, guestsOwnCart } from './cart';
+import { noteOnCart } from './cartNews';
 import { deviceStore } from './deviceStorage';
 import { drafts } from './drafts';
 import { farewell } from './farewell';
@@ -21,6 +23,7 @@ export const OWNED_STORES = [cartStore, drafts, attempts, searches];
 function becomeGuest() {
   authorise(null);
   session.setState({ signedIn: false });
+  cartStore.setState(({ guestQty }) => ({ guestQty: guestQty ?? {} }));
   forgetPersonalCache();
   // A token that cannot be erased is never used again, because `signedIn` is false.
   eraseToken().catch(() => {});
@@ -40,24 +43,34 @@ export async function restoreSession() {
   else becomeGuest();
 }
 
+/** Drops all that the last buyer left, but not what the next has put in the cart. Tells whether there was any. */
+function changeOwner() {
+  const own = guestsOwnCart();
+  const mixed = own.cart.lines.length > 0 && lineChanges(currentCart(), own.cart).length > 0;
+  OWNED_STORES.forEach((store) => store.reset());
+  cartStore.setState(own);
+  if (mixed) noteOnCart('Items left by the last person to sign in here were taken out. Yours are kept.');
+  return own.cart.lines.length > 0;
+}
+
 /** Takes a `{ token, user }` reply. The cart and drafts are kept unless they were somebody else's. */
 export async function startSession({ token, user }) {
   const { ownerId } = session.getState();
-  const cartKept = !ownerId || ownerId === user.id;
-  if (!cartKept) OWNED_STORES.forEach((store) => store.reset());
+  const cartKept = !ownerId || ownerId === user.id || changeOwner();
   // Without the keychain the session still works, until the app closes.
   await writeToken(token).catch(() => {});
   authorise(token, onUnauthorised);
   queryClient.setQueryData(['me'], user);
   lapse.setState({ lapsed: false });
+  cartStore.setState({ guestQty: null });
   session.setState({ ownerId: user.id, signedIn: true });
   return { cartKept };
 }
 
 /** Leaves nothing of the account on the phone. */
 export function clearPhone() {
-  becomeGuest();
   [...OWNED_STORES, session].forEach((store) => store.reset());
+  becomeGuest();
 }
 
 export function forgetDeletedAccount() {

@@ -105,7 +105,7 @@ test.each(['timeOut', 'loseReply'])(
     await see(/haven’t heard back/);
     await restart('cart');
     await tap('Checkout');
-    await tap('Place order');
+    await tap('Send it again');
     await see('Order placed');
     const [first, second] = standIn.callsOf('placeOrder');
     expect(second).toEqual(first);

@@ -67,7 +67,7 @@ test('version 1 of the device’s storage opens whole', async () => {
   await see('Pickup at Hornby');
   expect(screen.getByLabelText('Quantity of Rigger Glove L')).toHaveDisplayValue('3');
   await tap('Checkout');
-  await tap('Place order');
+  await tap('Send it again');
   await see('Order placed');
   const { body, key } = VERSION_1['v1/attempts'].unanswered.order;
   expect(standIn.callsOf('placeOrder')).toEqual([[body, key]]);

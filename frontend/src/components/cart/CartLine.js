@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { shortfallText } from '#rules/centres';
 import { capMessage, roomFor, stepTo } from '#rules/stock';
+import { useFulfilment, useRemoveLine } from '../../hooks/useCart';
 import { setQty } from '../../services/cart';
 import { omit, sameData } from '../../utils/objects';
 import { Button } from '../ui/Button';
@@ -13,6 +14,7 @@ import { Tap } from '../ui/Tap';
 import { LineSummary } from './LineSummary';
 
 function Problem({ line, where, onChooseCentre }) {
+  const byCourier = useFulfilment().deliveryType === 'courier';
   if (line.problem === 'inactive')
     return <Notice tone="bad" message="No longer sold. Remove it to check out." />;
   const short = line.problem === 'short';
@@ -26,12 +28,18 @@ function Problem({ line, where, onChooseCentre }) {
           <Button
             kind="outline"
             compact
+            wary
             label={`Reduce to ${line.available}`}
             spoken={`Reduce to ${line.available}: ${line.title}`}
             onPress={() => setQty(line.variantId, line.available)}
           />
         )}
-        <Button kind="outline" compact label="Choose another centre" onPress={onChooseCentre} />
+        <Button
+          kind="outline"
+          compact
+          label={byCourier ? 'Pick up instead' : 'Choose another centre'}
+          onPress={onChooseCentre}
+        />
       </Row>
     </Notice>
   );
@@ -45,6 +53,7 @@ const sameLine = (before, after) =>
 
 export const CartLine = memo(function CartLine({ line, where, onChooseCentre }) {
   const navigation = useNavigation();
+  const remove = useRemoveLine();
   const [cappedAt, setCappedAt] = useState(null);
   const { variantId, productId, available } = line;
   function ask(wanted) {
@@ -69,7 +78,8 @@ export const CartLine = memo(function CartLine({ line, where, onChooseCentre }) 
           icon="trash-outline"
           label="Remove"
           spoken={`Remove ${line.title}`}
-          onPress={() => setQty(variantId, 0)}
+          wary
+          onPress={() => remove(line)}
         />
       </Row>
       {line.problem ? (

@@ -1,5 +1,5 @@
-import { TYPED_ADDRESS } from '../../hooks/useCheckout';
 import { rememberAddress } from '../../services/cart';
+import { TYPED_ADDRESS } from '../../services/checkoutDraft';
 import { addressText, addressValues } from '../../utils/address';
 import { AddressFields, AddressLabelField } from '../forms/AddressFields';
 import { Button } from '../ui/Button';

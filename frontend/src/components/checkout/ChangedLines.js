@@ -1,6 +1,6 @@
 import { formatPrice } from '#rules/money';
 import { capMessage } from '#rules/stock';
-import { useNamedFulfilment } from '../../hooks/useCart';
+import { useNamedFulfilment, useRemoveLine } from '../../hooks/useCart';
 import { setQty } from '../../services/cart';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -22,6 +22,7 @@ export const changedLines = (lines) => lines.filter((line) => line.problem || li
 /** Each line whose stock or price has changed, by name, with what can be done about it. */
 export function ChangedLines({ lines }) {
   const { where } = useNamedFulfilment();
+  const remove = useRemoveLine();
   return changedLines(lines).map((line) => (
     <Notice
       key={line.variantId}
@@ -35,6 +36,7 @@ export function ChangedLines({ lines }) {
           <Button
             kind="outline"
             compact
+            wary
             label={`Reduce to ${line.available}`}
             onPress={() => setQty(line.variantId, line.available)}
           />
@@ -44,7 +46,8 @@ export function ChangedLines({ lines }) {
           compact
           label="Remove"
           spoken={`Remove ${line.title}`}
-          onPress={() => setQty(line.variantId, 0)}
+          wary
+          onPress={() => remove(line)}
         />
       </Row>
     </Notice>

@@ -1,9 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { LIMITS } from '#rules/limits';
 import { formatMoney } from '#rules/money';
+import { useCartNews } from '../../hooks/useCart';
 import { useCheckout } from '../../hooks/useCheckout';
 import { useOnline } from '../../hooks/useOnline';
 import { showTab } from '../../navigation/moves';
+import { CartNews } from '../cart/CartNews';
+import { LeftOut } from '../cart/CartNotices';
 import { LineSummary } from '../cart/LineSummary';
 import { Totals } from '../cart/Totals';
 import { CentreSummary } from '../centres/CentreSummary';
@@ -17,6 +21,7 @@ import { Card, Section } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { AddressChoice } from './AddressChoice';
 import { ChangedLines, changedLines } from './ChangedLines';
+import { ChosenForYou } from './ChosenForYou';
 import { PaymentChoice } from './PaymentChoice';
 
 const ACCOUNT_REFUSALS = ['credit_exceeded', 'account_not_verified'];
@@ -25,7 +30,7 @@ function Refusal({ error, checkout }) {
   const aboutAccount = ACCOUNT_REFUSALS.includes(error?.code);
   if (!error || (aboutAccount && checkout.method === 'card' && checkout.methods.includes('account')))
     return null;
-  if (error.code === 'lines_changed')
+  if (error.code === 'lines_changed' || error.code === 'stale')
     return <Notice message="Nothing was ordered. Check the changes, then confirm." announce />;
   return (
     <Notice tone="bad" message={error.message} announce>
@@ -41,36 +46,60 @@ function Refusal({ error, checkout }) {
   );
 }
 
+/** If what it would buy changes, it is a new button, so that a tap meant for the old one buys nothing. */
+function PlaceOrder({ action, lines, totals, ...props }) {
+  const label = totals ? `${action} · ${formatMoney(totals.totalCents)}` : action;
+  const offer = [label, ...lines.map((line) => `${line.variantId} ${line.qty}`)].join();
+  const [first] = useState(offer);
+  return <Button key={offer} wary={offer !== first} label={label} {...props} />;
+}
+
 /** `earlierError` is why an unanswered order, sent again, turned out not to have been placed. */
-export function CheckoutForm({ me, supplier, sender, earlierError }) {
+export function CheckoutForm({ me, supplier, sender, earlierError, onStartAfresh }) {
   const navigation = useNavigation();
   const online = useOnline();
   const checkout = useCheckout(me, supplier, sender);
+  const news = useCartNews();
   const { form, lines, totals } = checkout;
   if (lines.length === 0) {
     if (sender.sending) return <Skeleton />;
     return (
-      <EmptyState
-        icon="cart-outline"
-        title="Your cart is empty"
-        message="Add something to order."
-        action="Shop"
-        onPress={() => showTab(navigation, 'ShopTab')}
-      />
+      <Scroller>
+        <CartNews lines={lines} />
+        <EmptyState
+          icon="cart-outline"
+          title="Your cart is empty"
+          message="Add something to order."
+          action="Shop"
+          onPress={() => showTab(navigation, 'ShopTab')}
+        />
+      </Scroller>
     );
   }
+  const unseen = [
+    ...changedLines(lines).map((line) => [line.variantId, line.unitCents]),
+    ...news.changes,
+    news.fulfilment,
+  ].filter(Boolean);
   const action = sender.changes.length > 0 ? 'Confirm and place order' : 'Place order';
   return (
     <>
-      <Scroller
-        toTopOn={changedLines(lines)
-          .map((line) => `${line.variantId} ${line.unitCents}`)
-          .join()}
-      >
+      <Scroller toTopOn={unseen.length > 0 && JSON.stringify(unseen)}>
+        <CartNews lines={lines} />
+        <LeftOut />
         <ChangedLines lines={lines} />
+        <ChosenForYou checkout={checkout} addresses={me.addresses} onStartAfresh={onStartAfresh} />
         <Section title="Your details">
           <Card>
-            <Field form={form} name="contact.name" kind="name" label="Name" next="contact.phone" />
+            <Field form={form} name="contact.name" kind="name" label="Name" next="contact.company" />
+            <Field
+              form={form}
+              name="contact.company"
+              kind="company"
+              label="Company"
+              optional
+              next="contact.phone"
+            />
             <Field form={form} name="contact.phone" kind="phone" label="Phone" next="contact.email" />
             <Field form={form} name="contact.email" kind="email" label="Email" />
           </Card>
@@ -114,8 +143,10 @@ export function CheckoutForm({ me, supplier, sender, earlierError }) {
       <PinnedBar>
         <Refusal error={form.busy ? null : (form.error ?? earlierError)} checkout={checkout} />
         {!online && <OfflineReason action="place your order" />}
-        <Button
-          label={totals ? `${action} · ${formatMoney(totals.totalCents)}` : action}
+        <PlaceOrder
+          action={action}
+          lines={lines}
+          totals={totals}
           busy={form.busy}
           disabled={!online || !checkout.ready}
           onPress={() => form.submit()}

@@ -6,6 +6,11 @@ import { requestCancellation } from '../../services/orders';
 import { Button } from '../ui/Button';
 import { Failure, Notice } from '../ui/Notice';
 
+const MONEY_BACK = {
+  card: 'Your card is then refunded.',
+  account: 'It then comes off your trading account.',
+};
+
 /** Asks to cancel a placed order, and says what became of the request. */
 export function Cancellation({ order }) {
   const confirm = useConfirm();
@@ -13,7 +18,7 @@ export function Cancellation({ order }) {
   const action = useAction(async () => {
     const question = {
       title: `Ask to cancel ${order.number}?`,
-      message: 'We will cancel it if we have not started on it. A card payment is refunded.',
+      message: `We will cancel it if we have not started on it. ${MONEY_BACK[order.paymentMethod]}`,
       action: 'Send the request',
       cancel: 'Keep the order',
     };

@@ -26,6 +26,7 @@ export function OrderDelivery({ order }) {
         {centre?.address ?? (address && addressText(address))}
       </Text>
       {contact && <Fact name="Contact" value={`${contact.name}, ${formatPhone(contact.phone)}`} />}
+      {contact?.company && <Fact name="Company" value={contact.company} />}
       {instructions && <Fact name="Instructions" value={instructions} />}
       <CallButton phone={centre?.phone} />
     </Card>

@@ -7,7 +7,7 @@ import { useNamedFulfilment } from '../../hooks/useCart';
 import { useOnline } from '../../hooks/useOnline';
 import { useSheet } from '../../hooks/useSheet';
 import { showTab } from '../../navigation/moves';
-import { reorder } from '../../services/orders';
+import { reorder, reorderRest } from '../../services/reorder';
 import { OfflineReason } from '../forms/FormPage';
 import { PinnedBar } from '../layout/Screen';
 import { SheetSlot } from '../layout/SheetSlot';
@@ -16,12 +16,19 @@ import { Failure, Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
 
-function outcomeText({ line, added, reason }, where) {
-  if (added > 0) return `Reduced from ${line.qty} to ${added}: no more available ${where}.`;
+const ownPlace = (order) => (order.centre ? `at ${order.centre.name}` : 'by courier');
+
+function outcomeText({ line, added, reason, atOwn }, where, order) {
+  const there =
+    atOwn > 0 && reason === 'stock' && `${atOwn}${added ? ' more' : ''} available ${ownPlace(order)}`;
+  if (added > 0)
+    return `Reduced from ${line.qty} to ${added}: no more available ${where}${there ? `, but ${there}` : ''}.`;
+  if (reason === 'inCart') return `Already in your cart, and there are no more ${where}.`;
+  if (there) return `Out of stock ${where}, but ${there}.`;
   return `Skipped: ${{ inactive: 'no longer sold', full: 'your cart is full', stock: `none available ${where}` }[reason]}.`;
 }
 
-function Report({ results, onClose }) {
+function Report({ order, results, rest, onClose }) {
   const navigation = useNavigation();
   const { where } = useNamedFulfilment();
   const added = results.filter((result) => result.added > 0).length;
@@ -33,8 +40,10 @@ function Report({ results, onClose }) {
     >
       <Column>
         <Notice
-          tone={added ? 'good' : 'bad'}
-          message={added ? `Added ${counted(added, 'item')} at today’s prices.` : 'Nothing could be added.'}
+          tone={added ? 'good' : 'plain'}
+          message={
+            added ? `Added ${counted(added, 'item')} ${where}, at today’s prices.` : 'Nothing was added.'
+          }
           announce
         />
         {results
@@ -43,9 +52,19 @@ function Report({ results, onClose }) {
             <Notice
               key={result.line.variantId}
               title={variantTitle(result.line)}
-              message={outcomeText(result, where)}
+              message={outcomeText(result, where, order)}
             />
           ))}
+        <Failure error={rest.error} />
+        {results.some(({ reason, atOwn }) => reason === 'stock' && atOwn > 0) && (
+          <Button
+            kind="outline"
+            wary
+            label={order.centre ? `Pick up my cart at ${order.centre.name}` : 'Send my cart by courier'}
+            busy={rest.busy}
+            onPress={rest.run}
+          />
+        )}
       </Column>
     </Sheet>
   );
@@ -59,6 +78,7 @@ export function Reorder({ order }) {
     setResults(await reorder(order));
     sheet.open();
   });
+  const rest = useAction(async () => setResults(await reorderRest(order, results)));
   return (
     <PinnedBar>
       <Failure error={action.error} />
@@ -71,7 +91,7 @@ export function Reorder({ order }) {
         onPress={action.run}
       />
       <SheetSlot sheet={sheet}>
-        <Report results={results} onClose={sheet.close} />
+        <Report order={order} rest={rest} results={results} onClose={sheet.close} />
       </SheetSlot>
     </PinnedBar>
   );

@@ -51,13 +51,17 @@ export function UnpaidOrder({ query }) {
   const online = useOnline();
   const order = query.data;
   const retry = useAction(() => retryPayment(order));
-  const cancel = useAction(
-    async () => (await cancelIntoCart(order)).cancelled && showTab(navigation, 'Cart'),
-  );
+  const cancel = useAction(() => cancelIntoCart(order).then(() => showTab(navigation, 'Cart')));
   useEffect(() => closeCardSheet, []);
   return (
     <Card>
-      {order.declinedAttempts > 0 && (
+      {order.unresolved && (
+        <Notice
+          message="We are still finding out whether your card was charged. You will not pay twice."
+          announce
+        />
+      )}
+      {order.declinedAttempts > 0 && !order.unresolved && (
         <Notice tone="bad" message="Your card was declined. Nothing has been charged." announce />
       )}
       <TimeLeft seconds={order.paymentSecondsLeft} readAt={query.dataUpdatedAt} />
@@ -73,6 +77,7 @@ export function UnpaidOrder({ query }) {
       <Button
         kind="outline"
         label="Cancel and return to cart"
+        wary
         busy={cancel.busy}
         disabled={!online}
         onPress={cancel.run}

@@ -1,6 +1,7 @@
 import { FlatList } from 'react-native';
 import { formatMoney, orderTotals } from '#rules/money';
 import { CartLine } from '../../components/cart/CartLine';
+import { CartNews } from '../../components/cart/CartNews';
 import { LeftOut, NoWayToPay } from '../../components/cart/CartNotices';
 import { CheckoutBar } from '../../components/cart/CheckoutBar';
 import { DeliveryChoice } from '../../components/cart/DeliveryChoice';
@@ -11,7 +12,7 @@ import { pageStyles, Scroller } from '../../components/layout/Scroller';
 import { EmptyState } from '../../components/layout/States';
 import { Notice } from '../../components/ui/Notice';
 import { Column } from '../../components/ui/Stack';
-import { useCartLines, useNamedFulfilment } from '../../hooks/useCart';
+import { useCartLines, useCartReadOnFocus, useNamedFulfilment } from '../../hooks/useCart';
 import { useUnansweredOrder } from '../../hooks/useCheckout';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { fulfilmentSheet, useSheet } from '../../hooks/useSheet';
@@ -24,12 +25,14 @@ export function CartScreen({ navigation }) {
   const sheet = useSheet(fulfilmentSheet);
   const pull = () => Promise.all([refresh(), mirrorCart({ pull: true })]);
   const refreshControl = usePullToRefresh(pull);
+  useCartReadOnFocus();
   const totals = complete && lines.length > 0 ? orderTotals(lines, deliveryType) : undefined;
 
   if (lines.length === 0 && !unanswered) {
     return (
       <Screen title="Cart" root>
         <Scroller onRefresh={pull}>
+          <CartNews lines={lines} />
           <EmptyState
             icon="cart-outline"
             title="Your cart is empty"
@@ -60,6 +63,7 @@ export function CartScreen({ navigation }) {
                 message="Tap Checkout to finish it. It will not be placed twice."
               />
             )}
+            <CartNews lines={lines} />
             <LeftOut />
             <NoWayToPay />
             <DeliveryChoice onChooseCentre={sheet.open} />

@@ -15,6 +15,7 @@ import { SPACE } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOrder } from '../../hooks/useOrders';
 import { showTab } from '../../navigation/moves';
+import { addressText } from '../../utils/address';
 
 function outcomeOf(order) {
   if (isAwaitingPayment(order))
@@ -64,6 +65,7 @@ function Confirmation({ navigation, orderId }) {
             <Fact name="Order number" value={order.number} kind="section" />
             <Fact name="Status" value={statusLabel(order)} />
             <Fact name="Delivery" value={deliveryText(order)} />
+            {order.address && <Fact name="Address" value={addressText(order.address)} />}
             {order.reference && <Fact name="Reference" value={order.reference} />}
             <PaymentFacts order={order} />
             <Fact name="Total incl. GST" value={formatMoney(order.totalCents)} kind="section" tone="brand" />
