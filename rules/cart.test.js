@@ -9,6 +9,7 @@ import {
   qtyInCart,
   reorderInto,
   sameCart,
+  withoutOrdered,
 } from './cart.js';
 
 const cartOf = (quantities, rest) => ({
@@ -71,6 +72,28 @@ test('a merge keeps each unsent edit, takes the rest from the server, and can be
     }),
     { seed: 4, numRuns: 500 },
   );
+});
+
+test('between phones, adding is an addition and a stepper is a value', () => {
+  const merged = (kind, theirs) =>
+    qtyInCart(mergeCarts(cartOf({ a: 2 }), cartOf({ a: 3 }), cartOf(theirs), { a: kind }).cart, 'a');
+  assert.deepEqual(
+    [{ a: 12 }, {}, { a: 9999 }].map((theirs) => merged('add', theirs)),
+    [13, 1, 9999],
+  );
+  assert.equal(merged('set', { a: 12 }), 3);
+});
+
+test('only the ordered quantities leave a cart', () => {
+  const rest = withoutOrdered(cartOf({ a: 12, b: 1, c: 4 }), cartOf({ a: 8, b: 5, d: 1 }).lines);
+  assert.deepEqual(quantitiesOf(rest), { a: 4, c: 4 });
+});
+
+test('reorder tells a line that is already in the cart from one that is out of stock', () => {
+  const reasonAt = (available) =>
+    reorderInto(cartOf({ a: 3 }), cartOf({ a: 3 }).lines, () => ({ active: true, available })).results[0]
+      .reason;
+  assert.deepEqual([3, 0].map(reasonAt), ['inCart', 'stock']);
 });
 
 test('unknown stock is no problem, but too little is', () => {

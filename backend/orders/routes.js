@@ -16,6 +16,7 @@ import {
   searchText,
   time,
 } from '../core/http/fields.js';
+import { limitAttempts } from '../core/http/limits.js';
 import { reopenPayment } from '../payments/sessions.js';
 import { expireUnpaidOrders } from './expiry.js';
 import { withdrawKey } from './keys.js';
@@ -128,10 +129,8 @@ export default async function orderRoutes(app, { store }) {
       params: idInPath,
       response: { 200: paymentSessionReply },
     },
-    async handler({ session, params }) {
-      await retries(session.userId);
-      return reopenPayment(store, session.userId, params.id);
-    },
+    handler: ({ session: { userId }, params }) =>
+      limitAttempts([[retries, userId]], () => reopenPayment(store, userId, params.id)),
   });
 
   app.post('/orders/:id/return-to-cart', {

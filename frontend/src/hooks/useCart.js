@@ -36,14 +36,24 @@ export const useFulfilment = () =>
     useShallow(({ cart }) => fulfilmentOf(cart)),
   );
 
-/** The fulfilment with its `centre`, a `label` ("Pickup at Hornby") and a `where` phrase ("at Hornby"). */
+/**
+ * The fulfilment with its `centre`, a `label` ("Pickup at Hornby") and a `where` phrase ("at Hornby").
+ * `closedCentre` stands in for a centre that has closed for good.
+ */
 export function useNamedFulfilment() {
   const fulfilment = useFulfilment();
-  const centre = useCentres().data?.items.find(({ id }) => id === fulfilment.centreId);
-  const where = fulfilment.deliveryType === 'pickup' ? `at ${centre?.name ?? 'your centre'}` : 'by courier';
+  const directory = useCentres().data;
+  const isChosen = ({ id }) => id === fulfilment.centreId;
+  const centre = directory?.items.find(isChosen);
+  const closedCentre = directory?.closedForGood?.find(isChosen);
+  const where =
+    fulfilment.deliveryType === 'pickup'
+      ? `at ${(centre ?? closedCentre)?.name ?? 'your centre'}`
+      : 'by courier';
   return {
     ...fulfilment,
     centre,
+    closedCentre,
     where,
     label: fulfilment.deliveryType === 'pickup' ? `Pickup ${where}` : 'Courier',
   };

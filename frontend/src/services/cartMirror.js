@@ -58,6 +58,8 @@ async function confirmSave() {
     const { revision } = await server.putCart({ ...cart, revision: mirrored.revision, writerId });
     cartStore.setState({ mirrored: { ...cart, revision }, unconfirmed: null });
   } catch (error) {
+    // Sending it again would never help, so it gives way to whatever the buyer changes next.
+    if (error.code === 'invalid' && cartStore.getState().unconfirmed === unconfirmed) absorb(mirrored);
     if (error.code !== 'stale') throw error;
     absorb(error.body.current);
   }

@@ -1,4 +1,5 @@
 import { combineLines } from '#rules/cart';
+import { closedForGoodText } from '#rules/centres';
 import { accountKey, CREDIT_REFUSAL, withinCredit } from '#rules/credit';
 import { orderTotals } from '#rules/money';
 import {
@@ -113,6 +114,8 @@ function snapshotLine({ variantId, qty, unitCents }) {
 }
 
 function snapshotCentre(centreId) {
+  const closed = byId(state.closedCentres, centreId);
+  if (closed) throw invalid({ centreId: closedForGoodText(closed) });
   const centre = byId(state.centres, centreId);
   if (!centre) throw invalid({ centreId: 'Choose a trade centre from the list' });
   const { id, code, name, address, phone } = centre;
