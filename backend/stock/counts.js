@@ -1,22 +1,32 @@
 // Counts made by staff or another system. They set stock on hand and never touch what orders hold.
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import { remembered } from '../core/store.js';
 import { lockCountTimes, saveCountTimes } from './countTimes.js';
 import { afterDepartures, departuresSince, placeKey } from './departures.js';
 
-export { NEVER_COUNTED } from './countTimes.js';
-
-const FIGURES_A_STATEMENT = 100;
+// Long statements are quickest. A remainder goes in short ones, so that there are few lengths to remember.
+const STATEMENT_LENGTHS = [2000, 100];
 const VARIANTS_A_STATEMENT = 1000;
 
+const stockOf = (store, firstVariantId, lastVariantId) =>
+  store.db.selectFrom('stock').where((eb) => eb.between('variantId', firstVariantId, lastVariantId));
+
 export const readLevels = (store, firstVariantId, lastVariantId) =>
-  store.db
-    .selectFrom('stock')
+  stockOf(store, firstVariantId, lastVariantId)
     .select(['variantId', 'locationId', 'onHand', 'held'])
-    .where((eb) => eb.between('variantId', firstVariantId, lastVariantId))
     .orderBy('variantId')
     .orderBy('locationId')
     .execute();
+
+/** `[variantId, locationId, onHand]` for each figure. One row of text is far quicker to hand over than many. */
+export async function readOnHand(store, firstVariantId, lastVariantId) {
+  const { figures } = await stockOf(store, firstVariantId, lastVariantId)
+    .select(
+      sql`string_agg('[' || "variantId" || ',' || "locationId" || ',' || "onHand" || ']', ',')`.as('figures'),
+    )
+    .executeTakeFirst();
+  return JSON.parse(`[${figures ?? ''}]`);
+}
 
 /** Stock on hand at one location, by variant id. */
 export async function readLevelsAt(store, locationId) {
@@ -46,8 +56,8 @@ const statementFor = (tx, figures) =>
   );
 
 async function setOnHand(tx, counts) {
-  for (let from = 0; from < counts.length; from += FIGURES_A_STATEMENT) {
-    const some = counts.slice(from, from + FIGURES_A_STATEMENT);
+  for (const rest = [...counts]; rest.length > 0;) {
+    const some = rest.splice(0, STATEMENT_LENGTHS.find((length) => length <= rest.length) ?? rest.length);
     const parameters = [];
     for (const count of some) parameters.push(count.variantId, count.locationId, count.productId, count.qty);
     await tx.db.executeQuery(CompiledQuery.raw(statementFor(tx, some.length), parameters));

@@ -1,6 +1,6 @@
 import { counted } from '#rules/text';
 import { readLocations } from '../../centres/editing.js';
-import { readLevels, recordCounts } from '../../stock/counts.js';
+import { readLevels, readOnHand, recordCounts } from '../../stock/counts.js';
 import { readCountTimes } from '../../stock/countTimes.js';
 import { afterDepartures, departuresSince, placeKey } from '../../stock/departures.js';
 import { recordLocationsCounted } from '../../stock/locationCounts.js';
@@ -17,6 +17,7 @@ const COUNTS_AT_ONCE = 10_000;
 export const columns = {
   sku: { aliases: SKU_ALIASES },
   location: {
+    aliasesAgree: true,
     aliases: ['location', 'centre', 'trade centre', 'branch', 'site'].flatMap((place) => [
       place,
       `${place} code`,
@@ -54,8 +55,8 @@ async function compare(grid, { store, report, countedAt, progress }) {
     const times = await readCountTimes(store, ...range);
     const starts = new Map(variants.map(({ id }, at) => [id, at * grid.width]));
     const onHand = new Int32Array(rows.length);
-    for (const level of await readLevels(store, ...range)) {
-      onHand[starts.get(level.variantId) + offsetOf.get(level.locationId)] = level.onHand;
+    for (const [variantId, locationId, qty] of await readOnHand(store, ...range)) {
+      onHand[starts.get(variantId) + offsetOf.get(locationId)] = qty;
     }
     // Read last, so that a slot with no departure here had none when its level was read either.
     const departures = await departuresSince(store, countedAt, ...range);

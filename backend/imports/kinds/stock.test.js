@@ -105,7 +105,7 @@ test('rows for SKUs that we do not sell are skipped whatever they hold, and neve
     store,
     'stock',
     stockFile(
-      'OLD,Atlantis,lots,and,more',
+      'OLD,Hornbey,lots',
       '17,HBY,5',
       'GLV M,HBY,5',
       'GLV-M,HBY,1',
@@ -142,7 +142,7 @@ test('a faulty stock file is refused whole', async (t) => {
     /Row 4, location/,
     /Row 5, qty/,
   ]);
-  await refuses(csv('sku,qty', 'GLV-M,1'), /Add a location column/);
-  await refuses(csv('sku,warehouse,qty', 'GLV-M,2,10'), /Add a location column/);
+  await refuses(csv('sku,qty', 'GLV-M,1'), /location column is missing. The file has .*sku.*qty/);
+  await refuses(csv('sku,warehouse,qty', 'GLV-M,2,10'), /location column is missing/);
   await refuses(csv('sku,location', 'GLV-M,HBY'), /qty column is missing/);
 });

@@ -2,7 +2,7 @@
 import { fold } from '#rules/text';
 import { WAREHOUSE } from '../../stock/locations.js';
 import { quoted } from '../cells.js';
-import { nameKey } from '../sheet.js';
+import { nameKey } from '../header.js';
 
 // A shorter name turns up by chance inside other words, and one slip from other codes.
 const DISTINCT_LETTERS = 4;

@@ -1,7 +1,7 @@
 // Reads a stock file's rows into the grid.
 import { BadValue, code, quoted, refuseMangledCode, unguard, wholeNumber } from '../cells.js';
 import { FileProblem } from '../report.js';
-import { isBlank, nameKey } from '../sheet.js';
+import { isBlank, nameKey } from '../header.js';
 import { SkuMatcher } from '../skus.js';
 import { openTable } from '../table.js';
 import { likelyLocation, suggestLocation } from './stockPlaces.js';
@@ -29,11 +29,17 @@ class RowReader {
 
   read(row) {
     const { table, grid } = this;
-    const text = table.read(row, 'sku', this.#sku, table.cell(row, 'sku'));
-    if (text === null) return;
-    const firstSlot = grid.firstSlots.get(text);
-    if (firstSlot === undefined) this.report.skip(row.number, text, () => this.#whySkipped(text));
-    else if (table.fits(row) && this.readPlaces(row, firstSlot)) this.matched += 1;
+    const cell = table.cell(row, 'sku');
+    const firstSlot = grid.firstSlots.get(cell) ?? this.#matchOrSkip(row, cell);
+    if (firstSlot !== undefined && this.readPlaces(row, firstSlot)) this.matched += 1;
+  }
+
+  #matchOrSkip(row, cell) {
+    const text = this.table.read(row, 'sku', this.#sku, cell);
+    const firstSlot = this.grid.firstSlots.get(text);
+    if (firstSlot === undefined && text !== null)
+      this.report.skip(row.number, text, () => this.#whySkipped(text));
+    return firstSlot;
   }
 
   finish() {
@@ -48,7 +54,6 @@ class RowReader {
   }
 
   #sku = (cell) => {
-    if (this.grid.firstSlots.has(cell)) return cell;
     refuseMangledCode(cell);
     this.skus.refuseIfUnclear(cell);
     // Skipping this row would silently skip those that a stray quotation mark has swallowed.
@@ -71,7 +76,7 @@ class RowReader {
   // Each layout gives a function that takes a row's quantities, and says whether the row was for us.
   #rowPerLocation() {
     const { table, grid, offsets, report } = this;
-    if (!table.has('qty')) throw new FileProblem('The qty column is missing.', table.headerRow);
+    if (!table.has('qty')) throw new FileProblem(table.missing('qty'), table.headerRow);
     table.noteIgnored(table.others.filter((column) => !isBin(column)));
     const seen = new Map();
     function readPlace(cell) {
@@ -118,7 +123,7 @@ class RowReader {
     // Beside a qty column, a lone "Warehouse" column holds names or numbers of warehouses, not stock.
     if (places.size < (table.has('qty') ? 2 : 1)) {
       throw new FileProblem(
-        'Add a location column, or give each centre a column under its name.',
+        `${table.missing('location')} Add it, or give each centre a column under its name.`,
         table.headerRow,
       );
     }

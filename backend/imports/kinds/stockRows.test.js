@@ -154,4 +154,8 @@ test("an accounting system's titles are read, and its SKUs in any case", async (
   ];
   for (const [at, header] of headers.entries())
     assert.equal((await imported(csv(header, `glv-m,Hornby,${at + 1}`))).gloves, at + 1);
+  assert.equal(
+    (await imported(csv('sku,Branch Name,Branch Code,qty', 'GLV-M,Hornby Depot,HBY,9'))).gloves,
+    9,
+  );
 });
