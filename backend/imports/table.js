@@ -32,11 +32,16 @@ export async function openTable(bytes, { columns, isPlace = () => false }, job) 
     title: String(cell ?? '').trim(),
     key: nameKey(cell),
   }));
-  const present = new Set(titles.map(({ key }) => exact.get(key)));
+  // A column's own name outranks its aliases. Where `aliasesAgree`, as a code and a name do, so does the first.
+  const preferred = (name) =>
+    [name, ...(columns[name].aliasesAgree ? columns[name].aliases : [])]
+      .map(nameKey)
+      .find((wanted) => titles.some(({ key }) => key === wanted));
   const indexes = new Map();
   const others = [];
   for (const column of titles.filter(({ title }) => title !== '')) {
-    const name = exact.get(column.key) ?? (present.has(alias.get(column.key)) ? null : alias.get(column.key));
+    const meant = exact.get(column.key) ?? alias.get(column.key);
+    const name = meant && (preferred(meant) ?? column.key) === column.key ? meant : null;
     if (indexes.has(name)) {
       const both = `${quoted(titles[indexes.get(name)].title)} and ${quoted(column.title)}`;
       throw new FileProblem(
@@ -99,10 +104,6 @@ class Table {
 
   cell(row, name) {
     return unguard(row.cells[this.indexes.get(name)]);
-  }
-
-  fits() {
-    return true;
   }
 
   #reportFault({ number, fault, cellFaults }) {
