@@ -1,15 +1,5 @@
+import { GLOVE, names, setTime, stockOnlyAt, typePlace, WELLINGTON } from './support/centres.js';
 import { expect, test } from './support/test.js';
-
-const WELLINGTON = { latitude: -41.28664, longitude: 174.77557 };
-const GLOVE = 'SAF-20010-L';
-
-const names = (app) => app.centreRows().evaluateAll((rows) => rows.map((row) => row.ariaLabel.split(',')[0]));
-const typePlace = (app, text) => app.page.getByRole('searchbox', { name: 'Centre or region' }).fill(text);
-
-async function stockOnlyAt(shop, sku, levels) {
-  const { items } = (await shop.api.get('/centres')).body;
-  await shop.setStock(sku, { ...Object.fromEntries(items.map(({ code }) => [code, 0])), ...levels });
-}
 
 test.describe('with location granted', () => {
   test.use({ geolocation: WELLINGTON, permissions: ['geolocation'] });
@@ -151,22 +141,18 @@ test('a short line is never shrunk silently, and offers a way out', async ({ app
   await expect(app.button(/^Checkout/)).toBeEnabled();
 });
 
-test('hours are NZ time on a phone in another zone, and respect closed dates', async ({
+test('hours are NZ time on a phone in another zone, and respect holidays and closed dates', async ({
   app,
   shop,
   page,
 }) => {
   // A Sunday morning, before Auckland's anniversary day.
-  const now = '2027-01-31T10:00:00+13:00';
-  shop.setClock(now);
-  await shop.load(
-    'centres',
-    ['ALB', 'ONE'].map((code) => ({ code, closed_dates: '2027-02-01' })),
-  );
-  await page.clock.setSystemTime(new Date(now));
+  await setTime({ shop, page }, '2027-01-31T10:00:00+13:00');
+  await shop.load('centres', [{ code: 'CHC', closed_dates: '2027-02-01' }]);
   await app.open('/centres');
   await expect(app.button(/^Albany,/)).toContainText('Opens Tue 6:30am');
   await expect(app.button(/^Blenheim,/)).toContainText('Opens Mon 7:30am');
+  await expect(app.button(/^Christchurch,/)).toContainText('Opens Tue 6:30am');
   await app.checkbox('Open now').click();
   await expect(app.centreRows()).toHaveText([/Hornby.*Open until 1:00pm/, /Onehunga/]);
   await app.tap(/^Onehunga,/);

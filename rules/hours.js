@@ -5,10 +5,18 @@ export const OPEN_PERIOD_DAYS = 14;
 
 const isCovered = (day, asOf) => day - nzDayNumber(asOf) < OPEN_PERIOD_DAYS;
 
+const nextPeriod = (openPeriods, now) => openPeriods.find((period) => Date.parse(period.closesAt) > now);
+
+/** How many midnights pass before a centre can be visited: 0 if it is open, or opens later today. */
+export function daysUntilOpen(openPeriods, now) {
+  const next = nextPeriod(openPeriods, now);
+  return next ? nzDayNumber(next.opensAt) - nzDayNumber(now) : Infinity;
+}
+
 /** `{ open, label }` at `now` (ms): "Open until 5:00pm" or "Opens Mon 7:30am". */
 export function openingStatus(openPeriods, now, asOf) {
   const today = nzDayNumber(now);
-  const next = openPeriods.find((period) => Date.parse(period.closesAt) > now);
+  const next = nextPeriod(openPeriods, now);
   if (!next) return { open: false, label: isCovered(today, asOf) ? 'Closed' : 'Hours unknown' };
   if (Date.parse(next.opensAt) <= now)
     return { open: true, label: `Open until ${formatTime(next.closesAt)}` };

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { variantTitle } from '#rules/options';
+import { groupThousands } from '#rules/text';
 import { textWidth } from '../../constants/fonts';
 import { CentreSheet } from '../centres/CentreSheet';
 import { Column, Row } from '../ui/Stack';
@@ -7,9 +8,14 @@ import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
 import { OptionPicker } from './OptionPicker';
 
+function promptText({ unchosen, inCart }) {
+  if (unchosen) return `Choose a ${unchosen} to see stock`;
+  return inCart > 0 ? `Plus ${groupThousands(inCart)} in your cart` : 'How many do you need?';
+}
+
 /** The centre list for one product. Its options and quantity can be changed without leaving. */
 export function ProductStockSheet({ product, buying, onRefresh, onClose }) {
-  const { variant, unchosen } = buying;
+  const { variant } = buying;
   const intro = () => (
     <Column>
       <Row spread wrap>
@@ -18,7 +24,7 @@ export function ProductStockSheet({ product, buying, onRefresh, onClose }) {
             {variant ? variantTitle({ ...variant, name: product.name }) : product.name}
           </Text>
           <Text kind="note" tone="muted">
-            {unchosen ? `Choose a ${unchosen} to see stock` : 'How many do you need?'}
+            {promptText(buying)}
           </Text>
         </Column>
         <Stepper label="Quantity needed" qty={buying.wanted} onAsk={buying.want} />

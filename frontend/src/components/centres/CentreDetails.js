@@ -41,4 +41,4 @@ export function CentreDetails({ centre, now, asOf, forCart, onPick }) {
   );
 }
 
-const styles = StyleSheet.create({ details: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md } });
+const styles = StyleSheet.create({ details: { paddingHorizontal: SPACE.between, paddingBottom: SPACE.md } });

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { matchesPlace } from '#rules/centres';
 import { openingStatus } from '#rules/hours';
-import { counted } from '#rules/text';
+import { SPACE } from '../../constants/theme';
 import { useFulfilment } from '../../hooks/useCart';
 import { useCentreRows } from '../../hooks/useCentreRows';
 import { useNow } from '../../hooks/useNow';
@@ -12,45 +12,20 @@ import { useSteadyPosition } from '../../hooks/useSteadyPosition';
 import { useCentres } from '../../hooks/useStock';
 import { pageStyles } from '../layout/Scroller';
 import { EmptyState, Loaded } from '../layout/States';
-import { Chip } from '../ui/Chip';
-import { SearchPill } from '../ui/Input';
-import { Column, Row } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { Column } from '../ui/Stack';
+import { CentreFilters } from './CentreFilters';
 import { CentreListStatus } from './CentreListStatus';
 import { CentreRow } from './CentreRow';
+import { wantedText } from './describeCentre';
+import { Recommendation } from './Recommendation';
 
 const FIRST_ROWS = 6;
 const NO_NEEDS = [];
 const UNFILTERED = { typed: '', enough: false, open: false };
 
-function Filters({ filters, onChange, enoughLabel, steady }) {
-  const toggle = (name, label) => (
-    <Chip
-      role="checkbox"
-      label={label}
-      checked={filters[name]}
-      onPress={() => onChange({ ...filters, [name]: !filters[name] })}
-    />
-  );
-  return (
-    <>
-      <SearchPill
-        label="Centre or region"
-        value={filters.typed}
-        onChangeText={(typed) => onChange({ ...filters, typed })}
-      />
-      <Row wrap>
-        {!steady.here && <Chip icon="navigate-outline" label="Sort by distance" onPress={steady.sort} />}
-        {enoughLabel && toggle('enough', enoughLabel)}
-        {toggle('open', 'Open now')}
-      </Row>
-    </>
-  );
-}
-
 /**
  * Every trade centre, with what each can supply of the `needs`: one product's, a cart's (`forCart`) or none.
- * `intro({ centres, here })` goes above the filters. Filters hide rows but never reorder them.
+ * `intro` goes above the filters. Filters hide rows but never reorder them, and the recommendation obeys them.
  * It opens on the saved figures. Once `settled`, it reads them again and draws the rows below the fold.
  */
 export function CentreList({ needs = NO_NEEDS, forCart, settled = true, intro, onRefresh, onPick }) {
@@ -70,20 +45,30 @@ export function CentreList({ needs = NO_NEEDS, forCart, settled = true, intro, o
   const toggle = useCallback((id) => setExpandedId((open) => (open === id ? null : id)), []);
 
   const enoughLabel = needs.length > 0 && (forCart ? 'Has everything' : 'Has enough');
-  const passes = (centre) =>
-    matchesPlace(centre, filters.typed) &&
-    (!filters.enough || !enoughLabel || centre.cover.complete) &&
-    (!filters.open || openingStatus(centre.openPeriods, now, query.data.asOf).open);
-  const shown = centres.filter(passes);
+  const candidates = centres.filter(
+    (centre) =>
+      matchesPlace(centre, filters.typed) &&
+      (!filters.open || openingStatus(centre.openPeriods, now, query.data.asOf).open),
+  );
+  const shown = filters.enough && enoughLabel ? candidates.filter(({ cover }) => cover.complete) : candidates;
 
   const header = (
-    <Column gap="between">
-      {intro?.({ centres, here: steady.here })}
-      <Filters filters={filters} onChange={setFilters} enoughLabel={enoughLabel} steady={steady} />
-      <Text kind="label" tone="muted" aria-live="polite">
-        {shown.length < centres.length && `${shown.length} of `}
-        {counted(centres.length, 'centre')}, {steady.here ? 'nearest first' : 'A to Z'}
-      </Text>
+    <Column>
+      {intro}
+      <CentreFilters filters={filters} onChange={setFilters} enoughLabel={enoughLabel} />
+      {needs.length > 0 && candidates.length > 0 && (
+        <View onTouchStart={steady.hold} onPointerDown={steady.hold}>
+          <Recommendation
+            centres={candidates}
+            wanted={forCart ? 'everything' : wantedText(needs)}
+            filtered={candidates.length < centres.length}
+            here={steady.here}
+            now={now}
+            asOf={query.data.asOf}
+            onPick={onPick}
+          />
+        </View>
+      )}
     </Column>
   );
   const renderItem = ({ item }) => (
@@ -116,7 +101,7 @@ export function CentreList({ needs = NO_NEEDS, forCart, settled = true, intro, o
             keyboardDismissMode="on-drag"
             onScrollBeginDrag={steady.hold}
             refreshControl={refreshControl}
-            contentContainerStyle={pageStyles.content}
+            contentContainerStyle={[pageStyles.content, styles.rows, intro && styles.underTitle]}
             ListHeaderComponent={header}
             ListEmptyComponent={
               <EmptyState
@@ -128,9 +113,18 @@ export function CentreList({ needs = NO_NEEDS, forCart, settled = true, intro, o
               />
             }
           />
-          <CentreListStatus needs={needs} now={now} steady={steady} announce={settled} />
+          <CentreListStatus
+            shown={shown.length}
+            total={centres.length}
+            needs={needs}
+            now={now}
+            steady={steady}
+            announce={settled}
+          />
         </>
       )}
     </Loaded>
   );
 }
+
+const styles = StyleSheet.create({ rows: { gap: SPACE.sm }, underTitle: { paddingTop: 0 } });

@@ -1,9 +1,12 @@
 import { Linking, StyleSheet } from 'react-native';
 import { formatAge } from '#rules/nzTime';
+import { counted } from '#rules/text';
+import { textWidth } from '../../constants/fonts';
 import { SPACE } from '../../constants/theme';
 import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
 import { Notice } from '../ui/Notice';
-import { Column } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 const PROBLEMS = {
@@ -23,17 +26,18 @@ export function freshnessText(allLevels, now) {
 
 function orderText({ here, locating }) {
   if (here) return `Straight-line distances${here.approximate ? ' from your approximate location' : ''}.`;
-  return locating ? 'Finding where you are…' : 'Listed A to Z.';
+  return locating && 'Finding where you are…';
 }
 
 /** How fresh the figures are and how the list is sorted. It sits below the list, so its changes move no row. */
-export function CentreListStatus({ needs, now, steady, announce }) {
+export function CentreListStatus({ shown, total, needs, now, steady, announce }) {
   const freshness =
     needs.length > 0 &&
     freshnessText(
       needs.map((need) => need.levels),
       now,
     );
+  const note = [freshness, orderText(steady)].filter(Boolean).join(' ');
   return (
     <Column style={styles.status}>
       {steady.problem && (
@@ -52,11 +56,25 @@ export function CentreListStatus({ needs, now, steady, announce }) {
           onPress={steady.sort}
         />
       )}
-      <Text kind="note" tone="muted" centred frame>
-        {[freshness, orderText(steady)].filter(Boolean).join(' ')}
-      </Text>
+      <Row wrap>
+        <Column gap={null} style={styles.words}>
+          <Text kind="label" tone="muted" frame aria-live="polite">
+            {shown < total && `${shown} of `}
+            {counted(total, 'centre')}, {steady.here ? 'nearest first' : 'A to Z'}
+          </Text>
+          {note !== '' && (
+            <Text kind="note" tone="muted" frame>
+              {note}
+            </Text>
+          )}
+        </Column>
+        {!steady.here && <Chip icon="navigate-outline" label="Sort by distance" onPress={steady.sort} />}
+      </Row>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ status: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm } });
+const styles = StyleSheet.create({
+  status: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(100) },
+});

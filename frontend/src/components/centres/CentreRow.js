@@ -1,8 +1,7 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { openingStatus } from '#rules/hours';
-import { RADIUS, SPACE } from '../../constants/theme';
-import { themedStyles } from '../../context/theme';
+import { SPACE } from '../../constants/theme';
 import { pick, sameData } from '../../utils/objects';
 import { Badge, StockBadge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
@@ -11,25 +10,26 @@ import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { CentreDetails } from './CentreDetails';
 import { cartStock, distanceText, productStock } from './describeCentre';
+import { PlaceCard } from './PlaceCard';
 
 function ProductStock({ stock }) {
   return (
-    <Row wrap>
+    <>
       <StockBadge qty={stock.qty} />
       {stock.qty > 0 && (
-        <Text kind="strong" tone={stock.shortfall ? 'caution' : 'text'}>
+        <Text kind="label" tone={stock.shortfall ? 'caution' : 'text'}>
           {stock.shortfall ?? stock.count}
         </Text>
       )}
-    </Row>
+    </>
   );
 }
 
 function CartStock({ stock }) {
   return (
-    <Row gap="xs" top>
-      <Icon name={stock.icon} tone={stock.tone} size={18} />
-      <Text kind="strong" tone={stock.tone} grow>
+    <Row gap="xs" top style={styles.cartStock}>
+      <Icon name={stock.icon} tone={stock.tone} size={16} />
+      <Text kind="label" tone={stock.tone}>
         {stock.text}
       </Text>
     </Row>
@@ -38,7 +38,6 @@ function CartStock({ stock }) {
 
 const Summary = memo(
   function Summary({ words, forCart, chosen, expanded, onToggle }) {
-    const styles = useStyles();
     const { id, name, region, distance, island, stock, opening } = words;
     const sentence = [
       name,
@@ -56,30 +55,30 @@ const Summary = memo(
         onPress={() => onToggle(id)}
         style={styles.summary}
       >
-        <Row>
-          <Row spread wrap style={styles.heading}>
-            <Text kind="section">{name}</Text>
-            {distance && (
-              <Text kind="strong" tone="brand">
-                {distance}
-              </Text>
-            )}
-          </Row>
-          <Icon name={expanded ? 'chevron-up' : 'chevron-down'} size={18} />
-        </Row>
-        <Text kind="note" tone="muted">
-          {region} ·{' '}
-          <Text kind="label" tone={opening.open ? 'good' : 'muted'}>
+        <Row wrap style={styles.line}>
+          <Text kind="button">{name}</Text>
+          {distance && (
+            <Text kind="label" tone="brand">
+              {distance}
+            </Text>
+          )}
+          <Text kind="label" tone={opening.open ? 'good' : 'muted'} style={styles.opening}>
             {opening.label}
           </Text>
-        </Text>
-        {stock && (forCart ? <CartStock stock={stock} /> : <ProductStock stock={stock} />)}
-        {(chosen || island) && (
-          <Row wrap>
+        </Row>
+        <Row gap="xs">
+          <Row wrap style={[styles.line, styles.facts]}>
+            {stock && (forCart ? <CartStock stock={stock} /> : <ProductStock stock={stock} />)}
+            {!stock && (
+              <Text kind="note" tone="muted">
+                {region}
+              </Text>
+            )}
             {chosen && <Badge tone="brand" label="Your pickup centre" />}
             {island && <Badge tone="moving" label={island} />}
           </Row>
-        )}
+          <Icon name={expanded ? 'chevron-up' : 'chevron-down'} size={16} />
+        </Row>
       </Tap>
     );
   },
@@ -89,7 +88,6 @@ const Summary = memo(
 
 /** One centre. A screen reader hears it as one sentence; a tap opens its details. */
 export const CentreRow = memo(function CentreRow({ centre, here, now, asOf, onPick, ...summary }) {
-  const styles = useStyles();
   const { forCart, chosen, expanded } = summary;
   const words = {
     ...pick(centre, ['id', 'name', 'region']),
@@ -99,22 +97,17 @@ export const CentreRow = memo(function CentreRow({ centre, here, now, asOf, onPi
     opening: openingStatus(centre.openPeriods, now, asOf),
   };
   return (
-    <View style={[styles.card, chosen && styles.chosen]}>
+    <PlaceCard chosen={chosen}>
       <Summary {...summary} words={words} />
       {expanded && <CentreDetails centre={centre} now={now} asOf={asOf} forCart={forCart} onPick={onPick} />}
-    </View>
+    </PlaceCard>
   );
 });
 
-const useStyles = themedStyles((colours) => ({
-  card: {
-    borderRadius: RADIUS.card,
-    borderWidth: 1.5,
-    borderColor: colours.card,
-    backgroundColor: colours.card,
-    boxShadow: colours.cardShadow,
-  },
-  chosen: { borderColor: colours.brandText },
-  summary: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.between, gap: SPACE.xs },
-  heading: { flex: 1, rowGap: 0 },
-}));
+const styles = StyleSheet.create({
+  summary: { paddingHorizontal: SPACE.between, paddingVertical: SPACE.xs + 2, gap: 2 },
+  line: { rowGap: 2 },
+  opening: { marginLeft: 'auto' },
+  facts: { flex: 1 },
+  cartStock: { flexShrink: 1 },
+});

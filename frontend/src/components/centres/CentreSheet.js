@@ -6,7 +6,7 @@ import { OfflineBanner } from '../layout/OfflineBanner';
 import { Sheet } from '../ui/Sheet';
 import { CentreList } from './CentreList';
 
-/** The centre list in a sheet. Picking a centre closes it. */
+/** The centre list in a sheet. Picking a centre closes it, as does the `choose` that `intro` is given. */
 export function CentreSheet({ title, onClose, intro, ...list }) {
   const settled = useContext(SheetSettled);
   const choose = useCallback(
@@ -20,7 +20,7 @@ export function CentreSheet({ title, onClose, intro, ...list }) {
   return (
     <Sheet title={title} tall onClose={onClose}>
       <OfflineBanner />
-      <CentreList {...list} settled={settled} onPick={pick} intro={(shown) => intro({ ...shown, choose })} />
+      <CentreList {...list} settled={settled} onPick={pick} intro={intro(choose)} />
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { closedForGoodText } from '#rules/centres';
 import { openingStatus } from '#rules/hours';
 import { useNamedFulfilment } from '../../hooks/useCart';
 import { useNow } from '../../hooks/useNow';
@@ -8,7 +9,7 @@ import { Text } from '../ui/Text';
 
 /** The buyer's pickup centre: its name, address and whether it is open. */
 export function CentreSummary() {
-  const { centre, label } = useNamedFulfilment();
+  const { centre, closedCentre, label } = useNamedFulfilment();
   const asOf = useCentres().data?.asOf;
   const now = useNow();
   return (
@@ -19,6 +20,11 @@ export function CentreSummary() {
           {centre.address}
           {'\n'}
           {openingStatus(centre.openPeriods, now, asOf).label}
+        </Text>
+      )}
+      {closedCentre && (
+        <Text kind="label" tone="bad">
+          {closedForGoodText(closedCentre)}
         </Text>
       )}
     </Column>

@@ -7,7 +7,8 @@ import { Text } from '../ui/Text';
 
 /** Shows the remembered fulfilment as a button. */
 export function FulfilmentButton({ tone, onPress }) {
-  const { label, deliveryType } = useNamedFulfilment();
+  const { deliveryType, closedCentre, ...named } = useNamedFulfilment();
+  const label = closedCentre ? `${closedCentre.name} has closed for good` : named.label;
   return (
     <Tap label={`${label}. Change courier or pickup`} onPress={onPress} style={styles.button}>
       <Icon name={deliveryType === 'pickup' ? 'storefront-outline' : 'car-outline'} tone={tone} size={18} />

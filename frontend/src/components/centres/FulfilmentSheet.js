@@ -1,43 +1,16 @@
 import { useContext } from 'react';
-import { cartCoverageText, coverage, pickupAt, suggestCentre } from '#rules/centres';
-import { counted } from '#rules/text';
+import { StyleSheet } from 'react-native';
+import { cartCoverageText, coverage } from '#rules/centres';
+import { SPACE } from '../../constants/theme';
 import { SheetSettled } from '../../context/sheet';
 import { useCartLines, useFulfilment } from '../../hooks/useCart';
-import { Button } from '../ui/Button';
-import { ChoiceCard } from '../ui/Choice';
-import { Notice } from '../ui/Notice';
+import { Icon } from '../ui/Icon';
+import { Tap } from '../ui/Tap';
+import { Text } from '../ui/Text';
 import { CentreSheet } from './CentreSheet';
-import { placeText } from './describeCentre';
+import { PlaceCard } from './PlaceCard';
 
 const COURIER = { deliveryType: 'courier' };
-
-function Suggestion({ centres, here, choose }) {
-  const best = suggestCentre(centres);
-  if (!best) {
-    const unknown = centres.some(({ cover }) => cover.unknown > 0);
-    const message = unknown
-      ? 'Stock has not been read for every item yet.'
-      : 'No centre has everything. Each one shows what it is short of.';
-    return <Notice tone={unknown ? 'plain' : 'caution'} message={message} />;
-  }
-  const able = centres.filter(({ cover }) => cover.complete).length;
-  // Without a position the first of several is only first in the alphabet, which is no recommendation.
-  if (!here && able > 1)
-    return (
-      <Notice
-        tone="good"
-        message={`${counted(able, 'centre')} have everything. Sort by distance to find the nearest.`}
-      />
-    );
-  return (
-    <Notice
-      tone="good"
-      message={`${here ? 'Nearest' : 'The one centre'} with everything: ${placeText(best, here)}`}
-    >
-      <Button compact label={`Pick up at ${best.name}`} onPress={() => choose(pickupAt(best))} />
-    </Notice>
-  );
-}
 
 function courierNote(needs) {
   if (needs.length === 0) return 'Sent from our warehouse';
@@ -45,30 +18,49 @@ function courierNote(needs) {
   return cover.complete ? 'Can fill your whole cart' : cartCoverageText(cover);
 }
 
+function CourierChoice({ note, onPress }) {
+  const checked = useFulfilment().deliveryType === 'courier';
+  const tone = checked ? 'brand' : 'muted';
+  return (
+    <PlaceCard chosen={checked}>
+      <Tap
+        role="radio"
+        aria-checked={checked}
+        label={`Courier, ${note}`}
+        onPress={onPress}
+        style={styles.courier}
+      >
+        <Icon name="car-outline" tone={tone} />
+        <Text kind="note" tone="muted" grow>
+          <Text kind="strong">Courier</Text> · {note}
+        </Text>
+        <Icon name={checked ? 'radio-button-on' : 'radio-button-off'} tone={tone} />
+      </Tap>
+    </PlaceCard>
+  );
+}
+
 /** Chooses courier or a pickup centre, showing how much of the cart each can supply. */
 export function FulfilmentSheet({ onClose }) {
   const { needs, refresh } = useCartLines({ live: useContext(SheetSettled) });
-  const { deliveryType } = useFulfilment();
-  const intro = (shown) => (
-    <>
-      {needs.length > 0 && <Suggestion {...shown} />}
-      <ChoiceCard
-        icon="car-outline"
-        title="Courier"
-        note={courierNote(needs)}
-        checked={deliveryType === 'courier'}
-        onPress={() => shown.choose(COURIER)}
-      />
-    </>
-  );
   return (
     <CentreSheet
       title="Choose a trade centre"
       forCart
       needs={needs}
-      intro={intro}
+      intro={(choose) => <CourierChoice note={courierNote(needs)} onPress={() => choose(COURIER)} />}
       onRefresh={needs.length > 0 ? refresh : undefined}
       onClose={onClose}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  courier: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.between,
+    paddingVertical: SPACE.xs,
+  },
+});

@@ -1,5 +1,6 @@
 import { cartCoverageText, shortfallText } from '#rules/centres';
 import { formatDistance } from '#rules/distance';
+import { openingStatus } from '#rules/hours';
 import { stockBadge } from '#rules/stock';
 import { groupThousands } from '#rules/text';
 
@@ -7,10 +8,24 @@ export const distanceText = (centre, here) =>
   centre.km === null ? null : formatDistance(centre.km, here.approximate);
 
 /** "Hornby, 6.4 km", with the island when it is across Cook Strait. */
-export const placeText = (centre, here) =>
+const placeText = (centre, here) =>
   [centre.name, distanceText(centre, here), centre.otherIsland && `${centre.island} Island`]
     .filter(Boolean)
     .join(', ');
+
+/** What one product's list looks for, to follow "Nearest with". */
+export const wantedText = ([{ qty }]) => (qty > 1 ? groupThousands(qty) : 'stock');
+
+/** A recommendation as `{ heading, place, opening }`. */
+export function describeOffer({ centre, why }, { wanted, filtered, here, now, asOf }) {
+  const heading = {
+    only: `${filtered ? 'The only one of these' : 'The one centre'} with ${wanted}`,
+    nearest: `Nearest with ${wanted}`,
+    today: 'Nearest open today',
+    sooner: 'Opens sooner',
+  }[why];
+  return { heading, place: placeText(centre, here), opening: openingStatus(centre.openPeriods, now, asOf) };
+}
 
 /** What a centre holds of one product: `{ qty, count, shortfall, spoken }`. */
 export function productStock({ found: [need] }) {
