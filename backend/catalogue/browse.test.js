@@ -102,6 +102,28 @@ test('an exact SKU opens its variant, and a withdrawn one is not offered', async
   assert.equal((await list({ q: 'SAF-10010-L' })).total, 0);
 });
 
+test('a row found by its SKU has that variant’s options, price and stock', async (t) => {
+  const { store, centre, list } = await withRange(t);
+  await addProduct(store, {
+    name: 'Boot',
+    variants: [
+      { sku: 'B100-8', options: { Size: '8' }, priceCents: 1000, warehouse: 50 },
+      { sku: 'B100-13', options: { Size: '13' }, priceCents: 3000, centres: { [centre.id]: 2 } },
+    ],
+  });
+  await addProduct(store, { name: 'Lace', variants: [{ sku: 'B100-13-L', priceCents: 2000, warehouse: 1 }] });
+  const rows = async (query) =>
+    (await list(query)).items.map((row) => [row.name, row.matchedOptions, row.fromPriceCents, row.qty]);
+  const boot = (qty) => ['Boot', { Size: '13' }, 3000, qty];
+  const lace = ['Lace', undefined, 2000, 1];
+
+  assert.deepEqual(await rows({ q: 'b100-13' }), [boot(0), lace]);
+  assert.deepEqual(await rows({ q: 'b100-13', sort: 'price' }), [lace, boot(0)]);
+  assert.deepEqual(await rows({ q: 'b100-13', inStock: true }), [lace]);
+  assert.deepEqual(await rows({ q: 'b100-13', inStock: true, centreId: centre.id }), [boot(2)]);
+  assert.deepEqual(await rows({ q: 'boot' }), [['Boot', undefined, 1000, 50]]);
+});
+
 test('pages of 24 cover every product once', async (t) => {
   const { store, safety, list } = await withRange(t);
   for (let n = 0; n < 47; n++) await addProduct(store, { categoryId: safety.id });

@@ -5,6 +5,7 @@ import { parseId } from '../core/ids.js';
 import { readVersions } from '../core/versions.js';
 import { onlyInStock, productTotals } from '../stock/levels.js';
 import { WAREHOUSE } from '../stock/locations.js';
+import { matchedVariants } from './matchedVariants.js';
 import { currentCatalogue, derive } from './snapshot.js';
 import { branchIds } from './tree.js';
 
@@ -26,7 +27,7 @@ function matching(catalogue, { categoryId = '', q = '', sort = 'relevance' }) {
       ? found.products.filter((product) => branch.has(product.categoryId))
       : found.products;
     if (!q || sort !== 'relevance') products.sort(ORDERINGS[sort]);
-    return { products, brands: brandsOf(products), variantIds: found.variantIds };
+    return { products, brands: brandsOf(products), variantIds: [...(found.variantIds?.values() ?? [])] };
   });
 }
 
@@ -40,8 +41,13 @@ export async function listProducts(store, query) {
   const found = matching(catalogue, query);
 
   let { products, brands } = found;
+  const matched = await matchedVariants(store, found.variantIds, locationId);
+  if (matched.size > 0 && query.sort === 'price')
+    products = products.map((product) => ({ ...product, ...matched.get(product.id) })).sort(byPrice);
   if (inStock) {
-    products = await onlyInStock(store, products, locationId);
+    products = (await onlyInStock(store, products, locationId)).filter(
+      ({ id }) => matched.get(id)?.qty !== 0,
+    );
     brands = brandsOf(products);
   }
   if (brand) products = products.filter((product) => product.brand === brand);
@@ -55,7 +61,7 @@ export async function listProducts(store, query) {
     imageUrl: product.imageUrl,
     fromPriceCents: product.fromPriceCents,
     qty: totals.get(product.id) ?? 0,
-    matchedVariantId: found.variantIds?.get(product)?.toString(),
+    ...matched.get(product.id),
   }));
   return { items, total: products.length, brands, page, pageSize };
 }

@@ -43,7 +43,12 @@ const rowReply = z.object({
   imageUrl,
   fromPriceCents: cents,
   qty: z.int().describe('Available, summed over the active variants.'),
-  matchedVariantId: id.optional().describe('Present when the search text is exactly this SKU.'),
+  matchedVariantId: id
+    .optional()
+    .describe(
+      "Present when the search text is exactly this SKU. The price and quantity are then this variant's.",
+    ),
+  matchedOptions: textMap.optional().describe("The matched variant's options."),
 });
 
 const variantReply = z.object({

@@ -1,5 +1,6 @@
 import { OPEN_PERIOD_DAYS } from '#rules/hours';
 import { nzDayNumber } from '#rules/nzTime';
+import { arrangeProducts } from '#rules/savedRows';
 import { ProductSearch } from '#rules/search';
 import { compareText } from '#rules/text';
 import { WAREHOUSE } from './fixtures';
@@ -43,7 +44,8 @@ function search(q) {
 }
 
 function listRow(product, centreId, matchedVariantId) {
-  const { variants } = product;
+  const matched = byId(product.variants, matchedVariantId);
+  const variants = matched ? [matched] : product.variants;
   return {
     id: product.id,
     name: product.name,
@@ -52,27 +54,20 @@ function listRow(product, centreId, matchedVariantId) {
     fromPriceCents: Math.min(...variants.map((variant) => variant.priceCents)),
     qty: variants.reduce((sum, variant) => sum + availableAt(variant.id, centreId || WAREHOUSE), 0),
     matchedVariantId,
+    matchedOptions: matched?.options,
   };
 }
 
 const byName = (a, b) => compareText(a.name, b.name);
-const SORTS = {
-  name: byName,
-  price: (a, b) => a.fromPriceCents - b.fromPriceCents || byName(a, b),
-  relevance: () => 0,
-};
 
 export function getProducts(_, params = {}) {
-  const { categoryId, q, brand, inStock, centreId, sort = 'relevance', page } = params;
+  const { categoryId, q, brand, inStock, centreId, sort, page } = params;
   const { products, variantIds } = search(q);
   const rows = products
     .filter((product) => !categoryId || isUnder(product.categoryId, categoryId))
-    .map((product) => listRow(product, centreId, variantIds.get(product)))
-    .filter((row) => String(inStock) !== 'true' || row.qty > 0);
-  return {
-    ...pageOf(rows.filter((row) => !brand || row.brand === brand).sort(SORTS[sort]), page),
-    brands: [...new Set(rows.map((row) => row.brand))].sort(compareText),
-  };
+    .map((product) => listRow(product, centreId, variantIds.get(product)));
+  const { items, brands } = arrangeProducts(rows, { q, brand, sort, inStock: String(inStock) === 'true' });
+  return { ...pageOf(items, page), brands };
 }
 
 export function getProduct(_, id) {

@@ -11,7 +11,12 @@ import { Text } from '../ui/Text';
 
 export const ProductRow = memo(function ProductRow({ product, onOpen }) {
   const price = formatPrice(product.fromPriceCents);
-  const spoken = `${product.name}, ${product.brand}, from ${price}, ${stockBadge(product.qty).label}`;
+  // A row found by its exact SKU stands for that one variant.
+  const from = product.matchedVariantId ? '' : 'from ';
+  const options = Object.entries(product.matchedOptions ?? {}).map(([name, value]) => `${name}: ${value}`);
+  const spoken = [product.name, ...options, product.brand, from + price, stockBadge(product.qty).label].join(
+    ', ',
+  );
   return (
     <Card flush label={spoken} onPress={() => onOpen(product)} style={styles.row}>
       <Picture url={product.imageUrl} style={styles.picture} />
@@ -19,11 +24,12 @@ export const ProductRow = memo(function ProductRow({ product, onOpen }) {
         <StockBadge qty={product.qty} />
         <Text kind="section" tone="brand" style={styles.price}>
           <Text kind="note" tone="muted">
-            from{' '}
+            {from}
           </Text>
           {price}
         </Text>
         <Text kind="row">{product.name}</Text>
+        {options.length > 0 && <Text kind="label">{options.join(' · ')}</Text>}
         <Text kind="note" tone="muted">
           {product.brand}
         </Text>
