@@ -1,6 +1,6 @@
 import { expect, test } from './support/test.js';
 
-const rows = (app) => app.button(/, from \$/);
+const rows = (app) => app.button(/, (from )?\$/);
 const searchBox = (app) => app.page.getByRole('searchbox', { name: 'Name, brand or SKU' });
 const labels = (locator) => locator.evaluateAll((all) => all.map((row) => row.ariaLabel));
 
@@ -67,7 +67,7 @@ test('search forgives spelling, opens an exact SKU on its variant, and remembers
   await expect(app.button(/^Half Face Respirator/)).toBeVisible();
   await searchBox(app).press('Enter');
   await searchBox(app).fill('wor10010snvy');
-  await expect(rows(app).first()).toHaveAccessibleName(/^Cotton Drill Work Shirt/);
+  await expect(rows(app).first()).toHaveAccessibleName(/^Cotton Drill Work Shirt, Size: S, Colour: Navy,/);
   await rows(app).first().click();
   await app.see('SKU WOR-10010-S-NVY');
 
@@ -103,4 +103,20 @@ test('a product that has been withdrawn says so, even from the cache', async ({ 
   await shop.load('catalogue', [{ sku: 'GONE', active: 'no' }]);
   await app.page.reload();
   await app.see('No longer sold');
+});
+
+test('a product’s text scrolls under a band, never under bare discs', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openSku('SAF-20010-L');
+  const band = page.locator('[aria-hidden=true]', { hasText: /^Rigger Glove$/ });
+  await expect(band).toBeHidden();
+  await app.text('The everyday leather glove').scrollIntoViewIfNeeded();
+  await expect(band).toHaveCSS('background-color', /^rgb\(/);
+  const { y, width, height } = await band.boundingBox();
+  expect([y, width]).toEqual([0, 320]);
+  for (const name of ['Back', 'Cart']) {
+    const disc = await app.button(name).boundingBox();
+    expect(disc.y + disc.height).toBeLessThan(height);
+    await app.button(name).click({ trial: true });
+  }
 });

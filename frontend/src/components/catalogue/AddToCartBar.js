@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { showTab } from '../../navigation/moves';
 import { PinnedBar } from '../layout/Screen';
@@ -29,12 +30,18 @@ function Message({ buying }) {
 }
 
 export function AddToCartBar({ buying }) {
+  const [differs, setDiffers] = useState(false);
   return (
     <PinnedBar>
       <Message buying={buying} />
       <Row wrap>
-        <Stepper qty={buying.qty} onAsk={buying.want} />
-        <Button label="Add to cart" disabled={!buying.canAdd} onPress={buying.add} style={styles.add} />
+        <Stepper qty={buying.qty} onAsk={buying.want} takesZero onDiffer={setDiffers} />
+        <Button
+          label="Add to cart"
+          disabled={!buying.canAdd || differs}
+          onPress={buying.add}
+          style={styles.add}
+        />
       </Row>
     </PinnedBar>
   );

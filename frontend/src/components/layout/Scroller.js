@@ -18,7 +18,7 @@ export function useRevealOnFocus() {
 }
 
 /** A scrolling page of cards. With `onRefresh` it can be pulled; `bare` drops the gutters; it returns to the top whenever there is a new `toTopOn`. */
-export function Scroller({ onRefresh, bare, toTopOn, children }) {
+export function Scroller({ onRefresh, bare, toTopOn, onScrolledTo, children }) {
   const scrollView = useRef(null);
   const content = useRef(null);
   const view = useRef({ top: 0, height: 0, target: null });
@@ -49,7 +49,10 @@ export function Scroller({ onRefresh, bare, toTopOn, children }) {
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       scrollEventThrottle={50}
-      onScroll={({ nativeEvent }) => (view.current.top = nativeEvent.contentOffset.y)}
+      onScroll={({ nativeEvent }) => {
+        view.current.top = nativeEvent.contentOffset.y;
+        onScrolledTo?.(view.current.top);
+      }}
       onLayout={({ nativeEvent }) => {
         // The keyboard opening makes this view shorter.
         view.current.height = nativeEvent.layout.height;

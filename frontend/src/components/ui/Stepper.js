@@ -10,8 +10,12 @@ import { Row } from './Stack';
 
 const SETTLE_MS = 700;
 
-/** Two circles round a typed number. It reports what was asked for; the owner decides what `qty` becomes. */
-export function Stepper({ qty, onAsk, label = 'Quantity', disabled }) {
+/**
+ * Two circles round a typed number. It reports what was asked for; the owner decides what `qty` becomes.
+ * With `takesZero`, a 0 or an empty box asks for 0. Otherwise it asks for nothing, and `qty` shows through.
+ * `onDiffer` is told while the digits being typed are not `qty`.
+ */
+export function Stepper({ qty, onAsk, label = 'Quantity', disabled, takesZero, onDiffer }) {
   const styles = useStyles();
   const reveal = useRevealOnFocus();
   // Digits stay as typed for a moment, or a cap of 3 would turn "120" into "30" half way through.
@@ -20,12 +24,15 @@ export function Stepper({ qty, onAsk, label = 'Quantity', disabled }) {
     const timer = Number(typed) > 0 && setTimeout(() => setTyped(null), SETTLE_MS);
     return () => clearTimeout(timer);
   }, [typed]);
+  const differs = Number(typed) > 0 && Number(typed) !== qty;
+  useEffect(() => void onDiffer?.(differs), [differs, onDiffer]);
 
   function type(text) {
     // A pasted "2.5" or "-3" is not a quantity, and must not become 25 or 3.
     if (!/^\d*$/.test(text)) return;
-    setTyped(text);
-    if (Number(text) > 0) onAsk(Number(text));
+    const asks = takesZero || Number(text) > 0;
+    setTyped(asks ? text : '');
+    if (asks) onAsk(Number(text));
   }
   const step = (icon, verb, to) => {
     const off = disabled || to < 1 || to > LIMITS.qty;
@@ -51,6 +58,7 @@ export function Stepper({ qty, onAsk, label = 'Quantity', disabled }) {
       <Input
         aria-label={label}
         value={typed ?? String(qty)}
+        placeholder={String(qty)}
         onChangeText={type}
         onBlur={() => setTyped(null)}
         readOnly={disabled}

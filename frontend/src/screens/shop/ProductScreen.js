@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatPrice } from '#rules/money';
-import { CartCount, cartLabel } from '../../components/cart/CartCount';
 import { AddToCartBar } from '../../components/catalogue/AddToCartBar';
 import { Gallery } from '../../components/catalogue/Gallery';
 import { OptionPicker } from '../../components/catalogue/OptionPicker';
+import { DISC_BAND_HEIGHT, DiscBand, Discs } from '../../components/catalogue/ProductDiscs';
 import { ProductFacts } from '../../components/catalogue/ProductFacts';
 import { ProductStockSheet } from '../../components/catalogue/ProductStockSheet';
 import { StockPanel } from '../../components/catalogue/StockPanel';
@@ -15,19 +16,15 @@ import { pageStyles, Scroller } from '../../components/layout/Scroller';
 import { SheetSlot } from '../../components/layout/SheetSlot';
 import { EmptyState, Loaded } from '../../components/layout/States';
 import { StockBadge } from '../../components/ui/Badge';
-import { IconButton } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
-import { SPACE } from '../../constants/theme';
-import { useCartCount } from '../../hooks/useCart';
 import { useProduct } from '../../hooks/useCatalogue';
 import { useProductChoice } from '../../hooks/useProductChoice';
 import { refetchAll } from '../../hooks/useRefetchOnFocus';
 import { useSettled } from '../../hooks/useSettled';
 import { useSheet } from '../../hooks/useSheet';
 import { useStockRead } from '../../hooks/useStock';
-import { showTab } from '../../navigation/moves';
 
 function Heading({ product, buying: { variant, available, fulfilment } }) {
   const prices = (variant ? [variant] : product.variants).map(({ priceCents }) => priceCents);
@@ -65,41 +62,26 @@ const BelowFold = ({ product }) => useSettled() && <ProductFacts product={produc
 function Product({ product, variantId, onRefresh }) {
   const sheet = useSheet();
   const buying = useProductChoice(product, variantId);
+  const [scrolled, setScrolled] = useState(false);
   return (
     <>
-      <Scroller bare onRefresh={onRefresh}>
+      <Scroller bare onRefresh={onRefresh} onScrolledTo={(y) => setScrolled(y > DISC_BAND_HEIGHT)}>
         <Gallery product={product} />
         <View style={pageStyles.content}>
           <Card>
             <Heading product={product} buying={buying} />
-            <OptionPicker product={product} choice={buying.choice} onChoose={buying.choose} />
+            <OptionPicker product={product} choice={buying.choice} onChoose={buying.chooseKeepingQty} />
           </Card>
           <StockPanel buying={buying} onCheckCentres={sheet.open} />
           <BelowFold product={product} />
         </View>
       </Scroller>
+      {scrolled && <DiscBand title={product.name} />}
       <AddToCartBar buying={buying} />
       <SheetSlot sheet={sheet} ahead>
         <ProductStockSheet product={product} buying={buying} onRefresh={onRefresh} onClose={sheet.close} />
       </SheetSlot>
     </>
-  );
-}
-
-function Discs({ navigation }) {
-  const count = useCartCount();
-  return (
-    <Row spread style={styles.discs}>
-      <IconButton disc icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
-      <IconButton
-        disc
-        icon="cart-outline"
-        label={cartLabel(count)}
-        onPress={() => showTab(navigation, 'Cart')}
-      >
-        <CartCount count={count} style={styles.count} />
-      </IconButton>
-    </Row>
   );
 }
 
@@ -124,7 +106,7 @@ export function ProductScreen({ navigation, route }) {
   return (
     <Screen header={<StatusBarSpace />}>
       <Discs navigation={navigation} />
-      <Loaded query={query} missing={missing} heights={[250, 180, 140]}>
+      <Loaded query={query} heights={[250, 180, 140]}>
         {(product) =>
           product.variants.length === 0 ? (
             <EmptyState {...missing} />
@@ -141,15 +123,3 @@ export function ProductScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  discs: {
-    position: 'absolute',
-    zIndex: 1,
-    top: SPACE.between,
-    left: SPACE.md,
-    right: SPACE.md,
-    pointerEvents: 'box-none',
-  },
-  count: { top: -2, right: -4 },
-});
