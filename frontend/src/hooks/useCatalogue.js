@@ -1,7 +1,9 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { savedProducts } from '../services/savedLists';
 import { server } from '../services/server';
+import { readProduct } from '../services/withdrawn';
 import { useFulfilment } from './useCart';
-import { paged } from './paged';
+import { paged, useOrSaved } from './paged';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 /** Coming back to a long list reads every loaded page again, which is dear on a poor connection. */
@@ -21,15 +23,15 @@ export const childrenOf = (categories, parentId) =>
 export function useProducts(filters) {
   const centreId = useFulfilment().centreId ?? undefined;
   const params = { ...filters, centreId };
-  return useRefetchOnFocus(
+  const query = useRefetchOnFocus(
     useInfiniteQuery({
       ...paged('products', params, server.getProducts),
       // The old rows stay while new ones load, unless their badges are for somewhere else.
-      placeholderData: (rows, query) => (query?.queryKey[1].centreId === centreId ? rows : undefined),
+      placeholderData: (rows, last) => (last?.queryKey[1].centreId === centreId ? rows : undefined),
     }),
     LIST_FRESH_MS,
   );
+  return useOrSaved(query, params, savedProducts);
 }
 
-export const useProduct = (id) =>
-  useQuery({ queryKey: ['product', id], queryFn: () => server.getProduct(id) });
+export const useProduct = (id) => useQuery({ queryKey: ['product', id], queryFn: () => readProduct(id) });

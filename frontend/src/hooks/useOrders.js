@@ -1,15 +1,18 @@
 import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { isAwaitingPayment } from '#rules/orderStatus';
+import { savedOrders } from '../services/savedLists';
 import { server } from '../services/server';
-import { paged } from './paged';
+import { paged, useOrSaved } from './paged';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 const AWAITING_PAYMENT_POLL_MS = 2000;
 
-export const useOrders = (filters) =>
-  useRefetchOnFocus(
+export function useOrders(filters) {
+  const query = useRefetchOnFocus(
     useInfiniteQuery({ ...paged('orders', filters, server.getOrders), placeholderData: keepPreviousData }),
   );
+  return useOrSaved(query, filters, savedOrders);
+}
 
 /** One order. A payment's result is learnt by reading the order, so an unpaid one is read every few seconds. */
 export function useOrder(id) {

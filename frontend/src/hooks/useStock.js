@@ -2,6 +2,7 @@ import { skipToken, useQueries, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { readCentres, readStock } from '../services/stock';
+import { useReadAt } from './useReadAt';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 /** The directory of trade centres: `{ items, asOf }`. Every stock read renews it too. */
@@ -33,5 +34,7 @@ export function useLevels(variantIds) {
     [variantIds],
   );
   // The library's `combine` would compare every variant's figures again for each one that a reply holds.
-  return useShallow(dataOf)(useQueries({ queries }));
+  const levels = useShallow(dataOf)(useQueries({ queries }));
+  useReadAt(levels.map((read) => read?.readAt));
+  return levels;
 }

@@ -3,13 +3,17 @@ import { createStore } from 'zustand';
 
 const SLOW_AFTER_MS = 3000;
 
-/** `slow` means a request is overdue: saved information is labelled, but nothing is disabled yet. */
-export const connection = createStore(() => ({ online: true, slow: false }));
+/**
+ * `slow` means a request is overdue: saved information is labelled, but nothing is disabled yet.
+ * `ourFault` means that we are not online because the server answers with errors; the phone's signal is fine.
+ */
+export const connection = createStore(() => ({ online: true, slow: false, ourFault: false }));
 
 let started = 0;
 let newestAnswered = 0;
 
-export const markOffline = () => connection.setState({ online: false, slow: false });
+export const markOffline = ({ ourFault = false } = {}) =>
+  connection.setState({ online: false, slow: false, ourFault });
 
 /** Runs a request and records what its outcome says about the connection. */
 export async function watchRequest(send) {
@@ -18,7 +22,7 @@ export async function watchRequest(send) {
   const isNews = () => number > newestAnswered;
   const answered = () => {
     newestAnswered = Math.max(newestAnswered, number);
-    connection.setState({ online: true, slow: false });
+    connection.setState(connection.getInitialState());
   };
   const overdue = setTimeout(() => isNews() && connection.setState({ slow: true }), SLOW_AFTER_MS);
   try {
@@ -27,7 +31,8 @@ export async function watchRequest(send) {
     return reply;
   } catch (error) {
     if (error.refused) answered();
-    else if (error.status >= 500 || isNews()) markOffline();
+    else if (error.status >= 500) markOffline({ ourFault: true });
+    else if (isNews()) markOffline();
     throw error;
   } finally {
     clearTimeout(overdue);

@@ -41,10 +41,6 @@ export function ProductList({ categoryId, q, onOpen, onClear }) {
     [navigation, onOpen],
   );
   const renderItem = useCallback(({ item }) => <ProductRow product={item} onOpen={open} />, [open]);
-  const reset = () => {
-    setFilters(NO_FILTERS);
-    setSort('relevance');
-  };
 
   const header = (
     <Column>
@@ -67,20 +63,15 @@ export function ProductList({ categoryId, q, onOpen, onClear }) {
   const empty = (
     <EmptyState
       icon="search-outline"
-      title="No products match"
+      title={query.isPartial ? 'No saved products match' : 'No products match'}
       message="Try other words, or fewer filters."
       action="Clear filters"
       onPress={() => (applied ? setFilters(NO_FILTERS) : onClear())}
     />
   );
-  // With no signal, a new sort or filter has no saved rows; the way back to the saved ones must stay in reach.
-  const otherwise = (applied > 0 || sort !== 'relevance') && {
-    label: 'Clear sort and filters',
-    onPress: reset,
-  };
   return (
     <>
-      <Loaded query={query} otherwise={otherwise} heights={[44, 104, 104, 104, 104]}>
+      <Loaded query={query} heights={[44, 104, 104, 104, 104]}>
         {() => <PagedList query={query} header={header} empty={empty} renderItem={renderItem} />}
       </Loaded>
       <SheetSlot sheet={sheet}>

@@ -1,26 +1,39 @@
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { formatAge } from '#rules/nzTime';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { useColours } from '../../context/theme';
+import { useNow } from '../../hooks/useNow';
+import { useOldestRead } from '../../hooks/useReadAt';
 import { connection } from '../../services/connection';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-export function OfflineBanner() {
-  const state = useStore(connection, ({ online, slow }) =>
-    online ? slow && 'Slow connection' : 'You’re offline',
-  );
+function troubleText({ online, slow, ourFault }) {
+  if (online) return slow ? 'Slow connection.' : null;
+  return ourFault ? 'There’s a problem at our end.' : 'You’re offline.';
+}
+
+function Banner({ trouble }) {
   const backgroundColor = useColours().tones.caution.fill;
-  if (!state) return null;
+  const readAt = useOldestRead();
+  const now = useNow();
   return (
     <Row role="status" aria-live="polite" accessible style={[styles.banner, { backgroundColor }]}>
       <Icon name="cloud-offline-outline" tone="caution" size={18} />
       <Text kind="label" tone="caution" frame grow>
-        {state}. Showing saved information.
+        {trouble}
+        {readAt && ` Showing saved information from ${formatAge(now - readAt)}.`}
       </Text>
     </Row>
   );
+}
+
+/** What is wrong with the connection, and the age of whatever `useReadAt` says is on this screen or sheet. */
+export function OfflineBanner() {
+  const trouble = useStore(connection, troubleText);
+  return trouble && <Banner trouble={trouble} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,13 @@
 import { FlatList } from 'react-native';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
 import { pageStyles } from './Scroller';
 
-/** The rows of an infinite query. More load on nearing the end; the button is for when that fails. */
+/**
+ * The rows of an infinite query. More load on nearing the end; the button is for when that fails.
+ * One that `isPartial` has only what the phone saved, and says so first.
+ */
 export function PagedList({ query, renderItem, header, empty }) {
   const refreshControl = usePullToRefresh(query.refetch);
   // A row can move to the next page between two reads.
@@ -23,7 +27,18 @@ export function PagedList({ query, renderItem, header, empty }) {
       refreshControl={refreshControl}
       onEndReached={() => query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage()}
       contentContainerStyle={pageStyles.content}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        query.isPartial ? (
+          <>
+            {header}
+            <Text kind="note" tone="caution">
+              Only what is saved on this phone. There may be more.
+            </Text>
+          </>
+        ) : (
+          header
+        )
+      }
       ListEmptyComponent={empty}
       ListFooterComponent={
         query.hasNextPage && (

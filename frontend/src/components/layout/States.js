@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Animated, Platform, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles, useReducedMotion } from '../../context/theme';
+import { useReadAt } from '../../hooks/useReadAt';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/Icon';
 import { Column } from '../ui/Stack';
@@ -51,7 +52,9 @@ export function Skeleton({ heights = [96, 96, 96, 96] }) {
  * `missing` is the EmptyState for a 404, which outranks saved data. `otherwise` is a second way out of a failure.
  */
 export function Loaded({ query, heights, missing, otherwise, children }) {
-  if (missing && query.error?.status === 404) return <EmptyState {...missing} />;
+  const isMissing = missing && query.error?.status === 404;
+  useReadAt(isMissing || query.data === undefined ? [] : [query.dataUpdatedAt]);
+  if (isMissing) return <EmptyState {...missing} />;
   if (query.data !== undefined) return children(query.data);
   if (!query.isError) return <Skeleton heights={heights} />;
   return (

@@ -30,10 +30,10 @@ function Orders({ navigation }) {
     setTyped('');
   }
   const empty =
-    status || q ? (
+    status || q || query.isPartial ? (
       <EmptyState
         icon="search-outline"
-        title="No orders match"
+        title={query.isPartial ? 'No saved orders match' : 'No orders match'}
         message="Try another status, number or reference."
         action="Clear filters"
         onPress={clear}
