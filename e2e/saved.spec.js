@@ -130,7 +130,7 @@ test('a 5xx is our fault, not the buyer’s signal', async ({ app, page }) => {
   await expect(banner(app)).toHaveCount(0);
 });
 
-test('a product seen as no longer sold stays so offline, and leaves the saved list', async ({
+test('a product seen as no longer sold stays so offline, in the list and the cart too', async ({
   app,
   shop,
   page,
@@ -139,6 +139,7 @@ test('a product seen as no longer sold stays so offline, and leaves the saved li
   const list = page.url();
   await app.tap(/^Rope,/);
   await app.saved('ROPE-1');
+  await app.tap('Add to cart');
   await withdraw(shop, 'ROPE-1');
   await page.reload();
   await app.see('No longer sold');
@@ -150,6 +151,8 @@ test('a product seen as no longer sold stays so offline, and leaves the saved li
   await app.see('No longer sold');
   await page.goto(list);
   await expectRows(app, axe('Out of stock'), mask('In stock'));
+  await app.open('/cart');
+  await app.see('No longer sold');
 });
 
 test('what the cart found to be no longer sold cannot be added again offline', async ({

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { readProduct } from '../services/products';
 import { savedProducts } from '../services/savedLists';
 import { server } from '../services/server';
-import { readProduct } from '../services/withdrawn';
 import { useFulfilment } from './useCart';
 import { paged, useOrSaved } from './paged';
 import { useRefetchOnFocus } from './useRefetchOnFocus';

@@ -1,6 +1,5 @@
 // Once the phone has heard that something is no longer sold, no saved read may offer it again.
 import { queryClient } from './queryClient';
-import { server } from './server';
 
 /** Changes saved reads without making them look any newer. `change` returns undefined to leave one alone. */
 function correct(queryKey, change) {
@@ -10,7 +9,7 @@ function correct(queryKey, change) {
   }
 }
 
-const dropRows = (isGone) =>
+export const dropRows = (isGone) =>
   correct(['products'], (list) => {
     const gone = list.pages.flatMap(({ items }) => items).filter(isGone).length;
     const without = (page) => ({
@@ -20,18 +19,6 @@ const dropRows = (isGone) =>
     });
     return gone > 0 ? { ...list, pages: list.pages.map(without) } : undefined;
   });
-
-/** A product that has left the range reads as one with no variants, which is saved in place of the old copy. */
-export async function readProduct(id) {
-  const product = await server.getProduct(id).catch((error) => {
-    if (error.status !== 404) throw error;
-    return { id, variants: [] };
-  });
-  const isSold = (row) =>
-    product.variants.some((variant) => !row.matchedVariantId || row.matchedVariantId === variant.id);
-  dropRows((row) => row.id === id && !isSold(row));
-  return product;
-}
 
 /** Takes the inactive ones among these variants off saved products and searches. */
 export function forgetWithdrawn(variants) {
