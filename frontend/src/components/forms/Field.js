@@ -28,7 +28,8 @@ const KINDS = {
   },
   postcode: { autoComplete: 'postal-code', inputMode: 'numeric' },
   phone: { autoComplete: 'tel', inputMode: 'tel' },
-  email: { ...exact, autoComplete: 'email', inputMode: 'email' },
+  // A browser's email box rewrites māori.nz as xn--mori-qsa.nz.
+  email: { ...exact, autoComplete: 'email', inputMode: Platform.OS === 'web' ? 'text' : 'email' },
   password: { ...exact, autoComplete: 'current-password', secret: true },
   newPassword: { ...exact, autoComplete: 'new-password', secret: true },
   code: { autoComplete: 'one-time-code', inputMode: 'numeric' },

@@ -1,4 +1,6 @@
+import { useStore } from 'zustand';
 import { useOnline } from '../../hooks/useOnline';
+import { connection } from '../../services/connection';
 import { PinnedBar } from '../layout/Screen';
 import { Scroller } from '../layout/Scroller';
 import { Button } from '../ui/Button';
@@ -8,9 +10,12 @@ import { Unanswered } from './Unanswered';
 
 /** Why a button that needs the server is off. */
 export function OfflineReason({ action }) {
+  const ourFault = useStore(connection, (state) => state.ourFault);
   return (
     <Text kind="label" tone="caution" centred frame>
-      You need a connection to {action}.
+      {ourFault
+        ? `You can ${action} once the problem at our end is fixed.`
+        : `You need a connection to ${action}.`}
     </Text>
   );
 }

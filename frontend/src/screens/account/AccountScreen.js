@@ -10,19 +10,8 @@ import { Button } from '../../components/ui/Button';
 import { Card, RowsCard, Section } from '../../components/ui/Card';
 import { MenuRow } from '../../components/ui/MenuRow';
 import { Text } from '../../components/ui/Text';
-import { useConfirm } from '../../context/confirm';
 import { useMe, useSignedIn } from '../../hooks/useAccount';
-import { useUnansweredOrder } from '../../hooks/useCheckout';
-import { signOut } from '../../services/session';
-
-function useSignOut() {
-  const confirm = useConfirm();
-  const unanswered = useUnansweredOrder()
-    ? ' We haven’t heard back about your last order, so check My Orders before ordering it again.'
-    : '';
-  const message = `Your details, orders and cart are removed from this phone.${unanswered}`;
-  return async () => (await confirm({ title: 'Sign out?', message, action: 'Yes, sign out' })) && signOut();
-}
+import { useSignOut } from '../../hooks/useSignOut';
 
 const centresRow = (go) => (
   <MenuRow
