@@ -6,11 +6,7 @@ import { Refusal } from '../errors.js';
 export const addressOf = (request) => normalizeIP(request.ip ?? '');
 
 /** Adds `app.limit(name, { max, minutes })`, which declares a limit for the functions below. */
-export const addLimits = (app, store) =>
-  app.decorate('limit', (name, size) => {
-    const limit = { store, rule: { name, ...size } };
-    return Object.assign((key) => limitAttempts([[limit, key]], () => {}), limit);
-  });
+export const addLimits = (app, store) => app.decorate('limit', (name, size) => ({ store, name, ...size }));
 
 /**
  * Runs `work` under limits of `[limit, key, person]` that count only its failures, so honest use never adds
@@ -20,10 +16,7 @@ export async function limitFailures(limits, work, succeeded = () => true) {
   const [[{ store }]] = limits;
   if (!store.settings.rateLimits) return work();
 
-  const takeBack = await countAttempt(
-    store,
-    limits.map(([{ rule }, ...rest]) => [rule, ...rest]),
-  );
+  const takeBack = await countAttempt(store, limits);
   try {
     const result = await work();
     if (succeeded(result)) await takeBack();
