@@ -36,6 +36,10 @@ export class ShopModel {
     return sum(owed.map((order) => order.totalCents));
   }
 
+  /** For how much of the last 24 hours an order that ended unpaid held stock. */
+  heldUnpaid = ({ placedAt, unpaidUntil = 0 }) =>
+    Math.max(0, unpaidUntil - Math.max(placedAt, this.now - DAY));
+
   /** Creates the order and returns no reasons, or returns every reason that it could be refused for. */
   place({ buyer, account, place, lines }) {
     const subtotal = sum(lines.map(({ qty, unitCents }) => qty * unitCents));
@@ -54,7 +58,7 @@ export class ShopModel {
       ),
       credit_exceeded: !byCard && this.owing(account) + totalCents > this.limits[account],
       payment_pending: byCard && own.some(isUnpaid),
-      too_many_expired: byCard && own.filter((order) => order.expiredAt > this.now - DAY).length >= 3,
+      too_many_expired: byCard && sum(own.map(this.heldUnpaid)) >= 90 * MINUTE,
     }).flatMap(([code, applies]) => (applies ? code : []));
 
     if (refusals.length === 0) {
@@ -67,6 +71,7 @@ export class ShopModel {
         totalCents,
         status: 'placed',
         paymentStatus,
+        placedAt: this.now,
         payBy: this.now + 30 * MINUTE,
         refunded: false,
       });
@@ -92,7 +97,10 @@ export class ShopModel {
   move(order, status) {
     if (status === 'cancelled') {
       if (!['placed', 'processing'].includes(order.status)) return false;
-      if (isUnpaid(order)) order.paymentStatus = 'failed';
+      if (isUnpaid(order)) {
+        order.paymentStatus = 'failed';
+        order.unpaidUntil = Math.min(this.now, order.payBy);
+      }
       order.refunded = order.paymentStatus === 'paid';
     } else if (status !== this.stepAfter(order) || isUnpaid(order) || order.askedToCancel) return false;
 
