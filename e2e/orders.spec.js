@@ -50,6 +50,8 @@ test('cancellation can be requested while an order is placed', async ({ app }) =
   await app.open('/orders');
   await app.tap(/Job 2240/);
   await app.tap('Request cancellation');
+  await expect(app.sheet()).toContainText('comes off your trading account');
+  await expect(app.sheet()).not.toContainText('card');
   await app.tap('Send the request');
   await app.see('Cancellation requested');
 });

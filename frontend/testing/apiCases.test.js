@@ -1,11 +1,10 @@
 // Each case runs against the real server and against the stand-in. Both must pass it, and every reply
 // must be the same from both, wording included, so that the two cannot drift apart.
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { CREDIT_REFUSAL } from '#rules/credit';
 import { PAYMENT_WINDOW_MS } from '#rules/orderStatus';
 import * as client from '../src/services/api';
 import { http } from '../src/services/http';
+import { setUpRealServer } from './realStaff';
 import * as standInApi from './standIn';
 import {
   CATEGORY,
@@ -20,30 +19,9 @@ import {
 } from './standIn/fixtures';
 
 // A fortnight with no public holiday in it.
-const NOW = Date.parse('2027-03-10T10:00:00+13:00');
+const NOW = Date.parse('2027-08-04T10:00:00+12:00');
 
-let child;
-beforeAll(() => {
-  child = fork(require.resolve('./realServer.mjs'));
-});
-afterAll(async () => {
-  child.disconnect();
-  await once(child, 'exit');
-});
-
-const realStaff = new Proxy(
-  {},
-  {
-    get:
-      (_, action) =>
-      async (...args) => {
-        child.send({ action, args });
-        const [{ result, failure }] = await once(child, 'message');
-        if (failure) throw new Error(failure);
-        return result;
-      },
-  },
-);
+const realStaff = setUpRealServer();
 
 const withoutSecrets = (key, value) => (key === 'token' || key === 'url' ? typeof value : value);
 
@@ -158,8 +136,8 @@ describe('browsing', () => {
     expect(warehouse).toEqual({ [large]: 120 });
     expect(items.find(({ code }) => code === 'HBY').stock).toEqual({ [large]: 40 });
     expect(items[0].openPeriods[0]).toEqual({
-      opensAt: '2027-03-09T18:30:00.000Z',
-      closesAt: '2027-03-10T04:00:00.000Z',
+      opensAt: '2027-08-03T19:30:00.000Z',
+      closesAt: '2027-08-04T05:00:00.000Z',
     });
     expect(Object.keys((await api.getCentres({ productId: PRODUCT['Hi-Vis Vest'] })).warehouse)).toHaveLength(
       3,
@@ -264,6 +242,7 @@ describe('accounts', () => {
     await fieldError(api.addAddress({ ...YARD, postcode: '60A' }, 'key-0'), 'postcode');
     const yard = await api.addAddress(YARD, 'key-1');
     expect(await api.addAddress(YARD, 'key-1')).toEqual(yard);
+    await refused(api.addAddress({ ...YARD, label: 'Shed' }, 'key-1'), 422, { code: 'key_reused' });
     const shed = await api.addAddress({ ...YARD, label: 'Shed' }, 'key-2');
     expect(await defaults()).toEqual(['Yard']);
     await api.updateAddress(shed.id, { isDefault: true });
@@ -282,7 +261,7 @@ describe('accounts', () => {
     await api.placeOrder(byCard([lineOf('GLOVE-S', 3)]), 'key-1');
     await fieldError(api.deleteMe({ password: 'wrong' }), 'password');
     await api.deleteMe({ password: PASSWORD });
-    await refused(api.getMe(), 401);
+    await refused(api.getMe(), 401, { body: { accountDeleted: true } });
     expect((await api.getVariants([VARIANT['GLOVE-S']])).items[0].warehouseQty).toBe(3);
     await api.register({ ...NEWCOMER, email: 'card@example.com' });
   });
@@ -422,5 +401,41 @@ describe('ordering', () => {
     await fieldError(api.sendEnquiry({ ...enquiry, message: 'Hello' }, 'key-1'), 'message');
     const sent = await api.sendEnquiry(enquiry, 'key-1');
     expect(await api.sendEnquiry(enquiry, 'key-1')).toEqual(sent);
+  });
+});
+
+describe('two phones and lost replies', () => {
+  const cartOf = (qty, revision, writerId) => ({
+    lines: [{ variantId: VARIANT['GLOVE-L'], qty }],
+    deliveryType: 'courier',
+    revision,
+    writerId,
+  });
+
+  onBoth(
+    'a repeated save, a stale order, and an order that goes back to the cart',
+    async ({ api, signIn }) => {
+      await signIn('verified');
+      await api.putCart(cartOf(2, 0, 'first'));
+      await api.putCart(cartOf(5, 1, 'second'));
+      expect(await api.putCart(cartOf(2, 0, 'first'))).toMatchObject({ revision: 1 });
+      const request = byCard([lineOf('GLOVE-L', 2)]);
+      await refused(api.placeOrder({ ...request, cartRevision: 1 }, 'stale-key'), 409, { code: 'stale' });
+      const { order } = await api.placeOrder({ ...request, cartRevision: 2 }, 'fresh-key');
+      expect(order.contact.company).toBe('Example Builders');
+      expect(await api.getCart()).toMatchObject({ lines: [{ qty: 3 }] });
+      await api.returnToCart(order.id);
+      expect((await api.returnToCart(order.id)).cart).toMatchObject({ lines: [{ qty: 5 }] });
+      await refused(api.returnToCart('1'), 409, { code: 'wrong_status' });
+    },
+  );
+
+  onBoth('withdrawing a key', async ({ api, signIn }) => {
+    await signIn('verified');
+    const request = pickup([lineOf('GLOVE-L', 1)]);
+    expect(await api.withdrawOrder('never-arrived')).toEqual({ order: null });
+    await refused(api.placeOrder(request, 'never-arrived'), 422, { code: 'key_reused' });
+    const { order } = await api.placeOrder(request, 'did-arrive');
+    expect(await api.withdrawOrder('did-arrive')).toEqual({ order });
   });
 });

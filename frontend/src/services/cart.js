@@ -14,6 +14,7 @@ import { pick } from '../utils/objects';
 import { unansweredAttempt } from './attempts';
 import { deviceStore } from './deviceStorage';
 import { server } from './server';
+import { forgetWithdrawn } from './withdrawn';
 
 const DETAIL_FIELDS = ['productId', 'name', 'sku', 'options', 'priceCents', 'imageUrl', 'active'];
 const WITHDRAWN = { name: 'An item we no longer sell', options: {}, priceCents: 0 };
@@ -108,5 +109,6 @@ export async function readVariants(ids) {
     (id) => items.find((item) => item.id === id) ?? { ...WITHDRAWN, ...details[id], id, active: false },
   );
   setCart(currentCart(), variants);
+  forgetWithdrawn(variants);
   return variants;
 }

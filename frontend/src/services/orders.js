@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 import { fulfilmentOf, lineChanges, sameFulfilment, withOrderBack } from '#rules/cart';
-import { ApiError } from './ApiError';
+import { ApiError, Unconfirmed } from './ApiError';
 import { forgetAttempt, sendOnce, unansweredAttempt } from './attempts';
 import { cartStore, currentCart, takeOrdered } from './cart';
 import { absorb, mirrorCart, withCartSent } from './cartMirror';
@@ -94,21 +94,33 @@ const actOn = (order, request) =>
     throw error;
   });
 
+/** Cancelling is safe to repeat, so asking again is how we learn what became of a try with no reply. */
+async function cancelBy(request, order, triesLeft = 1) {
+  try {
+    return await actOn(order, request(order.id));
+  } catch (error) {
+    if (error.refused) throw error;
+    if (triesLeft === 0) throw new Unconfirmed(error);
+    return cancelBy(request, order, triesLeft - 1);
+  }
+}
+
 export const retryPayment = async (order) =>
   openCardSheet(order, await actOn(order, server.openPaymentSession(order.id)));
 
 export const requestCancellation = async (order) =>
-  showOrder(await actOn(order, server.requestCancellation(order.id)));
+  showOrder(await cancelBy(server.requestCancellation, order));
 
 /** Cancels an unpaid order and puts its lines back whole; the cart flags any that have since run short. */
 export async function cancelIntoCart(order) {
   // Reached through My Orders, it may be the very order that this phone never heard back about.
   const waiting = unansweredAttempt(ATTEMPT);
-  if (waiting && sameGoods(waiting.body, order)) await withdrawOrder();
+  const made = waiting && sameGoods(waiting.body, order) && (await withdrawOrder());
+  if (made?.id === order.id && made.status === 'cancelled') return;
   // First, so that the details are there even if the reply is lost.
   draftCheckoutFrom(order);
   await withCartSent(async () => {
-    const returned = await actOn(order, server.returnToCart(order.id));
+    const returned = await cancelBy(server.returnToCart, order);
     if (!unansweredAttempt(ATTEMPT)) takeBack(returned);
     showOrder(returned.order);
   });
