@@ -48,7 +48,7 @@ test('a buyer whose centre has closed for good is told, keeps the cart and order
   await app.goToCheckout({ centre: 'Hornby' });
 
   await openHornby(staff);
-  await staff.page.getByLabel('Trading').selectOption('no');
+  await staff.page.getByLabel('Active').selectOption('no');
   await staff.press('Save');
   await staff.see('Saved.');
 

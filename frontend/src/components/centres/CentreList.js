@@ -16,7 +16,6 @@ import { Column } from '../ui/Stack';
 import { CentreFilters } from './CentreFilters';
 import { CentreListStatus } from './CentreListStatus';
 import { CentreRow } from './CentreRow';
-import { wantedText } from './describeCentre';
 import { Recommendation } from './Recommendation';
 
 const FIRST_ROWS = 6;
@@ -60,7 +59,8 @@ export function CentreList({ needs = NO_NEEDS, forCart, settled = true, intro, o
         <View onTouchStart={steady.hold} onPointerDown={steady.hold}>
           <Recommendation
             centres={candidates}
-            wanted={forCart ? 'everything' : wantedText(needs)}
+            needs={needs}
+            forCart={forCart}
             filtered={candidates.length < centres.length}
             here={steady.here}
             now={now}

@@ -7,7 +7,7 @@ import { useColours } from '../../context/theme';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { describeOffer } from './describeCentre';
+import { describeOffer, wantedText } from './describeCentre';
 
 function Panel({ tone, children }) {
   const backgroundColor = useColours().tones[tone].fill;
@@ -28,11 +28,11 @@ function whyNone(centres, wanted, filtered) {
   return ['caution', `${filtered ? 'None of these centres' : 'No centre'} has ${wanted}.`];
 }
 
-/** Where to collect what is `wanted` ("everything", "12"), among the `centres` that the filters leave. */
-export function Recommendation({ centres, wanted, filtered, here, now, asOf, onPick }) {
+/** Where to collect the `needs`, among the `centres` that the filters leave. */
+export function Recommendation({ centres, needs, forCart, filtered, here, now, asOf, onPick }) {
   const offers = recommendCentres(centres, now);
   if (offers.length === 0) {
-    const [tone, message] = whyNone(centres, wanted, filtered);
+    const [tone, message] = whyNone(centres, forCart ? 'everything' : 'enough', filtered);
     return (
       <Panel tone={tone}>
         <Text kind="label" tone={tone}>
@@ -41,6 +41,7 @@ export function Recommendation({ centres, wanted, filtered, here, now, asOf, onP
       </Panel>
     );
   }
+  const wanted = forCart ? 'everything' : wantedText(needs);
   const tone = offers.some(({ main }) => main) ? 'good' : 'plain';
   return (
     <Panel tone={tone}>
