@@ -3,6 +3,7 @@ import { releaseOrdersOf } from '../orders/privacy.js';
 import { rememberDeletedSessions } from './deletedSessions.js';
 import { hashPassword, passwordMatches } from './passwords.js';
 import { readProfile } from './profile.js';
+import { logProfileChanges } from './profileChanges.js';
 import { dropResetCode } from './resetCodes.js';
 import { endSessionsOf } from './sessions.js';
 import { emailKey, lockUser, readUser, refuseTakenEmail, updateUser } from './users.js';
@@ -17,8 +18,9 @@ async function confirmPassword(store, userId, password, field) {
   if (!(await passwordMatches(passwordHash, password))) throw wrong();
   return (work) =>
     store.transact(async (tx) => {
-      if ((await lockUser(tx, userId)).passwordHash !== passwordHash) throw wrong();
-      return work(tx);
+      const user = await lockUser(tx, userId);
+      if (user.passwordHash !== passwordHash) throw wrong();
+      return work(tx, user);
     });
 }
 
@@ -35,8 +37,9 @@ export async function changePassword(store, session, { currentPassword, newPassw
 
 export async function changeEmail(store, userId, { email, password }) {
   const asOwner = await confirmPassword(store, userId, password, 'password');
-  return asOwner(async (tx) => {
+  return asOwner(async (tx, user) => {
     await updateUser(tx, userId, { email, emailKey: emailKey(email) }).catch(refuseTakenEmail);
+    await logProfileChanges(tx, user, { email });
     return readProfile(tx, userId);
   });
 }
@@ -46,7 +49,7 @@ export async function deleteAccount(store, userId, { password }) {
   await asOwner(async (tx) => {
     await releaseOrdersOf(tx, userId);
     await rememberDeletedSessions(tx, userId);
-    // Sessions, addresses, the cart, enquiries and any reset code go with the row.
+    // Sessions, addresses, the cart, enquiries, profile changes and any reset code go with the row.
     await tx.db.deleteFrom('users').where('id', '=', userId).execute();
   });
 }

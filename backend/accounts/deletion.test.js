@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { likelyMatches } from '../orders/search.js';
 import { settleOrder } from '../orders/settlement.js';
 import { addBuyer, ADDRESS, PASSWORD, submitCard } from '../testing/buyers.js';
 import { assertInvalid, openShop, rowsOf, TO_DELIVERED } from '../testing/shop.js';
@@ -92,4 +93,26 @@ test('a paid order on its way loses its details on delivery', async (t) => {
   assert.ok((await tracesIn(store)).includes(STREET.line1));
   await move(order, 'delivered');
   assert.deepEqual(await tracesIn(store), []);
+});
+
+test('the log of profile changes goes with the account', async (t) => {
+  const { store, leaver, leave } = await withLeaver(t);
+  await leaver.put('/me', { name: 'Second Name', phone: '0211111111', company: 'Second Firm' });
+  await leaver.put('/me/email', { email: 'second@example.com', password: PASSWORD });
+  assert.deepEqual(await tracesIn(store), Object.values(PERSON));
+  await leave();
+  assert.deepEqual(await tracesIn(store), []);
+  assert.deepEqual(await rowsOf(store, 'profileChanges'), []);
+});
+
+test("the order search's index forgets a deleted buyer", async (t) => {
+  const { store, place, move, leave } = await withLeaver(t);
+  const { order } = await place();
+  await move(order, 'cancelled');
+  const words = ['Departing', 'Vanishing', PERSON.phone, NOTES.reference, order.number];
+  const count = async (word) =>
+    (await likelyMatches(store, store.db.selectFrom('orders').select('id'), [word]).execute()).length;
+  assert.deepEqual(await Promise.all(words.map(count)), [1, 1, 1, 1, 1]);
+  await leave();
+  assert.deepEqual(await Promise.all(words.map(count)), [0, 0, 0, 0, 1]);
 });

@@ -2,6 +2,7 @@ import { availableCredit } from '#rules/credit';
 import { stale } from '../core/errors.js';
 import { showTime } from '../core/time.js';
 import { listAddresses } from './addresses.js';
+import { logProfileChanges } from './profileChanges.js';
 import { changesTo, isEmpty, isStale } from './revisions.js';
 import { owingOn, readTradingAccount, tradingChanges } from './trading.js';
 import { lockUser, readUser, updateUser } from './users.js';
@@ -37,6 +38,7 @@ export function updateProfile(store, userId, { name, phone, company, tradingAcco
     if (!isEmpty(changes)) {
       if (isStale(user, revision)) throw stale('profile', await readProfile(tx, userId));
       await updateUser(tx, userId, { ...changes, revision: user.revision + 1 });
+      await logProfileChanges(tx, user, changes);
     }
     return readProfile(tx, userId);
   });

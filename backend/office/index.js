@@ -17,6 +17,7 @@ import centres from './pages/centres.js';
 import customers from './pages/customers.js';
 import enquiries from './pages/enquiries.js';
 import files from './pages/files.js';
+import orderQueue from './pages/orderQueue.js';
 import orders from './pages/orders.js';
 import products from './pages/products.js';
 import signIn from './pages/signIn.js';
@@ -26,6 +27,7 @@ import { helpers, render } from './render.js';
 
 const PAGES = [
   signIn,
+  orderQueue,
   orders,
   products,
   categories,

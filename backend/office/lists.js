@@ -1,11 +1,13 @@
 // Searching and paging, the same on every list and on both database engines.
 import { sql } from 'kysely';
 import { LIMITS } from '#rules/limits';
+import { normalisePhone } from '#rules/phone';
 import { fold } from '#rules/text';
 
 const PAGE_SIZE = 50;
 const MOST_WORDS = 8;
 const MACRONS = 'āēīōūĀĒĪŌŪ';
+const SPACING = ' -()';
 
 /** A value from the address's query, as plain text. */
 export function asked(request, name) {
@@ -27,33 +29,48 @@ export function chosen(request, name, choices, fallback) {
 
 const likeAnywhere = (text, word) => sql`lower(${text}) like lower(${`%${word}%`}) escape '!'`;
 
-/** A condition: each word of `search` is in one of `columns`, whatever its case or macrons. */
-export function matching(search, columns) {
-  const text = sql.join(
+const joined = (columns, between) =>
+  sql.join(
     columns.map((column) => sql`coalesce(${sql.ref(column)}, '')`),
-    sql` || ' ' || `,
+    sql` || ${sql.lit(between)} || `,
   );
-  const plain = [...MACRONS].reduce(
-    (inner, vowel) => sql`replace(${inner}, ${sql.lit(vowel)}, ${sql.lit(fold(vowel))})`,
+
+const replacing = (text, characters, replacementOf) =>
+  [...characters].reduce(
+    (inner, character) => sql`replace(${inner}, ${sql.lit(character)}, ${sql.lit(replacementOf(character))})`,
     text,
   );
-  const words = search
+
+/** The words that a search looks for. A phone number with our country code is stored with a 0. */
+export const wordsOf = (search) =>
+  ((/^(\+|00)64/.test(search) && normalisePhone(search)) || search)
     .normalize('NFC')
     .replace(new RegExp(`[${MACRONS}]`, 'g'), fold)
-    .replace(/[!%_]/g, '!$&')
     .split(/\s+/, MOST_WORDS);
-  // Taking off macrons is slow, so a first test, with any letter for each vowel, rules out most rows.
-  const tests = words.flatMap((word) => [
-    likeAnywhere(text, word.replace(/[aeiou]/gi, '_')),
-    likeAnywhere(plain, word),
-  ]);
+
+/**
+ * A condition: each word of `search` is in one of `columns`, whatever its case or macrons, or in one of
+ * `numbers`, which hold phone and account numbers, however either side spaces them.
+ */
+export function matching(search, columns, numbers = []) {
+  const text = joined([...columns, ...numbers], ' ');
+  const plain = replacing(text, MACRONS, fold);
+  const tests = wordsOf(search).map((typed) => {
+    const word = typed.replace(/[!%_]/g, '!$&');
+    // Taking off macrons is slow, so a first test, with any letter for each vowel, rules out most rows.
+    const inText = sql`(${likeAnywhere(text, word.replace(/[aeiou]/gi, '_'))} and ${likeAnywhere(plain, word)})`;
+    if (numbers.length === 0 || !/\d/.test(word)) return inText;
+    const closedUp = [...word].filter((character) => !SPACING.includes(character)).join('');
+    const stored = replacing(joined(numbers, '|'), SPACING, () => '');
+    return sql`(${inText} or ${likeAnywhere(stored, closedUp)})`;
+  });
   return sql`(${sql.join(tests, sql` and `)})`;
 }
 
 /** A query narrowed by the address's `q`, if it has one. */
-export function searched(query, request, columns) {
+export function searched(query, request, columns, numbers) {
   const search = asked(request, 'q');
-  return search ? query.where(matching(search, columns)) : query;
+  return search ? query.where(matching(search, columns, numbers)) : query;
 }
 
 /** One page of a query or an array, with links that keep the list's filters. */

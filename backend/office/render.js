@@ -39,14 +39,23 @@ const SECTIONS = [
   { label: 'Activity', paths: ['activity'] },
 ];
 
+/** Leaves `text` for the page after a redirect, which takes it, so that a reload repeats nothing. */
+export function sayOnce(reply, cookie, text) {
+  reply.setCookie(cookie, text, { maxAge: 60 });
+}
+
+export function takeSaid(reply, cookie) {
+  const text = reply.request.cookies?.[cookie];
+  if (text) reply.clearCookie(cookie);
+  return text;
+}
+
 export function render(reply, template, data) {
   const { request, server } = reply;
   const path = request.url.split('?')[0];
-  const done = request.cookies?.[DONE_COOKIE];
-  if (done) reply.clearCookie(DONE_COOKIE);
   return reply.view(template, {
     path,
-    done,
+    done: takeSaid(reply, DONE_COOKIE),
     staff: request.staff,
     storeName: server.store.settings.storeName,
     csrf: request.cookies && reply.generateCsrf(),
@@ -61,6 +70,6 @@ export function render(reply, template, data) {
 
 /** Goes to a page after a change, which says `message` once. */
 export function finish(reply, path, message) {
-  if (message) reply.setCookie(DONE_COOKIE, message, { maxAge: 60 });
+  if (message) sayOnce(reply, DONE_COOKIE, message);
   return reply.redirect(`/office${path}`, 303);
 }

@@ -1,15 +1,23 @@
 // Whether a buyer may pay the way that they asked to.
+import { sumBy } from 'es-toolkit';
 import { CREDIT_REFUSAL, withinCredit } from '#rules/credit';
 import { lockTradingAccount, owingOn } from '../accounts/trading.js';
 import { refused } from '../core/errors.js';
-import { DAY } from '../core/time.js';
+import { DAY, MINUTE } from '../core/time.js';
 
-const MOST_EXPIRED_A_DAY = 3;
+const MOST_UNPAID_HOLD_MS = 90 * MINUTE;
 
 const phoneUs = ({ settings }) => (settings.storePhone ? `phone us on ${settings.storePhone}` : 'phone us');
 
+function requireUnblocked(store, user) {
+  if (user.blockedAt !== null) {
+    throw refused('blocked', `We cannot take your orders in the app. Please ${phoneUs(store)}.`);
+  }
+}
+
 /** Gives the buyer's trading account, locked. */
 export async function requireAccountTerms(tx, user) {
+  requireUnblocked(tx, user);
   if (user.tradingStatus !== 'verified') {
     throw refused('account_not_verified', 'Your trading account has not been verified yet.');
   }
@@ -28,32 +36,43 @@ export function requireProcessor(store) {
   }
 }
 
-/** An unpaid card order holds stock, so a buyer gets one at a time and cannot keep letting them lapse. */
-export async function requireCardTerms(tx, user) {
-  requireProcessor(tx);
-  const unpaid = await tx.db
+/** The buyer's card order that is awaiting payment. There is at most one. */
+export const unpaidOrderOf = (store, userId) =>
+  store.db
     .selectFrom('orders')
-    .select(['id', 'number', 'paymentExpiresAt'])
-    .where('userId', '=', user.id)
-    .where((eb) =>
-      eb.or([eb('paymentExpiresAt', 'is not', null), eb('expiredAt', '>', tx.clock.now() - DAY)]),
-    )
-    .execute();
+    .select(['id', 'number'])
+    .where('userId', '=', userId)
+    .where('status', '=', 'placed')
+    .where('paymentStatus', '=', 'pending')
+    .executeTakeFirst();
 
-  const waiting = unpaid.find((order) => order.paymentExpiresAt !== null);
+/** For how much of the last 24 hours the buyer's card orders that ended unpaid held stock. */
+async function unpaidHoldMs(store, userId) {
+  const since = store.clock.now() - DAY;
+  const orders = await store.db
+    .selectFrom('orders')
+    .select(['createdAt', 'statusAt'])
+    .where('userId', '=', userId)
+    .where('status', '=', 'cancelled')
+    .where('paymentStatus', '=', 'failed')
+    .where('statusAt', '>', since)
+    .execute();
+  return sumBy(orders, ({ createdAt, statusAt }) => statusAt - Math.max(createdAt, since));
+}
+
+/** An unpaid card order holds stock, so a buyer gets one at a time and cannot keep leaving them unpaid. */
+export async function requireCardTerms(tx, user) {
+  requireUnblocked(tx, user);
+  requireProcessor(tx);
+  const waiting = await unpaidOrderOf(tx, user.id);
   if (waiting) {
-    throw refused(
-      'payment_pending',
-      `Order ${waiting.number} is waiting for payment. Pay or cancel it first.`,
-      {
-        orderId: String(waiting.id),
-      },
-    );
+    const message = `Order ${waiting.number} is waiting for payment. Pay or cancel it first.`;
+    throw refused('payment_pending', message, { orderId: String(waiting.id) });
   }
-  if (unpaid.length >= MOST_EXPIRED_A_DAY) {
+  if ((await unpaidHoldMs(tx, user.id)) >= MOST_UNPAID_HOLD_MS) {
     throw refused(
       'too_many_expired',
-      `Three of your orders went unpaid today. Please ${phoneUs(tx)} to order.`,
+      `Several of your recent orders went unpaid. Please ${phoneUs(tx)} to order.`,
     );
   }
 }

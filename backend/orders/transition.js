@@ -10,6 +10,7 @@ import { conflict } from '../core/errors.js';
 import { markRefundDue } from '../payments/charges.js';
 import { endHold } from '../stock/holds.js';
 import { anonymiseFinished } from './anonymise.js';
+import { oweCredit } from './credits.js';
 import { insertEvent, linesOf, updateOrder } from './rows.js';
 import { applySettledThrough } from './settlement.js';
 
@@ -36,6 +37,7 @@ export async function transition(tx, order, status, { by, at = tx.clock.now() })
     if (cancelled) await addToBalance(tx, order.accountKey, -order.totalCents);
     if (left) await applySettledThrough(tx, order.accountKey, order.id);
   }
+  if (cancelled && order.settledAt !== null) await oweCredit(tx, order.id, order.totalCents);
   if (cancelled && order.paymentStatus === 'paid') await markRefundDue(tx, order.id);
   if (cancelled || left) await endHold(tx, order.locationId, await linesOf(tx, [order.id]), { left });
   if (order.userId === null) await anonymiseFinished(tx, [order.id]);

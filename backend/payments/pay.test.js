@@ -131,6 +131,32 @@ test('a buyer has one pending order at a time, and must phone after three expire
   await place(1, BY_CARD);
 });
 
+test('cancelled and expired orders may hold stock unpaid for 90 minutes in any 24 hours', async (t) => {
+  const { clock, buyer, item, order: first, place } = await openCardSheet(t);
+  const start = clock.now();
+  const another = async () => (await place(1, BY_CARD)).order;
+  const assertMustPhone = async () =>
+    assertRefused(await buyer.order(orderRequest([[item, 1]], BY_CARD)), 422, 'too_many_expired');
+  async function cancelAfter(order, minutes) {
+    clock.advance(minutes * MINUTE);
+    assert.equal((await buyer.post(`/orders/${order.id}/cancel-request`)).status, 200);
+  }
+
+  await cancelAfter(first, 29);
+  for (const minutes of [29, 29, 0, 1, 1]) await cancelAfter(await another(), minutes);
+  const last = await another();
+  assert.equal(last.paymentSecondsLeft, 30 * 60);
+  clock.advance(30 * MINUTE);
+  await assertMustPhone();
+  await place(1);
+
+  // Of the 119 minutes, the first 29 have now dropped out of the 24 hours.
+  clock.advance(start + DAY + 29 * MINUTE - clock.now());
+  await assertMustPhone();
+  clock.advance(1);
+  await another();
+});
+
 test('a pending order cancels at once, and a replayed checkout gets a working sheet', async (t) => {
   const { buyer, item, order, pay, state, available, ledger } = await openCardSheet(t);
   await buyer.post(`/orders/${order.id}/cancel-request`);

@@ -112,3 +112,6 @@ export const buttons = ({ html }) =>
   [...html.matchAll(/<button[^>]*>([^<]*)/g)]
     .map(([, label]) => decode(label))
     .filter((label) => label !== 'Sign out');
+
+/** The order numbers on a page. */
+export const listed = ({ text }) => text.match(/W\d{7}/g) ?? [];

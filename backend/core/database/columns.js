@@ -17,6 +17,7 @@ export const index = (db, table, ...columns) =>
 export function columnKit(engine) {
   const sqlite = engine === 'sqlite';
   return {
+    engine,
     bytes: sqlite ? 'blob' : 'bytea',
     /** Starts a table whose `id` counts up and is never used twice. */
     tableWithId: (db, name) =>

@@ -1,28 +1,49 @@
+import { blockBuyer, unblockBuyer } from '../../accounts/blocking.js';
+import { recentProfileChanges } from '../../accounts/profileChanges.js';
 import { issueResetCode } from '../../accounts/resetCodes.js';
 import { rejectTradingAccount, verifyTradingAccount } from '../../accounts/trading.js';
-import { logged, recentChanges, recordChange } from '../changeLog.js';
-import { formHandler, rowOf } from '../forms.js';
+import { lockUser } from '../../accounts/users.js';
+import { notFound } from '../../core/errors.js';
+import { logged, recentChanges } from '../changeLog.js';
+import { formHandler, idOf, requireAsShown, rowOf } from '../forms.js';
 import { asked, chosen, countOf, paged, searched } from '../lists.js';
-import { finish, render } from '../render.js';
-import { withFlags } from './orders.js';
+import { finish, render, sayOnce, takeSaid } from '../render.js';
+import { withFlags } from './orderFlags.js';
 import { readAccount } from './tradingAccounts.js';
 
-const FILTERS = { pending: 'To verify', verified: 'Verified', rejected: 'Rejected', all: 'All' };
+const CODE_COOKIE = 'office_code';
+
+const FILTERS = {
+  pending: 'To verify',
+  verified: 'Verified',
+  rejected: 'Rejected',
+  blocked: 'Blocked',
+  all: 'All',
+};
+
+function narrowed(users, filter) {
+  if (filter === 'blocked') return users.where('blockedAt', 'is not', null);
+  return filter === 'all' ? users : users.where('tradingStatus', '=', filter);
+}
+
+/** A decision is about this person and number, and follows the last one that anybody made. */
+async function stateOf(store, user) {
+  const [lastChange] = await recentChanges(store, `user:${user.id}`);
+  const { tradingStatus, accountKey, name, phone, email, company } = user;
+  return { tradingStatus, accountKey, name, phone, email, company, lastChange: lastChange?.id };
+}
 
 export default function customers(app, store) {
   app.get('/customers', async (request, reply) => {
     const users = store.db.selectFrom('users');
     const count = await countOf(users.where('tradingStatus', '=', 'pending'));
     const current = chosen(request, 'status', FILTERS, count > 0 && !asked(request, 'q') ? 'pending' : 'all');
-    const query = users
-      .select(['id', 'name', 'email', 'phone', 'company', 'tradingAccountNo', 'tradingStatus', 'createdAt'])
-      .$if(current !== 'all', (all) => all.where('tradingStatus', '=', current))
+    const query = narrowed(users, current)
+      .select(['id', 'name', 'email', 'phone', 'company', 'createdAt'])
+      .select(['tradingAccountNo', 'tradingStatus', 'blockedAt'])
       .orderBy('id', 'desc');
-    const list = await paged(
-      request,
-      searched(query, request, ['name', 'email', 'phone', 'company', 'tradingAccountNo']),
-      ['status'],
-    );
+    const found = searched(query, request, ['name', 'email', 'company'], ['phone', 'tradingAccountNo']);
+    const list = await paged(request, found, ['status']);
     const tabs = Object.entries(FILTERS).map(([status, label]) => ({
       label,
       href: list.link({ status, q: '' }),
@@ -32,7 +53,7 @@ export default function customers(app, store) {
     return render(reply, 'customers/list', { title: 'Customers', list, tabs });
   });
 
-  async function show(request, reply, resetCode) {
+  async function show(request, reply) {
     const { passwordHash: _, ...user } = await rowOf(store, request, 'users', 'customer');
     const orders = await store.db
       .selectFrom('orders')
@@ -45,34 +66,53 @@ export default function customers(app, store) {
       title: user.name,
       user,
       account: user.accountKey && (await readAccount(store, user.tradingAccountNo)),
-      orders: orders.map(withFlags(store)),
+      orders: await withFlags(store, orders),
       changes: await recentChanges(store, `user:${user.id}`),
-      resetCode,
+      profileChanges: await recentProfileChanges(store, user.id),
+      was: await stateOf(store, user),
+      resetCode: takeSaid(reply, CODE_COOKIE + user.id),
     });
   }
-  app.get('/customers/:id', (request, reply) => show(request, reply));
+  app.get('/customers/:id', show);
 
-  // The form carries the number that staff saw, so a buyer who changes it meanwhile is not verified.
-  const decision = (path, service, verb) =>
+  /** `work(tx, user, request)` makes the change, and says what it did. `afterwards` follows the transaction. */
+  const action = (path, work, afterwards) =>
     app.post(
       `/customers/:id/${path}`,
       formHandler(show, async (request, reply) => {
-        const { id, tradingAccountNo } = await rowOf(store, request, 'users', 'customer');
+        const id = idOf(request, 'customer');
         const { summary } = await logged(store, request, async (tx) => {
-          await service(tx, id, request.body.number ?? '');
-          return { subject: `user:${id}`, summary: `${verb} for trading account ${tradingAccountNo}` };
+          const user = await lockUser(tx, id, () => notFound('customer'));
+          requireAsShown(request.body, await stateOf(tx, user));
+          return { subject: `user:${id}`, summary: await work(tx, user, request) };
         });
+        await afterwards?.(id, reply);
         return finish(reply, `/customers/${id}`, `${summary}.`);
       }),
     );
+
+  const decision = (path, service, verb) =>
+    action(path, async (tx, { id, tradingAccountNo }, { body }) => {
+      await service(tx, id, body.number ?? '');
+      return `${verb} for trading account ${tradingAccountNo}`;
+    });
   decision('verify', verifyTradingAccount, 'Verified');
   decision('reject', rejectTradingAccount, 'Rejected');
 
-  // The code is in this reply only: it is stored hashed, and a redirect would need it in a cookie.
-  app.post('/customers/:id/reset-code', async (request, reply) => {
-    const { id } = await rowOf(store, request, 'users', 'customer');
-    const code = await issueResetCode(store, id);
-    await recordChange(store, request.staff.email, `user:${id}`, 'Issued a password code');
-    return show(request, reply, code);
+  action('block', async (tx, { id }, { staff }) => {
+    await blockBuyer(tx, id, staff.email);
+    return 'Blocked from ordering';
   });
+
+  action('unblock', async (tx, { id }) => {
+    await unblockBuyer(tx, id);
+    return 'Allowed to order again';
+  });
+
+  // Hashing a code is too slow for a transaction. Only the hash is stored, so the code goes as a message does.
+  action(
+    'reset-code',
+    () => 'Issued a password code',
+    async (id, reply) => sayOnce(reply, CODE_COOKIE + id, await issueResetCode(store, id)),
+  );
 }

@@ -5,6 +5,7 @@ import { asked, chosen, paged, searched } from '../lists.js';
 import { finish, render } from '../render.js';
 
 const FILTERS = { open: 'Open', closed: 'Closed', all: 'All' };
+const SEARCHED = ['name', 'company', 'email', 'orderNumber', 'message'];
 const TOPICS = { order: 'An order', product: 'A product', account: 'Their account', other: 'Something else' };
 
 export default function enquiries(app, store) {
@@ -19,9 +20,8 @@ export default function enquiries(app, store) {
     const query = withSender
       .$if(current !== 'all', (all) => all.where('status', '=', current))
       .orderBy('enquiries.id', current === 'open' ? 'asc' : 'desc');
-    const list = await paged(request, searched(query, request, ['name', 'email', 'orderNumber', 'message']), [
-      'status',
-    ]);
+    const found = searched(query, request, SEARCHED, ['phone', 'accountKey']);
+    const list = await paged(request, found, ['status']);
     const tabs = Object.entries(FILTERS).map(([status, label]) => ({
       label,
       href: list.link({ status, q: '' }),

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { saveCentres } from '../../centres/editing.js';
 import { DAY, MINUTE } from '../../core/time.js';
 import { submitCard } from '../../testing/buyers.js';
 import { csv, load, onHand } from '../../testing/files.js';
-import { buttons, signedInStaff, startOffice } from '../../testing/office.js';
-
-const listed = ({ text }) => text.match(/W\d{7}/g) ?? [];
+import { buttons, listed, signedInStaff, startOffice } from '../../testing/office.js';
 
 async function pickupShop(t) {
   const shop = await startOffice(t);
@@ -110,4 +109,92 @@ test('a pickup is flagged once it has been ready for over 14 days', async (t) =>
     (await office.get('/orders?status=overdue')).text,
     new RegExp(`${order.number}.*Waiting 14 days`),
   );
+});
+
+test('a button does nothing once the order is not as its page showed', async (t) => {
+  const { office, pickup, buyer, url } = await pickupShop(t);
+  async function assertOutOfDate(page, label) {
+    const before = (await buyer.get(page.path)).body;
+    const { status, text } = await office.press(page, label);
+    assert.equal(status, 409);
+    assert.match(text, /changed after you opened the page/);
+    assert.deepEqual((await buyer.get(page.path)).body, before);
+  }
+
+  const order = await pickup();
+  await buyer.post(`${order.path}/cancel-request`);
+  const asked = await office.get(order.path);
+  const declined = await office.press(asked, 'Decline the request');
+  await assertOutOfDate(asked, 'Accept: cancel');
+  const started = await office.press(declined, 'Start processing');
+  await assertOutOfDate(declined, 'Yes, cancel');
+  await office.press(started, 'Yes, it is settled');
+  await assertOutOfDate(started, 'Yes, cancel');
+
+  const byCard = await pickup({ paymentMethod: 'card' });
+  const unpaid = await office.get(byCard.path);
+  await submitCard(url, byCard.session);
+  await assertOutOfDate(unpaid, 'Yes, cancel');
+});
+
+test('cancelling a settled order lists a credit to raise until it is marked done', async (t) => {
+  const { office, pickup, move, buyer } = await pickupShop(t);
+  const [settled, unsettled] = [await pickup(), await pickup()];
+  assert.match((await office.post(`${settled.path}/settle`)).text, /is owed a credit of \$68.97/);
+  await move(unsettled, 'cancelled');
+  const page = await move(settled, 'cancelled');
+  assert.match(page.text, /Credit it \$68.97/);
+  assert.equal((await buyer.get('/me')).body.availableCreditCents, 100_000);
+  assert.match((await office.get('/orders')).text, /Credits to raise 1/);
+  assert.deepEqual(listed(await office.get('/orders?status=credits')), [settled.number]);
+
+  const done = await office.press(page, 'Mark the credit done');
+  assert.match(done.text, /Credit of \$68.97 raised [^·]+· staff@example.com/);
+  assert.equal((await office.press(page, 'Mark the credit done')).status, 409);
+  assert.doesNotMatch((await office.get('/orders?status=all')).text, /to raise/);
+});
+
+test('a count flags the orders that it leaves short, sparing those packed or placed first', async (t) => {
+  const { office, pickup, order: courier, move, store } = await pickupShop(t);
+  const [first, second, packed] = [await pickup(), await pickup(), await pickup()];
+  await courier();
+  for (const status of ['processing', 'ready_for_pickup']) await move(packed, status);
+  async function shortAt(count) {
+    await load(store, 'stock', csv('sku,HBY', `GLV-M,${count}`));
+    return listed(await office.get('/orders?status=short'));
+  }
+
+  assert.deepEqual(await shortAt(8), [second.number]);
+  assert.match((await office.get(second.path)).text, /too little on hand.*Short by 1 /);
+  assert.doesNotMatch((await office.get(first.path)).text, /Short/);
+  assert.deepEqual(await shortAt(3), [first.number, second.number]);
+  assert.deepEqual(await shortAt(0), [first.number, second.number, packed.number]);
+  assert.deepEqual(await shortAt(9), []);
+  assert.doesNotMatch((await office.get('/orders')).text, /Short/);
+});
+
+test('an open account order is flagged while its buyer is not verified for that account', async (t) => {
+  const { office, pickup, move, buyer } = await pickupShop(t);
+  const [open, closed] = [await pickup(), await pickup()];
+  await pickup({ paymentMethod: 'card' });
+  await move(closed, 'cancelled');
+  async function flaggedAfter(decision, number) {
+    await office.post(`/customers/${buyer.id}/${decision}`, { number });
+    return listed(await office.get('/orders?status=unverified'));
+  }
+
+  assert.deepEqual(await flaggedAfter('reject', 'TA-100'), [open.number]);
+  assert.match((await office.get(open.path)).text, /no longer verified for account TA-100/);
+  assert.deepEqual(await flaggedAfter('verify', 'TA-100'), []);
+  await buyer.put('/me', { tradingAccountNo: 'TA-200' });
+  assert.deepEqual(await flaggedAfter('verify', 'TA-200'), [open.number]);
+});
+
+test('a pickup is flagged once its centre is hidden', async (t) => {
+  const { office, pickup, order: courier, store, centres } = await pickupShop(t);
+  const order = await pickup();
+  await courier();
+  await saveCentres(store, [{ id: centres.HBY.id, fields: { active: false } }]);
+  assert.deepEqual(listed(await office.get('/orders?status=centre_closed')), [order.number]);
+  assert.match((await office.get(order.path)).text, /Hornby has closed/);
 });

@@ -7,7 +7,7 @@ import { describeEdit } from '../editSummary.js';
 import { Form, formHandler, isEmpty, NO_CHANGES } from '../forms.js';
 import { asked, paged, searched } from '../lists.js';
 import { finish, render } from '../render.js';
-import { withFlags } from './orders.js';
+import { withFlags } from './orderFlags.js';
 
 const { trading_account_no, name, phone, ...figures } = columns;
 const blanks = { name: null, phone: null, credit_limit: 0, other_balance: 0, settled_through: null };
@@ -26,7 +26,7 @@ export async function readAccount(store, number) {
 export default function tradingAccounts(app, store) {
   app.get('/accounts', async (request, reply) => {
     const query = store.db.selectFrom('tradingAccounts').selectAll().orderBy('accountKey');
-    const list = await paged(request, searched(query, request, ['number', 'accountKey', 'name', 'phone']));
+    const list = await paged(request, searched(query, request, ['number', 'name'], ['accountKey', 'phone']));
     return render(reply, 'accounts/list', {
       title: 'Trading accounts',
       list,
@@ -51,7 +51,7 @@ export default function tradingAccounts(app, store) {
       number,
       account,
       list,
-      orders: list.rows.map(withFlags(store)),
+      orders: await withFlags(store, list.rows),
       users: await store.db
         .selectFrom('users')
         .select(['id', 'name', 'tradingStatus'])
