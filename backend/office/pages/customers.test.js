@@ -43,6 +43,11 @@ test("an account's limit and other balance are set, and it is not created twice"
     (await office.post('/accounts/edit', { trading_account_no: 'TA 100' })).text,
     /already exists/,
   );
+  await office.post('/accounts/edit', { trading_account_no: '00417' });
+  assert.match(
+    (await office.post('/accounts/edit', { trading_account_no: '417' })).text,
+    /00417.*Excel|Excel.*00417/,
+  );
   await office.post('/accounts/edit', { trading_account_no: 'A/1?', credit_limit: '5' });
   assert.match((await office.get('/accounts?q=a/1')).text, /A\/1\? \$5.00 \$0.00 \$5.00/);
 });

@@ -1,7 +1,7 @@
 import { accountKey, availableCredit } from '#rules/credit';
 import { owingOn, readTradingAccount } from '../../accounts/trading.js';
 import { saveTradingAccount } from '../../accounts/tradingEditing.js';
-import { columns, settledThroughFault } from '../../imports/kinds/accounts.js';
+import { columns, newNumberFault, settledThroughFault } from '../../imports/kinds/accounts.js';
 import { logged, recentChanges } from '../changeLog.js';
 import { describeEdit } from '../editSummary.js';
 import { Form, formHandler, isEmpty, NO_CHANGES } from '../forms.js';
@@ -70,8 +70,8 @@ export default function tradingAccounts(app, store) {
       const account = await readAccount(store, asked(request, 'number'));
       const form = new Form(request.body);
       const { number } = account ?? form.read({ trading_account_no }, { isNew: true });
-      if (!account && number && (await readAccount(store, number)))
-        form.errors.trading_account_no = 'This account already exists.';
+      const taken = !account && number && (await newNumberFault(store, number));
+      if (taken) form.errors.trading_account_no = taken;
       const fields = form.read({ name, phone, ...figures }, { blanks, isNew: !account, stored: account });
       const fault = settledThroughFault(store, fields.settledThrough);
       if (fault) form.errors.settled_through = fault;
