@@ -42,9 +42,20 @@ export async function spellingsBeside(store, productId = 0) {
   return spellingsOf(rows.map(({ brand, optionNames }) => ({ brand, optionNames: JSON.parse(optionNames) })));
 }
 
-/** A function that spells one product's options as its `variants` do, or else as the catalogue does. */
-export function optionSpeller(variants, { optionNames }) {
+/**
+ * A function that spells one product's options: names as its `variants` do, or else as the catalogue does,
+ * and values as the variants do that are `keeping` their options.
+ */
+export function optionSpeller(variants, { optionNames }, keeping = variants) {
   const names = new Spellings(variants.flatMap(({ options }) => Object.keys(options)));
-  return (options) =>
-    Object.fromEntries(Object.entries(options).map(([name, value]) => [names.of(name, optionNames), value]));
+  const values = new Map();
+  function spell([given, value]) {
+    const name = names.of(given, optionNames);
+    if (!values.has(name)) {
+      const kept = keeping.filter(({ options }) => Object.hasOwn(options, name));
+      values.set(name, new Spellings(kept.map(({ options }) => options[name])));
+    }
+    return [name, values.get(name).of(value)];
+  }
+  return (options) => Object.fromEntries(Object.entries(options).map(spell));
 }

@@ -28,19 +28,25 @@ function optionsOf({ values, rows }, was, siblingNames, report) {
   return options;
 }
 
-/** Settles each listed variant's options, then checks them with those that the file leaves alone. */
+/** Gives each of a product's listed variants the `options` that it is to have. */
+function settleOptions(record, was, { stored, report }) {
+  const changing = record.variants.filter((variant) => {
+    const before = stored.variants.get(variant.key);
+    const options = (variant.values.options = optionsOf(variant, before, was?.optionNames ?? [], report));
+    return options && JSON.stringify(options) !== JSON.stringify(before?.options);
+  });
+  const skus = new Set(changing.map(({ key }) => key));
+  const offered = was?.variants.filter(({ active }) => active) ?? [];
+  const keeping = offered.filter(({ sku }) => !skus.has(sku));
+  const spell = optionSpeller(offered, stored.spellings, keeping);
+  for (const { values } of changing) values.options = spell(values.options);
+}
+
+/** Checks a product's variants as they will stand: those in the file, and those that it leaves alone. */
 function checkOptions(record, was, { file, stored, report }) {
-  const own = was?.variants ?? [];
-  const spell = optionSpeller(
-    own.filter(({ active }) => active),
-    stored.spellings,
-  );
-  const listed = record.variants.map((variant) => {
-    const { key: sku, row, values } = variant;
+  const untouched = was?.variants.filter(({ sku }) => !file.variants.has(sku)) ?? [];
+  const listed = record.variants.map(({ key: sku, row, values }) => {
     const before = stored.variants.get(sku);
-    const options = optionsOf(variant, before, was?.optionNames ?? [], report);
-    const isAsStored = JSON.stringify(options) === JSON.stringify(before?.options);
-    values.options = options && !isAsStored ? spell(options) : options;
     return {
       sku,
       row,
@@ -48,7 +54,6 @@ function checkOptions(record, was, { file, stored, report }) {
       active: values.active ?? before?.active ?? true,
     };
   });
-  const untouched = own.filter(({ sku }) => !file.variants.has(sku));
   const describe = ({ sku, row }) => `${quoted(sku)} (${row ? `row ${row}` : 'already in the store'})`;
   for (const { variant, message } of optionClashes([...untouched, ...listed], describe)) {
     report.problem(variant.row ?? record.row, 'options', message);
@@ -115,8 +120,10 @@ export function planEdits(file, stored, report) {
   const context = { file, stored, report };
   const edits = new Map();
   for (const [code, record] of file.products) {
-    checkOptions(record, owners.get(code), context);
-    const edit = planProduct(record, owners.get(code), context);
+    const was = owners.get(code);
+    settleOptions(record, was, context);
+    checkOptions(record, was, context);
+    const edit = planProduct(record, was, context);
     if (edit) edits.set(code, edit);
   }
   return edits;

@@ -1,7 +1,7 @@
 // Reads a catalogue file's rows into records, with codes and names spelt as the store has them.
 import { CategoryTree } from '../../catalogue/categoryEditing.js';
 import { productPages } from '../../catalogue/editing.js';
-import { spellingsOf } from '../../catalogue/spellings.js';
+import { Spellings, spellingsOf } from '../../catalogue/spellings.js';
 import { quoted } from '../cells.js';
 import { gather, hasNeeded, refuseLostZeros } from '../records.js';
 import { SkuMatcher } from '../skus.js';
@@ -39,6 +39,7 @@ function spellCategory(tree, names, row, report) {
 export async function readRows(table, stored, report) {
   const [skus, codes] = [new SkuMatcher(stored.variants), new SkuMatcher(stored.products)];
   const [products, variants] = [new Map(), new Map()];
+  const newCodes = new Spellings([]);
   const withoutCode = [];
   const addToProduct = ({ productCode }, row, values) =>
     gather(table, products, productCode, row).add(row, values, PRODUCT_NAMES);
@@ -46,7 +47,7 @@ export async function readRows(table, stored, report) {
     table.read(row, 'sku', (cell) => skus.refuseIfUnclear(cell), table.cell(row, 'sku'));
     const values = table.values(row);
     if (!values) return;
-    values.product_code &&= codes.find(values.product_code) ?? values.product_code;
+    values.product_code &&= codes.find(values.product_code) ?? newCodes.of(values.product_code);
     const variant = gather(table, variants, skus.find(values.sku) ?? values.sku, row.number);
     variant.add(row.number, values, VARIANT_NAMES);
 

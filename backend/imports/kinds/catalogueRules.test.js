@@ -88,14 +88,14 @@ test('a price titled as including GST is refused, unless the file also has the p
   assert.equal((await column('price'))['GLV-M'], '20.00');
 });
 
-test('codes, brands and option names match in any case, and keep their spelling', async (t) => {
+test('codes, brands and options match in any case, and keep their spelling', async (t) => {
   const { loads, column } = await sampleCatalogue(t);
   const report = await loads(
     HEADER,
     'glv-m,glv,,TOTARA,,21,SIZE: M',
     'GLV-S,Glv,,,,21,size: S',
     'V-S,V,Vest,KAURI,safety,5,size: S | Fit: Slim',
-    'V-M,V,,kauri,,5,Size: M | FIT: Slim',
+    'V-M,v,,kauri,,5,Size: M | FIT: slim',
     'A,A,Axe,Acme,Safety,5,',
     'B,B,Bar,ACME,Safety,5,',
   );
