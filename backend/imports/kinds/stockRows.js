@@ -11,6 +11,8 @@ import { QuantityReader } from './stockQuantities.js';
 const BIN_TITLE =
   /^(storage|stock|warehouse|serial)?(bin|batch|lot){1,2}(serial)?(s|no|nbr|num|number|code|id|ref|name|loc|location)?$/;
 
+const TOTAL = /\b(sub)?totals?\b/i;
+
 const isBin = ({ key }) => BIN_TITLE.test(key);
 
 class RowReader {
@@ -23,7 +25,7 @@ class RowReader {
     Object.assign(this, { table, grid, offsets, report: table.report });
     this.skus = new SkuMatcher(grid.firstSlots);
     this.quantities = new QuantityReader(table);
-    this.hasBins = table.others.some(isBin);
+    this.bins = table.others.filter(isBin);
     this.readPlaces = table.has('location') ? this.#rowPerLocation() : this.#columnPerLocation();
   }
 
@@ -31,7 +33,11 @@ class RowReader {
     const { table, grid } = this;
     const cell = table.cell(row, 'sku');
     const firstSlot = grid.firstSlots.get(cell) ?? this.#matchOrSkip(row, cell);
-    if (firstSlot !== undefined && this.readPlaces(row, firstSlot)) this.matched += 1;
+    if (firstSlot === undefined) return;
+    // Added to its own bins, a subtotal would double the stock.
+    if (this.bins.some(({ index }) => TOTAL.test(row.cells[index])))
+      this.report.skip(row.number, TOTAL, () => 'This row is a total of other bins.');
+    else if (this.readPlaces(row, firstSlot)) this.matched += 1;
   }
 
   #matchOrSkip(row, cell) {
@@ -151,7 +157,7 @@ class RowReader {
     if (grid.row[slot] === 0) {
       grid.row[slot] = row.number;
       grid.qty[slot] = qty;
-    } else if (this.hasBins) {
+    } else if (this.bins.length > 0) {
       // The sum has the same limit as any one quantity.
       grid.qty[slot] = this.table.read(row, title, wholeNumber, grid.qty[slot] + qty);
     } else {

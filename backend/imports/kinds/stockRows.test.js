@@ -32,7 +32,10 @@ test('rows are added up where the file has a bin, batch or lot column', async (t
     const { gloves, notes } = await imported(file);
     assert.deepEqual([gloves, notes.items], [12 + at, []], title);
   }
-  assert.equal((await imported(csv('sku,bin,Hornby', 'GLV-M,A1,2', 'GLV-M,A2,3'))).gloves, 5);
+  assert.equal(
+    (await imported(csv('sku,bin,Hornby', 'GLV-M,A1,2', 'GLV-M,A2,3', 'GLV-M,Subtotal,5'))).gloves,
+    5,
+  );
 
   const bins = (...figures) =>
     csv('sku,location,bin,qty', ...figures.map((qty, at) => `GLV-M,HBY,${at},${qty}`));
