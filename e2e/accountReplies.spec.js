@@ -181,28 +181,27 @@ for (const [title, typed, book] of [
     await app.see('Address saved');
     expect(await labelsOf(await shop.as(SHOPKEEPER))).toEqual(['Shop 5012', ...book]);
   });
-}
 
-test('at Checkout too, a different address does not replace one whose reply was lost', async ({
-  app,
-  shop,
-  page,
-}) => {
-  await app.signIn(FOREMAN);
-  await app.addToCart('SAF-20010-L');
-  await app.goToCheckout();
-  await app.radio(/^Another address/).click();
-  await app.checkbox('Save to my addresses').click();
-  await app.fill(FARM);
-  await loseSignalAfter(page, 'POST', '/me/addresses');
-  await app.tap(/^Place order/);
-  await app.see(NOT_KNOWN);
-  await app.fill({ Label: 'Bach', 'Street address': '2 Sample Quay' });
-  await app.regainSignal();
-  await app.tap(/^Place order/);
-  await expect(app.heading('Order placed')).toBeVisible();
-  expect((await labelsOf(await shop.as(FOREMAN))).slice(-2)).toEqual(['Farm 0626', 'Bach 0626']);
-});
+  test(`at Checkout too, ${title}`, async ({ app, shop, page }) => {
+    await app.signIn(FOREMAN);
+    const otherPhone = await shop.as(FOREMAN);
+    const before = await labelsOf(otherPhone);
+    await app.addToCart('SAF-20010-L');
+    await app.goToCheckout();
+    await app.radio(/^Another address/).click();
+    await app.checkbox('Save to my addresses').click();
+    await app.fill(FARM);
+    await loseSignalAfter(page, 'POST', '/me/addresses');
+    await app.tap(/^Place order/);
+    await app.see('We don’t know yet');
+    await app.regainSignal();
+    await expect(app.text('We don’t know yet')).toHaveCount(0);
+    await app.fill(typed);
+    await app.tap(/^Place order/);
+    await expect(app.heading('Order placed')).toBeVisible();
+    expect(await labelsOf(otherPhone)).toEqual([...before, ...book]);
+  });
+}
 
 test('typing during a slow save is kept, and saves next', async ({ app, shop, page }) => {
   await openFromAccount(app, /^Edit Details/);

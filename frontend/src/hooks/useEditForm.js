@@ -41,12 +41,12 @@ export function useEditForm({ name, schema, record, toValues, save, done, sendsU
 
     function afterSave(reply) {
       if (reply === false) return;
-      toast(done);
       const typedSince = editedSince(sent);
+      if (typedSince.length > 0) setNews({ savedSoFar: done });
+      else toast(done);
       const stays = isOpen() && (typedSince.length > 0 || !navigation.isFocused());
       if (!stays) return finish();
       if (record) rebase(versionOf(reply), typedSince);
-      if (typedSince.length > 0) setNews({ typedSince });
     }
 
     async function saveOver(revision) {

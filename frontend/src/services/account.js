@@ -4,7 +4,7 @@ import { accountKey } from '#rules/credit';
 import { isSamePlace } from '../utils/address';
 import { changedKeys, sameData } from '../utils/objects';
 import { forgetAttempt, sendOnce, unansweredAttempt } from './attempts';
-import { onceSaved, sendAndConfirm } from './outcomes';
+import { isInDoubt, onceSaved, sendAndConfirm } from './outcomes';
 import { queryClient } from './queryClient';
 import { server } from './server';
 import { forgetDeletedAccount } from './session';
@@ -55,12 +55,21 @@ export const changeEmail = (formName, details) =>
     show: showMe,
   });
 
-export const changePassword = (formName, { currentPassword, newPassword }) =>
-  sendAndConfirm(formName, {
-    send: () => server.changePassword({ currentPassword, newPassword }),
-    // Changing the new password to itself works only if it is already in force.
-    learn: () => server.changePassword({ currentPassword: newPassword, newPassword }).then(() => true),
-  });
+export async function changePassword(formName, { currentPassword, newPassword }) {
+  const triedBefore = isInDoubt(formName);
+  try {
+    await sendAndConfirm(formName, {
+      send: () => server.changePassword({ currentPassword, newPassword }),
+      // Changing the new password to itself works only if it is already in force.
+      learn: () => server.changePassword({ currentPassword: newPassword, newPassword }).then(() => true),
+    });
+  } catch (error) {
+    // Passwords are never stored, so an earlier try with a different one cannot be asked about.
+    if (triedBefore && error.fields?.currentPassword)
+      error.fields.currentPassword += '. If you sent a different new one earlier, enter that here';
+    throw error;
+  }
+}
 
 export const register = (formName, details) =>
   sendAndConfirm(formName, {
@@ -117,10 +126,7 @@ export function addAddress(formName, fields) {
   return change(formName, {
     send: () => sendOnce(formName, fields, server.addAddress, correct),
     learn: inProfile((me) => me.addresses.find(isIt)),
-    show(address) {
-      forgetAttempt(formName);
-      showAddress(address);
-    },
+    show: showAddress,
   });
 }
 

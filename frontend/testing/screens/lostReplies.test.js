@@ -55,7 +55,18 @@ test('a wrong password whose refusal was lost is still refused', async () => {
   standIn.loseReply('changePassword');
   await tap('Save');
   await tap('Retry');
-  await see('That is not your current password');
+  await see(/That is not your current password/);
+});
+
+test('a second new password is told that the first may be in force', async () => {
+  await launchAs(FOREMAN, 'account/password');
+  await fill(PASSWORDS);
+  standIn.loseReply('changePassword');
+  standIn.failNext('changePassword', 429, {});
+  await tap('Save');
+  await fill({ 'New password': 'a second thought' });
+  await tap('Retry');
+  await see(/If you sent a different new one earlier/);
 });
 
 test('a session that ends while a deletion is in doubt is not taken for a deleted account', async () => {

@@ -34,8 +34,14 @@ function Conflict({ changes, labels }) {
 /** Why the fields hold something other than what is saved. */
 function TypingNotice({ form: { news, dirty, restored, inDoubt, busy }, labels }) {
   if (news?.conflict) return <Conflict changes={news.conflict} labels={labels} />;
-  if (news?.typedSince && dirty)
-    return <Notice message="That went through, but what you have typed since has not." announce />;
+  if (news?.savedSoFar && dirty)
+    return (
+      <Notice
+        title={news.savedSoFar}
+        message="That went through, but what you have typed since has not."
+        announce
+      />
+    );
   if (!restored) return null;
   const unsaved = inDoubt || busy ? '' : ' It has not been saved yet.';
   return <Notice tone="progress" message={`We kept what you typed earlier.${unsaved}`} />;
