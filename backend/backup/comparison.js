@@ -44,6 +44,7 @@ const REVIVALS = {
       and (latest.tradingStatus is not 'verified' or latest.accountKey is not earlier.accountKey)`,
     `earlier.email || ' for ' || earlier.tradingAccountNo`,
   ],
+  blockedBuyers: ['users', 'latest.blockedAt is not null and earlier.blockedAt is null'],
   deletedAccounts: ['users', 'latest.id is null'],
 };
 

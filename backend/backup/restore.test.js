@@ -3,6 +3,7 @@ import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
+import { blockBuyer } from '../accounts/blocking.js';
 import { issueResetCode } from '../accounts/resetCodes.js';
 import { rejectTradingAccount } from '../accounts/trading.js';
 import { sqliteFile } from '../core/database/index.js';
@@ -136,7 +137,7 @@ test('the sign-ins, verifications and deleted accounts that come back are named'
   const shop = await restorableShop(t);
   const { store } = shop;
   for (const name of ['stays', 'left', 'reset']) await addStaff(store, `${name}@example.com`);
-  const [deleted, changed] = await atOnce(2, () => addBuyer(shop));
+  const [deleted, changed, blocked] = await atOnce(3, () => addBuyer(shop));
   const rejected = await addBuyer(shop, { tradingAccountNo: 'TA-7', creditLimitCents: 100 });
   await shop.backUp();
 
@@ -145,6 +146,7 @@ test('the sign-ins, verifications and deleted accounts that come back are named'
   await deleted.delete('/me', { password: PASSWORD });
   await changed.put('/me/password', { currentPassword: PASSWORD, newPassword: 'a new password' });
   await rejectTradingAccount(store, rejected.id, 'TA-7');
+  await blockBuyer(store, blocked.id, 'stays@example.com');
 
   const { output } = await shop.restore();
   assert.deepEqual(output.split('dropped.\n')[1].trimEnd().split('\n'), [
@@ -156,6 +158,8 @@ test('the sign-ins, verifications and deleted accounts that come back are named'
     `  ${changed.email}`,
     'Verifications that had ended, and are back:',
     `  ${rejected.email} for TA-7`,
+    'Buyers who were blocked, and can order again:',
+    `  ${blocked.email}`,
     'Deleted accounts that are back:',
     `  ${deleted.email}`,
   ]);

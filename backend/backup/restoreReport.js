@@ -13,6 +13,7 @@ const REVIVED = {
   staffPasswords: 'Staff whose earlier password works again (use "staff reset"):',
   buyerSignIns: 'Buyers whose earlier email or password works again:',
   verifications: 'Verifications that had ended, and are back:',
+  blockedBuyers: 'Buyers who were blocked, and can order again:',
   deletedAccounts: 'Deleted accounts that are back:',
 };
 
