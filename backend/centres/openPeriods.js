@@ -5,8 +5,9 @@ import { holidaysAt } from './holidays.js';
 
 const dayOf = (now) => DateTime.fromMillis(now, { zone: NZ_ZONE }).startOf('day');
 
-const holidaysFrom = (centre, { year }) =>
-  new Map([...holidaysAt(centre, year), ...holidaysAt(centre, year + 1)]);
+/** A centre's holidays in the years of these days. */
+const holidaysAround = (centre, days) =>
+  new Map([...new Set(days.map(({ year }) => year))].flatMap((year) => [...holidaysAt(centre, year)]));
 
 /** A centre's hours for the day of the week that an ISO date falls on. */
 export const usualHours = (centre, date) =>
@@ -23,7 +24,7 @@ export function openPeriodsFrom(now) {
   const days = Array.from({ length: OPEN_PERIOD_DAYS }, (_, ahead) => today.plus({ days: ahead }));
 
   return (centre) => {
-    const holidays = holidaysFrom(centre, today);
+    const holidays = holidaysAround(centre, days);
     return days.flatMap((day) => {
       const hours = hoursOn(centre, day.toISODate(), holidays);
       if (hours === 'closed') return [];
@@ -39,8 +40,9 @@ export function openPeriodsFrom(now) {
 /** The holidays of the next twelve months at a centre, as `{ date, name, hours }`. */
 export function holidaysAhead(centre, now) {
   const today = dayOf(now);
-  const holidays = holidaysFrom(centre, today);
-  const [from, until] = [today, today.plus({ years: 1 })].map((day) => day.toISODate());
+  const ends = [today, today.plus({ years: 1 })];
+  const holidays = holidaysAround(centre, ends);
+  const [from, until] = ends.map((day) => day.toISODate());
   return [...holidays]
     .filter(([date]) => date >= from && date < until)
     .map(([date, name]) => ({ date, name, hours: hoursOn(centre, date, holidays) }));

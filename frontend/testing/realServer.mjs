@@ -5,6 +5,7 @@ import { issueResetCode } from '../../backend/accounts/resetCodes.js';
 import { register } from '../../backend/accounts/signIn.js';
 import { rejectTradingAccount, verifyTradingAccount } from '../../backend/accounts/trading.js';
 import { catalogueChanged } from '../../backend/catalogue/changes.js';
+import { saveCentres } from '../../backend/centres/editing.js';
 import { importBytes } from '../../backend/imports/importer.js';
 import { placeOrder } from '../../backend/orders/place.js';
 import { moveOrder } from '../../backend/orders/status.js';
@@ -89,6 +90,10 @@ const staff = {
       await tx.db.updateTable('variants').set(changes).where('id', '=', id).execute();
       await catalogueChanged(tx, [productId]);
     });
+  },
+
+  async closeCentreForGood(id) {
+    await saveCentres(server.store, [{ id: Number(id), fields: { active: false } }]);
   },
 
   async setCreditLimit(number, cents) {

@@ -18,6 +18,7 @@ export function setVariant(variantId, changes) {
 export function closeCentreForGood(id) {
   state.closedCentres.push({ id, name: byId(state.centres, id).name });
   state.centres = state.centres.filter((centre) => centre.id !== id);
+  for (const variant of state.variants) setStock(variant.id, id, 0);
 }
 
 export function setCreditLimit(number, cents) {
