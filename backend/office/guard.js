@@ -13,9 +13,10 @@ const COOKIE = { path: '/office', httpOnly: true, sameSite: 'strict', secure: 'a
 
 const needsSignIn = (request) => !request.staff && !request.routeOptions.config.public;
 
-function sendToSignIn({ method, url }, reply) {
+function sendToSignIn({ method, url, routeOptions }, reply) {
   const signInFor = (next) => `/sign-in?${new URLSearchParams({ next })}`;
   if (method !== 'POST') return finish(reply, signInFor(url));
+  if (!routeOptions.config.upload) return finish(reply, '/sign-in');
   // A form posts to its page's address, or to one below it.
   const page = url.replace(/(\/\d+)\/.*/, '$1');
   return finish(reply, signInFor(page), 'Your session had ended. Sign in, then choose the file again.');

@@ -5,9 +5,10 @@ import { render } from './render.js';
 const PREFIX = 'kept.';
 
 /** An upload is not kept, since a page cannot hold a file. */
-export const canBeKept = ({ method, headers, routeOptions }) =>
+export const canBeKept = ({ method, headers, routeOptions: { config } }) =>
   method === 'POST' &&
-  !routeOptions.config.upload &&
+  !config.upload &&
+  !config.neverKept &&
   /^application\/x-www-form-urlencoded\b/.test(headers['content-type']);
 
 /** The form that a sign-in carries, as `[name, value]` pairs, or null. A lone button has no pairs. */

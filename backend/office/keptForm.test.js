@@ -37,6 +37,13 @@ test('a button pressed after the session ended is kept too', async (t) => {
   clock.advance(SESSION_MS);
   const kept = await signIn(await office.press(page, 'Close enquiry'));
   assert.match((await office.press(kept, 'Save it now')).text, /Enquiry closed/);
+  assert.equal((await office.press(kept, 'Save it now')).status, 409);
+});
+
+test('signing out after the session ended keeps nothing', async (t) => {
+  const { office, clock, signIn } = await lateShift(t);
+  clock.advance(SESSION_MS);
+  assert.equal((await signIn(await office.post('/sign-out'))).path, '/orders');
 });
 
 test('an upload sent after the session ended leads back to its page, and says why', async (t) => {

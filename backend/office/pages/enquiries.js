@@ -1,6 +1,6 @@
 import { closeEnquiry } from '../../enquiries/enquiries.js';
 import { logged } from '../changeLog.js';
-import { formHandler, rowOf } from '../forms.js';
+import { formHandler, requireAsShown, rowOf } from '../forms.js';
 import { asked, chosen, paged, searched } from '../lists.js';
 import { finish, render } from '../render.js';
 
@@ -40,7 +40,8 @@ export default function enquiries(app, store) {
   app.post(
     '/enquiries/:id/close',
     formHandler(show, async (request, reply) => {
-      const { id } = await rowOf(store, request, 'enquiries', 'enquiry');
+      const { id, status } = await rowOf(store, request, 'enquiries', 'enquiry');
+      requireAsShown(request.body, { status });
       await logged(store, request, async (tx) => {
         await closeEnquiry(tx, id, request.staff.email);
         return { subject: `enquiry:${id}`, summary: `Closed enquiry ${id}` };

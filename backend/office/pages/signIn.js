@@ -46,8 +46,8 @@ export default function signIn(app, store) {
     }),
   );
 
-  app.post('/sign-out', PUBLIC, async (request, reply) => {
-    if (request.staff) await endSession(store, request.cookies[SESSION_COOKIE]);
+  app.post('/sign-out', { config: { neverKept: true } }, async (request, reply) => {
+    await endSession(store, request.cookies[SESSION_COOKIE]);
     return finish(reply.clearCookie(SESSION_COOKIE), '/sign-in', 'You are signed out.');
   });
 }
