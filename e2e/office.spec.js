@@ -24,7 +24,7 @@ async function expectStock({ app, staff }, location, { onHand, held }) {
   await staff.follow(SKU);
   await expect(staff.page.getByLabel(`On hand at ${location}`)).toHaveValue(String(onHand));
   const figures = staff.page.getByRole('row').filter({ hasText: location }).getByRole('cell');
-  await expect(figures).toHaveText([/On hand/, String(held), String(onHand - held)]);
+  await expect(figures).toHaveText([/On hand/, String(held), String(onHand - held), /\d[ap]m$/]);
   await app.openSku(SKU);
   await app.see(`Low stock (${onHand - held})`);
 }
