@@ -41,6 +41,10 @@ test('a double tap on Remove takes one line, and Undo puts it back in its place'
   await app.tap('View cart');
   await app.doubleTap('Remove Test NUT', { between: () => app.see('Removed Test NUT') });
   await expect(app.tab('Cart, 1 item')).toBeVisible();
+  const [undo, checkout] = await Promise.all(
+    ['Undo', /^Checkout/].map((name) => app.button(name).boundingBox()),
+  );
+  expect(undo.y + undo.height).toBeLessThan(checkout.y);
   await app.tap('Undo');
   await expect(app.page.getByRole('group', { name: /^Test / })).toHaveText([/NUT/, /BOLT/]);
   await expect(app.field('Quantity of Test NUT')).toHaveValue('3');

@@ -10,6 +10,8 @@ import { themedStyles } from './theme';
 const SHOWN_FOR_MS = 3500;
 const TIME_TO_ACT_MS = 8000;
 const ABOVE_BOTTOM_BAR = 96;
+/** One with an action takes taps, so it must also clear a button that is pinned above the tabs. */
+const ABOVE_BOTH_BARS = 188;
 
 const Toast = createContext(null);
 
@@ -37,7 +39,11 @@ export function ToastProvider({ children }) {
       {children}
       {shown && (
         <View
-          style={[styles.toast, !shown.action && styles.untouchable, { bottom: bottom + ABOVE_BOTTOM_BAR }]}
+          style={[
+            styles.toast,
+            !shown.action && styles.untouchable,
+            { bottom: bottom + (shown.action ? ABOVE_BOTH_BARS : ABOVE_BOTTOM_BAR) },
+          ]}
         >
           <View style={styles.message}>
             <Notice tone="good" message={shown.message} announce />
