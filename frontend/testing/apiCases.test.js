@@ -129,6 +129,15 @@ describe('browsing', () => {
     expect(items).toMatchObject([{ warehouseQty: 3, active: true }, { active: false }]);
   });
 
+  onBoth('a centre that has closed for good has no stock or orders', async ({ api, staff, signIn }) => {
+    await staff.closeCentreForGood(CENTRE.HBY);
+    const { items, closedForGood } = await api.getCentres();
+    expect([items.length, closedForGood]).toEqual([31, [{ id: CENTRE.HBY, name: 'Hornby' }]]);
+    expect((await api.getProducts({ inStock: true, centreId: CENTRE.HBY })).total).toBe(0);
+    await signIn('verified');
+    await fieldError(api.placeOrder(pickup([lineOf('GLOVE-L', 1)]), 'closed-centre'), 'centreId');
+  });
+
   onBoth('all 32 centres come with hours and the stock asked for', async ({ api }) => {
     const large = VARIANT['GLOVE-L'];
     const { items, warehouse } = await api.getCentres({ variantIds: [large] });

@@ -9,6 +9,7 @@ import { checkoutSchema } from '#rules/schemas/order';
 import { useToast } from '../context/toast';
 import { showConfirmation, showTab } from '../navigation/moves';
 import { addAddress } from '../services/account';
+import { Unconfirmed } from '../services/ApiError';
 import { attempts, forgetAttempt } from '../services/attempts';
 import { currentCart } from '../services/cart';
 import { CHECKOUT_FORM, contactValues, TYPED_ADDRESS } from '../services/checkoutDraft';
@@ -108,7 +109,12 @@ export function useCheckout(me, supplier, sender) {
   async function addressFor({ addressId, address }, setValue) {
     if (addressId) return me.addresses.find((known) => known.id === addressId);
     if (!address.label) return address;
-    const kept = await addAddress(ADDRESS_ATTEMPT, address);
+    const kept = await addAddress(ADDRESS_ATTEMPT, address).catch((error) => {
+      if (error instanceof Unconfirmed)
+        error.message =
+          'Your order has not been sent. We don’t know yet whether the address was saved. Try again.';
+      throw error;
+    });
     setValue('addressId', kept.id);
     return kept;
   }
