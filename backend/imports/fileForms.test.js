@@ -37,7 +37,7 @@ const FORMS = {
   'a title above the header': (file) =>
     `Morning report; all branches\nSKU,printed by "the system"\n\n${file}`,
   'blank rows': (file) => `\n${file.replaceAll('\n', '\n\n,,\n  \n')}`,
-  'the header repeated': (file) => file + file,
+  'the header repeated': (file) => file.replace(/^(.*\n).*\n/, '$&$1'),
   'headers in another case and spacing': withHeader(
     (title) => ` ${title.toUpperCase().replaceAll('_', ' ')} `,
   ),
