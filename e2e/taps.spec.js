@@ -14,6 +14,8 @@ test('a double tap on Add to cart adds once', async ({ app, shop }) => {
 test('a double tap opens one screen, and one on Back closes one', async ({ app }) => {
   await app.open();
   const arrived = () => app.button('All Safety').click({ trial: true });
+  await app.doubleTap('Safety', { gapMs: 150 });
+  await app.tap('Back');
   await app.doubleTap('Safety', { between: arrived, slip: { x: 0, y: 30 } });
   await app.tap('All Safety');
   await app.see('Prices include GST');
