@@ -1,11 +1,25 @@
 import js from '@eslint/js';
-import { defineConfig } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
+import imports from 'eslint-plugin-import';
+import { defineConfig } from 'eslint/config';
 import globals from 'globals';
 
 const forbid = (message, ...group) => ({
   'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
 });
+
+// The server's folders, top first. Each may import only those after it; tests may import anything.
+const SERVER_LAYERS = [
+  ...['commands', 'server', 'demo', 'office', 'backup', 'files'],
+  ...['customers', 'enquiries', 'orders', 'payments', 'cart', 'accounts'],
+  ...['catalogue', 'search', 'centres', 'stock', 'media', 'values', 'core'],
+];
+const downwardsOnly = SERVER_LAYERS.map((folder, at) => ({
+  target: `backend/${folder}`,
+  from: 'backend',
+  except: SERVER_LAYERS.slice(at),
+  message: `${folder}/ may import only the folders below it (docs/architecture.md).`,
+}));
 
 export default defineConfig([
   { ignores: ['frontend/dist/', 'frontend/.expo/', 'data/', 'test-results/'] },
@@ -16,6 +30,14 @@ export default defineConfig([
   {
     files: ['e2e/**', 'bench/app*.js', 'backend/office/**/static/**'],
     languageOptions: { globals: globals.browser },
+  },
+  {
+    files: ['backend/**'],
+    ignores: ['**/*.test.js'],
+    plugins: { import: imports },
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: downwardsOnly }],
+    },
   },
   { files: ['rules/**'], rules: forbid('rules/ imports neither side.', '**/backend/**', '**/frontend/**') },
   { files: ['rules/**/*.test.js'], languageOptions: { globals: globals.node } },

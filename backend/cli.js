@@ -1,11 +1,12 @@
 #!/usr/bin/env node
 import { readFileSync } from 'node:fs';
 import { Command } from 'commander';
-import * as accounts from './accounts/commands.js';
-import * as backup from './backup/commands.js';
-import * as core from './core/commands.js';
-import * as demo from './demo/commands.js';
-import * as office from './office/commands.js';
+import * as backup from './commands/backup.js';
+import * as customers from './commands/customers.js';
+import * as demo from './commands/demo.js';
+import * as files from './commands/files.js';
+import * as serve from './commands/serve.js';
+import * as staff from './commands/staff.js';
 
 const { version, description } = JSON.parse(
   readFileSync(new URL('../package.json', import.meta.url), 'utf8'),
@@ -13,7 +14,7 @@ const { version, description } = JSON.parse(
 const program = new Command('industrial-supplies').description(description).version(version);
 
 // Each of these imports its heavy modules inside its actions, so that every command starts quickly.
-for (const { addCommands } of [demo, core, office, accounts, backup]) addCommands(program);
+for (const { addCommands } of [demo, serve, files, staff, customers, backup]) addCommands(program);
 
 try {
   await program.parseAsync();

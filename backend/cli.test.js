@@ -3,10 +3,10 @@ import { readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { storePlace } from './core/settings.js';
-import { runCommand, serveWith } from './faults/processes.js';
 import { addBuyer } from './testing/buyers.js';
 import { apiClient } from './testing/client.js';
 import { fails, succeeds } from './testing/commands.js';
+import { runCommand, serveWith } from './testing/processes.js';
 import { startTestServer } from './testing/server.js';
 import { freshEnvironment } from './testing/store.js';
 

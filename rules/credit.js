@@ -22,3 +22,5 @@ export function tradingStatusAfter({ tradingAccountNo, tradingStatus }, number) 
 export function paymentMethodsFor(user, store) {
   return [user?.tradingStatus === 'verified' && 'account', store?.cardPayments && 'card'].filter(Boolean);
 }
+
+export const TRADING_TONES = { none: 'plain', pending: 'caution', verified: 'good', rejected: 'bad' };

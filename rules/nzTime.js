@@ -31,6 +31,13 @@ function wallClock(time) {
 /** NZ calendar days since 1970. The difference of two is the number of midnights between them. */
 export const nzDayNumber = (time) => Math.floor(wallClock(time).getTime() / DAY);
 
+/** "2027-02-01 06:00:00", which a spreadsheet reads as a time. */
+export const nzStamp = (time) =>
+  time === null ? null : wallClock(time).toISOString().slice(0, 19).replace('T', ' ');
+
+/** "2027-02-01" */
+export const nzDay = (time) => nzStamp(time).slice(0, 10);
+
 /** "Mon 1 Feb", for a day number. */
 export function formatDay(dayNumber) {
   const day = new Date(dayNumber * DAY);

@@ -67,3 +67,16 @@ export function timelineOf(order) {
   const ahead = order.status === 'cancelled' ? [] : path.slice(path.indexOf(order.status) + 1);
   return [...order.statusHistory, ...ahead.map((status) => ({ status, at: null }))];
 }
+
+const TONES = {
+  placed: 'progress',
+  processing: 'progress',
+  ready_for_pickup: 'moving',
+  dispatched: 'moving',
+  delivered: 'good',
+  collected: 'good',
+  cancelled: 'bad',
+};
+
+/** The colour of an order's status, in the app and the back office alike. */
+export const statusTone = (order) => (isAwaitingPayment(order) ? 'caution' : TONES[order.status]);

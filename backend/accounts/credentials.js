@@ -1,6 +1,4 @@
 import { invalid } from '../core/errors.js';
-import { releaseOrdersOf } from '../orders/privacy.js';
-import { rememberDeletedSessions } from './deletedSessions.js';
 import { hashPassword, passwordMatches } from './passwords.js';
 import { readProfile } from './profile.js';
 import { logProfileChanges } from './profileChanges.js';
@@ -12,7 +10,7 @@ import { emailKey, lockUser, readUser, refuseTakenEmail, updateUser } from './us
  * Checks a password, which is slow, outside any transaction. The function it gives runs work in one,
  * provided that the password is still the user's.
  */
-async function confirmPassword(store, userId, password, field) {
+export async function confirmPassword(store, userId, password, field) {
   const wrong = () => invalid({ [field]: 'That is not your current password' });
   const { passwordHash } = await readUser(store, userId);
   if (!(await passwordMatches(passwordHash, password))) throw wrong();
@@ -41,15 +39,5 @@ export async function changeEmail(store, userId, { email, password }) {
     await updateUser(tx, userId, { email, emailKey: emailKey(email) }).catch(refuseTakenEmail);
     await logProfileChanges(tx, user, { email });
     return readProfile(tx, userId);
-  });
-}
-
-export async function deleteAccount(store, userId, { password }) {
-  const asOwner = await confirmPassword(store, userId, password, 'password');
-  await asOwner(async (tx) => {
-    await releaseOrdersOf(tx, userId);
-    await rememberDeletedSessions(tx, userId);
-    // Sessions, addresses, the cart, enquiries, profile changes and any reset code go with the row.
-    await tx.db.deleteFrom('users').where('id', '=', userId).execute();
   });
 }

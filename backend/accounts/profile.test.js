@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { addBuyer, ADDRESS, PASSWORD } from '../testing/buyers.js';
 import { startTestServer } from '../testing/server.js';
-import { assertInvalid, assertRefused, atOnce } from '../testing/shop.js';
+import { assertInvalid, assertRefused } from '../testing/shop.js';
+import { atOnce } from '../testing/waiting.js';
 
 const YARD = { label: 'Yard', ...ADDRESS };
 

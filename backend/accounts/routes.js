@@ -2,22 +2,18 @@ import {
   addressSchema,
   changeEmailSchema,
   changePasswordSchema,
-  deleteAccountSchema,
   updateAddressSchema,
   updateMeSchema,
 } from '#rules/schemas/account';
 import { idInPath, noContent, optionalKeyHeader } from '../core/http/fields.js';
-import { limitFailures } from '../core/http/limits.js';
 import { addAddress, deleteAddress, updateAddress } from './addresses.js';
-import { changeEmail, changePassword, deleteAccount } from './credentials.js';
-import { buyerWithId } from './lockouts.js';
+import { changeEmail, changePassword } from './credentials.js';
+import { passwordGuard } from './lockouts.js';
 import { readProfile, updateProfile } from './profile.js';
 import { addressReply, userReply } from './replies.js';
 
 export default async function accountRoutes(app, { store }) {
-  // Somebody who picks up an unlocked phone must not be able to guess its password at leisure.
-  const wrongPasswords = app.limit('confirm-password', { max: 10, minutes: 15 });
-  const guarded = ({ userId }, work) => limitFailures([[wrongPasswords, userId, buyerWithId(userId)]], work);
+  const guarded = passwordGuard(app);
 
   app.get('/me', {
     schema: { summary: 'The signed-in user', response: { 200: userReply } },
@@ -42,14 +38,6 @@ export default async function accountRoutes(app, { store }) {
     },
     async handler({ session, body }, reply) {
       await guarded(session, () => changePassword(store, session, body));
-      return reply.code(204).send();
-    },
-  });
-
-  app.delete('/me', {
-    schema: { summary: 'Delete the account', body: deleteAccountSchema, response: noContent },
-    async handler({ session, body }, reply) {
-      await guarded(session, () => deleteAccount(store, session.userId, body));
       return reply.code(204).send();
     },
   });

@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { DAY, HOUR } from '../core/time.js';
 import { addBuyer, PASSWORD } from '../testing/buyers.js';
 import { startTestServer } from '../testing/server.js';
-import { assertInvalid, assertRefused, atOnce, rowsOf } from '../testing/shop.js';
+import { assertInvalid, assertRefused, rowsOf } from '../testing/shop.js';
+import { atOnce } from '../testing/waiting.js';
 import { issueResetCode } from './resetCodes.js';
 
 const NEW_PASSWORD = ' another pāssword ';

@@ -4,19 +4,20 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { sqliteFile } from '../core/database/index.js';
 import { Crew } from '../faults/crew.js';
-import { eventually, openShop, wellStocked } from '../faults/shop.js';
+import { shopOnDisk, wellStocked } from '../faults/shop.js';
 import { savePicture } from '../media/pictures.js';
 import { pictureUrl } from '../media/urls.js';
 import { orderRequest, PASSWORD } from '../testing/buyers.js';
 import { fails, succeeds } from '../testing/commands.js';
 import { everything, picture } from '../testing/files.js';
+import { eventually } from '../testing/waiting.js';
 
 async function embeddedShop(t) {
   const fill = async (server) => ({
     ...(await wellStocked(server)),
     pictureId: await savePicture(server.store, await picture()),
   });
-  const shop = await openShop(t, { fill, env: { DATABASE_URL: '' } });
+  const shop = await shopOnDisk(t, { fill, env: { DATABASE_URL: '' } });
   const folder = join(shop.env.DATA_DIR, 'backups');
   await mkdir(folder);
   return { ...shop, folder, file: join(folder, 'monday'), live: sqliteFile(shop.env.DATA_DIR) };

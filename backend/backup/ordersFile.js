@@ -1,6 +1,6 @@
 import { appendFileSync } from 'node:fs';
-import { csvText } from '../imports/exporter.js';
-import { COLUMNS as ORDER_COLUMNS } from '../imports/kinds/orders.js';
+import { csvText } from '../files/exporter.js';
+import { COLUMNS as ORDER_COLUMNS } from '../files/kinds/orders.js';
 
 const COLUMNS = {
   since_backup: (order) => order.since,

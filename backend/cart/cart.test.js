@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR } from '../core/time.js';
 import { addBuyer, orderRequest } from '../testing/buyers.js';
-import { assertRefused, atOnce, openShop, rowsOf } from '../testing/shop.js';
+import { assertRefused, openShop, rowsOf } from '../testing/shop.js';
+import { atOnce } from '../testing/waiting.js';
 
 async function shopWithCart(t, qty) {
   const shop = await openShop(t);

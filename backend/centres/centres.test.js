@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
-import { importFile } from '../imports/importer.js';
+import { importFile } from '../files/importer.js';
 import { addCentre, addProduct, addVariant } from '../testing/fixtures.js';
 import { startTestServer } from '../testing/server.js';
 import { rowsOf } from '../testing/shop.js';

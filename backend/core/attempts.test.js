@@ -1,15 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { runCommand } from '../faults/processes.js';
 import { addStaff } from '../office/staff.js';
+import { startServer } from '../server/start.js';
 import { addBuyer, PASSWORD } from '../testing/buyers.js';
 import { apiClient } from '../testing/client.js';
 import { officeClient } from '../testing/office.js';
+import { runCommand } from '../testing/processes.js';
 import { startTestServer } from '../testing/server.js';
-import { atOnce, rowsOf } from '../testing/shop.js';
+import { rowsOf } from '../testing/shop.js';
 import { testClock } from '../testing/store.js';
+import { atOnce } from '../testing/waiting.js';
 import { forgetOldAttempts } from './attempts.js';
-import { startServer } from './server.js';
 import { HOUR, MINUTE } from './time.js';
 
 // The clock starts at the real time, which is the time of the commands that these tests run.

@@ -1,4 +1,3 @@
-import { loadProcessor } from '../payments/processor.js';
 import { openDatabase } from './database/index.js';
 import { systemClock } from './time.js';
 
@@ -6,12 +5,11 @@ const consoleLog = { error: (details, message) => console.error(message, details
 
 /**
  * Opens the store that every service takes as its first argument.
- * `clock` and `processor` replace the system's clock and the CARD_PROCESSOR setting.
- * The other options are those of `openDatabase`.
+ * `clock` replaces the system's. The other options are those of `openDatabase`.
  */
-export async function openStore(settings, { clock = systemClock, processor, ...opening } = {}) {
+export async function openStore(settings, { clock = systemClock, ...opening } = {}) {
   const { db, engine } = await openDatabase(settings, opening);
-  const store = {
+  return {
     db,
     engine,
     settings,
@@ -29,13 +27,6 @@ export async function openStore(settings, { clock = systemClock, processor, ...o
     },
     close: () => db.destroy(),
   };
-  try {
-    store.processor = processor ?? (await loadProcessor(store));
-  } catch (error) {
-    await store.close();
-    throw error;
-  }
-  return store;
 }
 
 /** The one value that a store keeps in memory under `key`, made on first use. */

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { addCategory } from '../testing/fixtures.js';
-import { atOnce, rowsOf } from '../testing/shop.js';
+import { rowsOf } from '../testing/shop.js';
 import { freshEnvironment, openTestStore } from '../testing/store.js';
+import { atOnce } from '../testing/waiting.js';
 import { readSettings } from './settings.js';
 import { openStore } from './store.js';
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertInvalid, atOnce, openShop, rowsOf } from '../testing/shop.js';
+import { assertInvalid, openShop, rowsOf } from '../testing/shop.js';
+import { atOnce } from '../testing/waiting.js';
 import { closeEnquiry } from './enquiries.js';
 
 test('an enquiry is checked, sent once however often it is retried, and closed once', async (t) => {

@@ -2,14 +2,15 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { orderRequest, submitCard } from '../testing/buyers.js';
+import { eventually } from '../testing/waiting.js';
 import { allRows, checkBooks } from './books.js';
 import { Crew } from './crew.js';
-import { eventually, openShop, withProcessorThat } from './shop.js';
+import { shopOnDisk, withProcessorThat } from './shop.js';
 
 const KILLS = 20;
 
 test(`kill -9 during a stream of orders, ${KILLS} times over, loses and doubles nothing`, async (t) => {
-  const shop = await openShop(t);
+  const shop = await shopOnDisk(t);
   const crew = new Crew(shop);
 
   for (let round = 0; round < KILLS; round++) {
@@ -34,7 +35,7 @@ test(`kill -9 during a stream of orders, ${KILLS} times over, loses and doubles 
 
 describe('a kill in the middle of a card payment', () => {
   async function crashWhilePaying(t, fault) {
-    const shop = await openShop(t);
+    const shop = await shopOnDisk(t);
     const [buyer] = shop.byCard;
     const doomed = await shop.serve(withProcessorThat(fault));
     const { body } = await doomed.order(

@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { runCommand, startCommand } from '../testing/processes.js';
+import { eventually } from '../testing/waiting.js';
 import { allRows, tally } from './books.js';
 import { Crew } from './crew.js';
-import { runCommand, startCommand } from './processes.js';
-import { eventually, openShop } from './shop.js';
+import { shopOnDisk } from './shop.js';
 
 // Big enough that the import is still writing when it is first seen to have begun.
 const PRODUCTS = 4000;
@@ -44,7 +45,7 @@ async function killThenFinish({ shop, crew, server }, kind, rows, written, check
 }
 
 test('kill -9 during an import leaves whole records and true books, and running it again finishes it', async (t) => {
-  const shop = await openShop(t);
+  const shop = await shopOnDisk(t);
   const scene = { shop, crew: new Crew(shop), server: await shop.serve() };
 
   await t.test('catalogue', async () => {

@@ -13,9 +13,9 @@ import { addBuyer, orderRequest, submitCard } from '../testing/buyers.js';
 import { csv, load } from '../testing/files.js';
 import { addCentre, addProduct } from '../testing/fixtures.js';
 import { startTestServer } from '../testing/server.js';
+import { atOnce } from '../testing/waiting.js';
 import { checkBooks } from './books.js';
 import { isUnpaid, ShopModel } from './model.js';
-import { times } from './shop.js';
 
 const PRICES = [1290, 10, 6665];
 const LIMITS = [60_000, 150_000];
@@ -34,7 +34,7 @@ async function openWorld(cleanUps) {
       centres: { [centre.id]: OPENING_STOCK },
     })),
   });
-  const buyers = await times(ACCOUNT_OF.length, (n) =>
+  const buyers = await atOnce(ACCOUNT_OF.length, (n) =>
     addBuyer(server, { tradingAccountNo: `A${ACCOUNT_OF[n]}`, creditLimitCents: LIMITS[ACCOUNT_OF[n]] }),
   );
   const model = new ShopModel({

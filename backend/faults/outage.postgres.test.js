@@ -6,15 +6,16 @@ import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { startPostgres } from '../../scripts/support/postgres.js';
 import { orderRequest } from '../testing/buyers.js';
+import { eventually, atOnce } from '../testing/waiting.js';
 import { Crew } from './crew.js';
-import { eventually, openShop, times } from './shop.js';
+import { shopOnDisk } from './shop.js';
 
 // The app gives up after this long, so a later 503 would be of no use to it.
 const APP_TIMEOUT_MS = 15_000;
 
 async function shopOnOwnPostgres(t) {
   const postgres = await startPostgres();
-  const opening = openShop(t, { env: { DATABASE_URL: postgres.url } });
+  const opening = shopOnDisk(t, { env: { DATABASE_URL: postgres.url } });
   // After the shop's own clean-up, which ends the servers.
   return { postgres, shop: await opening.finally(() => t.after(postgres.remove)) };
 }
@@ -57,7 +58,7 @@ async function tradeThroughOutage(shop, servers, { fail, mend }) {
 for (const [mode, event] of Object.entries({ fast: 'is shut down', immediate: 'crashes' })) {
   test(`when PostgreSQL ${event}, requests get a 503, and both servers recover by themselves`, async (t) => {
     const { postgres, shop } = await shopOnOwnPostgres(t);
-    await tradeThroughOutage(shop, await times(2, () => shop.serve()), {
+    await tradeThroughOutage(shop, await atOnce(2, () => shop.serve()), {
       fail: () => postgres.stop(mode),
       mend: postgres.start,
     });
@@ -90,7 +91,7 @@ async function startRelay(t, databaseUrl) {
 test('when the network to PostgreSQL goes silent, requests get a 503 rather than hang', async (t) => {
   const { postgres, shop } = await shopOnOwnPostgres(t);
   const relay = await startRelay(t, postgres.url);
-  await tradeThroughOutage(shop, await times(2, () => shop.serve({ DATABASE_URL: relay.url })), {
+  await tradeThroughOutage(shop, await atOnce(2, () => shop.serve({ DATABASE_URL: relay.url })), {
     fail: () => (relay.silent = true),
     mend() {
       relay.hangUp();

@@ -1,20 +1,16 @@
-import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { readSettings } from '../core/settings.js';
-import { openStore } from '../core/store.js';
 import { systemClock } from '../core/time.js';
+import { assembleStore } from '../server/store.js';
 import { addBuyer } from '../testing/buyers.js';
 import { apiClient } from '../testing/client.js';
 import { addCentre, addProduct } from '../testing/fixtures.js';
+import { serveWith } from '../testing/processes.js';
 import { startTestServer } from '../testing/server.js';
-import { serveWith } from './processes.js';
+import { atOnce } from '../testing/waiting.js';
 
 const PLENTY = 1_000_000;
-const PATIENCE_MS = 60_000;
-
-export const times = (count, make) => Promise.all(Array.from({ length: count }, (_, index) => make(index)));
 
 /** A centre, six well-stocked variants, two card buyers, and four buyers who share two trading accounts. */
 export async function wellStocked(server) {
@@ -27,17 +23,17 @@ export async function wellStocked(server) {
       centres: { [centre.id]: PLENTY },
     })),
   });
-  const onAccount = await times(4, (index) =>
+  const onAccount = await atOnce(4, (index) =>
     addBuyer(server, { tradingAccountNo: `CREW-${index % 2}`, creditLimitCents: 10 ** 10 }),
   );
-  return { centre, variants, onAccount, byCard: await times(2, () => addBuyer(server)) };
+  return { centre, variants, onAccount, byCard: await atOnce(2, () => addBuyer(server)) };
 }
 
 /**
  * A store filled by `fill`, which nothing has open. `serve` starts a server process on it, and `look` opens
  * it for a moment. Whatever `fill` returns comes back too.
  */
-export async function openShop(t, { fill = wellStocked, env: overrides } = {}) {
+export async function shopOnDisk(t, { fill = wellStocked, env: overrides } = {}) {
   const running = [];
   // Registered first, so that the servers are gone before their store is removed.
   t.after(() => Promise.all(running.map((server) => server.signal('SIGKILL'))));
@@ -56,7 +52,7 @@ export async function openShop(t, { fill = wellStocked, env: overrides } = {}) {
       return { ...server, api: apiClient(server.url), order };
     },
     async look(work, extra) {
-      const store = await openStore(readSettings({ ...home.env, ...extra }));
+      const store = await assembleStore(readSettings({ ...home.env, ...extra }));
       try {
         return await work(store);
       } finally {
@@ -64,17 +60,6 @@ export async function openShop(t, { fill = wellStocked, env: overrides } = {}) {
       }
     },
   };
-}
-
-/** Waits for something that another process does in its own time, and returns it. */
-export async function eventually(what, condition) {
-  const giveUpAt = performance.now() + PATIENCE_MS;
-  for (;;) {
-    const result = await condition();
-    if (result) return result;
-    assert.ok(performance.now() < giveUpAt, `Gave up waiting until ${what}.`);
-    await sleep(2);
-  }
 }
 
 /** The settings for a server whose card processor has one of the faults in faultyProcessor.js. */

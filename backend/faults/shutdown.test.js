@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { orderRequest, submitCard } from '../testing/buyers.js';
+import { eventually } from '../testing/waiting.js';
 import { checkBooks } from './books.js';
 import { Crew } from './crew.js';
-import { eventually, openShop, withProcessorThat } from './shop.js';
+import { shopOnDisk, withProcessorThat } from './shop.js';
 
 test('SIGTERM lets a payment in flight finish, then exits cleanly', async (t) => {
-  const shop = await openShop(t);
+  const shop = await shopOnDisk(t);
   const server = await shop.serve(withProcessorThat('waits for SIGTERM'));
   const { body } = await server.order(
     shop.byCard[0],
@@ -26,7 +27,7 @@ test('SIGTERM lets a payment in flight finish, then exits cleanly', async (t) =>
 });
 
 test('SIGTERM during a stream of orders answers every order that it makes', async (t) => {
-  const shop = await openShop(t);
+  const shop = await shopOnDisk(t);
   const crew = new Crew(shop);
   const server = await shop.serve();
   const working = crew.work(server);

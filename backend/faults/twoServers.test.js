@@ -10,10 +10,11 @@ import { WAREHOUSE } from '../stock/locations.js';
 import { addBuyer, orderRequest, submitCard } from '../testing/buyers.js';
 import { addVariant } from '../testing/fixtures.js';
 import { shownValues, signedInStaff } from '../testing/office.js';
+import { runCommand, serveWith } from '../testing/processes.js';
 import { freshEnvironment } from '../testing/store.js';
+import { eventually, atOnce } from '../testing/waiting.js';
 import { allRows, checkBooks, tally } from './books.js';
-import { runCommand, serveWith } from './processes.js';
-import { eventually, openShop, times, wellStocked } from './shop.js';
+import { shopOnDisk, wellStocked } from './shop.js';
 
 const outcomes = (replies) => tally(replies.map(({ status, body }) => [body.code ?? status, 1]));
 
@@ -23,31 +24,31 @@ async function fill(server) {
   return {
     ...shop,
     scarce: await addVariant(server.store, { warehouse: 10 }),
-    crowd: await times(50, () => addBuyer(server, { creditLimitCents: 10 ** 9 })),
-    colleagues: await times(8, () =>
+    crowd: await atOnce(50, () => addBuyer(server, { creditLimitCents: 10 ** 9 })),
+    colleagues: await atOnce(8, () =>
       addBuyer(server, { tradingAccountNo: 'TIGHT', creditLimitCents: 3 * totalCents }),
     ),
   };
 }
 
 test('two servers on one database', async (t) => {
-  const shop = await openShop(t, { fill });
-  const servers = await times(2, () => shop.serve());
+  const shop = await shopOnDisk(t, { fill });
+  const servers = await atOnce(2, () => shop.serve());
   const either = (index) => servers[index % 2];
   const oneItem = (details) => orderRequest([[shop.variants[0], 1]], details);
 
   await t.test('50 buyers racing for 10 units get exactly 10', async () => {
-    const replies = await times(50, (n) => either(n).order(shop.crowd[n], orderRequest([[shop.scarce, 1]])));
+    const replies = await atOnce(50, (n) => either(n).order(shop.crowd[n], orderRequest([[shop.scarce, 1]])));
     assert.deepEqual(outcomes(replies), { 201: 10, lines_changed: 40 });
   });
 
   await t.test('colleagues racing for credit that covers three orders get three', async () => {
-    const replies = await times(8, (n) => either(n).order(shop.colleagues[n], oneItem()));
+    const replies = await atOnce(8, (n) => either(n).order(shop.colleagues[n], oneItem()));
     assert.deepEqual(outcomes(replies), { 201: 3, credit_exceeded: 5 });
   });
 
   await t.test('one key sent to both at once makes one order', async () => {
-    const replies = await times(12, (n) => either(n).order(shop.onAccount[0], oneItem(), 'the-same-key'));
+    const replies = await atOnce(12, (n) => either(n).order(shop.onAccount[0], oneItem(), 'the-same-key'));
     assert.deepEqual(outcomes(replies), { 201: 12 });
     assert.equal(new Set(replies.map(({ body }) => body.order.id)).size, 1);
   });
@@ -55,12 +56,12 @@ test('two servers on one database', async (t) => {
   await t.test(
     'one buyer gets one unpaid card order, and one card form sent to both makes one charge',
     async () => {
-      const replies = await times(6, (n) =>
+      const replies = await atOnce(6, (n) =>
         either(n).order(shop.byCard[0], oneItem({ paymentMethod: 'card' })),
       );
       assert.deepEqual(outcomes(replies), { 201: 1, payment_pending: 5 });
       const { paymentSession } = replies.find(({ status }) => status === 201).body;
-      await times(8, (n) => submitCard(either(n).url, paymentSession));
+      await atOnce(8, (n) => submitCard(either(n).url, paymentSession));
       const ledger = await shop.look((store) => allRows(store, 'testProcessorLedger'));
       assert.deepEqual(
         ledger.map(({ outcome }) => outcome),
@@ -70,7 +71,7 @@ test('two servers on one database', async (t) => {
   );
 
   await t.test('a payment racing its own cancellation is either kept or not taken', async () => {
-    await times(20, async (n) => {
+    await atOnce(20, async (n) => {
       const buyer = shop.crowd[n];
       const { order, paymentSession } = (await either(n).order(buyer, oneItem({ paymentMethod: 'card' })))
         .body;
@@ -92,7 +93,7 @@ test('two servers on one database', async (t) => {
       .toReversed()
       .map(({ id, productId }) => ({ variantId: id, productId, locationId: WAREHOUSE, qty: 5000 }));
     await shop.look((store) =>
-      times(16, async (n) => {
+      atOnce(16, async (n) => {
         for (let round = 0; round < 5; round++) {
           const { status, body } = await either(n).order(
             shop.crowd[n],

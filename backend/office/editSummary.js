@@ -1,4 +1,4 @@
-import { describeFields } from '../imports/records.js';
+import { describeFields } from '../files/records.js';
 
 // A form's label for each column whose name is not already the words for it.
 const LABELS = {

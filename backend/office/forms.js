@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { conflict, invalid, notFound, Refusal } from '../core/errors.js';
 import { parseId } from '../core/ids.js';
-import { BadValue, quoted } from '../imports/cells.js';
-import { asCell } from '../imports/records.js';
+import { asCell } from '../files/records.js';
+import { BadValue, quoted } from '../values/index.js';
 
 const tidy = (text) => text?.replace(/\r\n?/g, '\n').trim();
 

@@ -1,16 +1,19 @@
+import { addressLines } from '#rules/address';
+import { TRADING_TONES } from '#rules/credit';
 import { formatMoney, formatPrice } from '#rules/money';
 import { formatDate, formatDateTime } from '#rules/nzTime';
 import { describeOptions } from '#rules/options';
 import { paymentLabel, STATUS_LABELS, statusLabel } from '#rules/orderStatus';
 import { formatPhone } from '#rules/phone';
 import { counted, groupThousands } from '#rules/text';
-import { dollars, writeList, writePairs } from '../imports/cells.js';
 import { pictureUrl } from '../media/urls.js';
+import { dollars, writeList, writePairs } from '../values/index.js';
 
 const DONE_COOKIE = 'office_done';
 
 /** What every template can call. */
 export const helpers = {
+  addressLines,
   counted,
   describeOptions,
   dollars,
@@ -24,6 +27,7 @@ export const helpers = {
   pictureUrl,
   STATUS_LABELS,
   statusLabel,
+  TRADING_TONES,
   writeList,
   writePairs,
 };

@@ -3,11 +3,11 @@ import { randomBytes } from 'node:crypto';
 import { email as emailField } from '#rules/schemas/fields';
 import { hashPassword, passwordMatches } from '../accounts/passwords.js';
 import { endLockout } from '../core/attempts.js';
+import { recordChange } from '../core/changeLog.js';
 import { isDuplicate } from '../core/database/failures.js';
 import { refused } from '../core/errors.js';
 import { digest, newToken } from '../core/secrets.js';
 import { HOUR } from '../core/time.js';
-import { recordChange } from './changeLog.js';
 
 export const SESSION_MS = 12 * HOUR;
 

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { paymentLabel } from '#rules/orderStatus';
-import { reconcilePayments } from '../payments/reconcile.js';
 import { addBuyer, orderRequest, PASSWORD, submitCard } from '../testing/buyers.js';
 import { startReleasedServer } from '../testing/released.js';
 import { assertRefused, openShop, rowsOf } from '../testing/shop.js';
+import { reconcilePayments } from './card/reconcile.js';
 
 const withdraw = (buyer, key) => buyer.post('/orders/withdraw', undefined, { 'idempotency-key': key });
 

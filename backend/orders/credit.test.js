@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { rejectTradingAccount, verifyTradingAccount } from '../accounts/trading.js';
 import { addBuyer, orderRequest, setAccount } from '../testing/buyers.js';
 import { addVariant } from '../testing/fixtures.js';
-import { assertRefused, atOnce, openShop, TO_COLLECTED } from '../testing/shop.js';
+import { assertRefused, openShop, TO_COLLECTED } from '../testing/shop.js';
+import { atOnce } from '../testing/waiting.js';
 import { applySettledThrough, settleOrder } from './settlement.js';
 
 const me = async (buyer) => (await buyer.get('/me')).body;

@@ -5,7 +5,8 @@ import { HOUR } from '../core/time.js';
 import { recordCounts } from '../stock/counts.js';
 import { addBuyer, ADDRESS, orderRequest } from '../testing/buyers.js';
 import { addProduct, addVariant } from '../testing/fixtures.js';
-import { assertInvalid, assertRefused, atOnce, openShop, rowsOf, TO_COLLECTED } from '../testing/shop.js';
+import { assertInvalid, assertRefused, openShop, rowsOf, TO_COLLECTED } from '../testing/shop.js';
+import { atOnce } from '../testing/waiting.js';
 
 const totalsOf = ({ body: { order } }) => [
   order.subtotalCents,

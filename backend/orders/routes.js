@@ -4,7 +4,7 @@ import { id } from '#rules/schemas/fields';
 import { orderSchema } from '#rules/schemas/order';
 import { deliveryAddressReply } from '../accounts/replies.js';
 import { cartReply } from '../cart/routes.js';
-import { centreDetailsReply } from '../centres/routes.js';
+import { centreDetailsReply } from '../centres/replies.js';
 import {
   cents,
   idInPath,
@@ -17,7 +17,7 @@ import {
   time,
 } from '../core/http/fields.js';
 import { limitAttempts } from '../core/http/limits.js';
-import { reopenPayment } from '../payments/sessions.js';
+import { reopenPayment } from './card/sessions.js';
 import { expireUnpaidOrders } from './expiry.js';
 import { withdrawKey } from './keys.js';
 import { placeOrder } from './place.js';

@@ -25,9 +25,51 @@ const selectOpenCharges = prepared((db, _slot, oneOf) =>
     .where('state', 'in', ['started', 'refund_due']),
 );
 
-export const insertOrder = preparedInsert('orders', { returning: true });
-export const insertLine = preparedInsert('orderLines');
-export const insertEvent = preparedInsert('orderEvents');
+export const insertOrder = preparedInsert(
+  'orders',
+  [
+    'userId',
+    'idempotencyKey',
+    'requestHash',
+    'status',
+    'createdAt',
+    'statusAt',
+    'deliveryType',
+    'locationId',
+    'centre',
+    'address',
+    'contactName',
+    'contactPhone',
+    'contactEmail',
+    'contactCompany',
+    'reference',
+    'referenceKey',
+    'instructions',
+    'subtotalCents',
+    'freightCents',
+    'gstCents',
+    'totalCents',
+    'paymentMethod',
+    'paymentStatus',
+    'paymentExpiresAt',
+    'accountKey',
+    'tradingAccountNo',
+  ],
+  { returning: true },
+);
+export const insertLine = preparedInsert('orderLines', [
+  'orderId',
+  'position',
+  'variantId',
+  'productId',
+  'sku',
+  'name',
+  'options',
+  'pictureId',
+  'qty',
+  'unitCents',
+]);
+export const insertEvent = preparedInsert('orderEvents', ['orderId', 'status', 'at', 'by']);
 
 export const linesOf = (store, orderIds) => selectLines(store, { orderIds });
 export const eventsOf = (store, orderIds) => selectEvents(store, { orderIds });

@@ -1,6 +1,6 @@
 import { hasOpenCancelRequest, isAwaitingPayment, statusLabel } from '#rules/orderStatus';
 import { conflict } from '../core/errors.js';
-import { sendRefunds } from '../payments/reconcile.js';
+import { sendRefunds } from './card/reconcile.js';
 import { expireUnpaidOrders } from './expiry.js';
 import { lockOrder, updateOrder } from './rows.js';
 import { transition } from './transition.js';

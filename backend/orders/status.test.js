@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertRefused, atOnce, openShop, rowsOf, TO_COLLECTED, TO_DELIVERED } from '../testing/shop.js';
+import { assertRefused, openShop, rowsOf, TO_COLLECTED, TO_DELIVERED } from '../testing/shop.js';
+import { atOnce } from '../testing/waiting.js';
 import { declineCancelRequest } from './status.js';
 
 const WRONG_STATUS = { status: 409, code: 'wrong_status' };

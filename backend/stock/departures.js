@@ -13,9 +13,15 @@ export const placeKey = ({ variantId, locationId }) => `${variantId}@${locationI
 /** What is left of a count once the goods that went out after it are taken off. */
 export const afterDepartures = (counted, departed = 0) => Math.max(0, counted - departed);
 
-export const recordDeparture = preparedInsert('stockDepartures');
+export const recordDeparture = preparedInsert('stockDepartures', [
+  'variantId',
+  'locationId',
+  'qty',
+  'leftAt',
+]);
 
-const departures = (store) => store.db.selectFrom('stockDepartures');
+const departures = (store) =>
+  store.db.selectFrom('stockDepartures', ['variantId', 'locationId', 'qty', 'leftAt']);
 
 /** The quantities dispatched or collected after `time`, by `placeKey`. */
 export async function departuresSince(store, time, firstVariantId, lastVariantId) {

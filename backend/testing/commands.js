@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { runCommand } from '../faults/processes.js';
+import { runCommand } from './processes.js';
 
 export async function succeeds(env, ...args) {
   const { code, output } = await runCommand(env, ...args);

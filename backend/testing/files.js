@@ -3,9 +3,9 @@ import { text } from 'node:stream/consumers';
 import { parse } from 'csv-parse/sync';
 import sharp from 'sharp';
 import writeWorkbook from 'write-excel-file/node';
-import { exportCsv } from '../imports/exporter.js';
-import { importBytes } from '../imports/importer.js';
-import { FileRefused } from '../imports/report.js';
+import { exportCsv } from '../files/exporter.js';
+import { importBytes } from '../files/importer.js';
+import { FileRefused } from '../files/report.js';
 import { startTestServer } from './server.js';
 
 export const csv = (...lines) => `${lines.join('\n')}\n`;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { errorReply } from '../core/http/openApi.js';
-import { startServer } from '../core/server.js';
 import { readSettings } from '../core/settings.js';
+import { errorReply } from '../server/openApi.js';
+import { startServer } from '../server/start.js';
 import { apiClient } from './client.js';
 import { freshEnvironment, testClock } from './store.js';
 

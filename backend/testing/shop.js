@@ -48,8 +48,6 @@ export const TO_DELIVERED = ['processing', 'dispatched', 'delivered'];
 
 export const rowsOf = (store, table) => store.db.selectFrom(table).selectAll().execute();
 
-export const atOnce = (count, call) => Promise.all(Array.from({ length: count }, (_, at) => call(at)));
-
 /** Asserts a refusal's status and code, and with `field`, that it has a message for that field. */
 export function assertRefused({ status, body }, expectedStatus, code, field) {
   assert.deepEqual([status, body?.code], [expectedStatus, code], JSON.stringify(body));

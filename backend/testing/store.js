@@ -4,9 +4,20 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 import { readSettings } from '../core/settings.js';
-import { openStore } from '../core/store.js';
+import { assembleStore } from '../server/store.js';
 
 const POSTGRES_URL = process.env.TEST_DATABASE_URL;
+
+export const TEST_SETTINGS = {
+  DATABASE_URL: '',
+  PORT: '0',
+  CARD_PROCESSOR: 'test',
+  RATE_LIMITS: 'off',
+  LOG_LEVEL: 'error',
+  STORE_NAME: 'Test Supplies',
+  STORE_PHONE: '0800 000 000',
+  STORE_GST_NUMBER: '000-000-000',
+};
 
 /** A clock that moves only when told to. It starts on a Wednesday, at 10am in New Zealand. */
 export function testClock(start = '2027-03-10T10:00:00+13:00') {
@@ -28,14 +39,7 @@ async function administer(statement) {
 export async function freshEnvironment(overrides = {}) {
   const env = {
     DATA_DIR: await mkdtemp(join(tmpdir(), 'supplies-test-')),
-    DATABASE_URL: '',
-    PORT: '0',
-    CARD_PROCESSOR: 'test',
-    RATE_LIMITS: 'off',
-    LOG_LEVEL: 'error',
-    STORE_NAME: 'Test Supplies',
-    STORE_PHONE: '0800 000 000',
-    STORE_GST_NUMBER: '000-000-000',
+    ...TEST_SETTINGS,
   };
   const database = `test_${randomUUID().replaceAll('-', '')}`;
   if (POSTGRES_URL) {
@@ -52,7 +56,7 @@ export async function freshEnvironment(overrides = {}) {
 /** An empty store that is closed and removed when the test `t` ends. */
 export async function openTestStore(t, { env: overrides, clock = testClock(), processor } = {}) {
   const { env, remove } = await freshEnvironment(overrides);
-  const store = await openStore(readSettings(env), { clock, processor });
+  const store = await assembleStore(readSettings(env), { clock, processor });
   t.after(() => store.close().then(remove));
   return Object.assign(store, { env });
 }

@@ -6,7 +6,7 @@ import { register } from '../../backend/accounts/signIn.js';
 import { rejectTradingAccount, verifyTradingAccount } from '../../backend/accounts/trading.js';
 import { catalogueChanged } from '../../backend/catalogue/changes.js';
 import { saveCentres } from '../../backend/centres/editing.js';
-import { importBytes } from '../../backend/imports/importer.js';
+import { importBytes } from '../../backend/files/importer.js';
 import { placeOrder } from '../../backend/orders/place.js';
 import { moveOrder } from '../../backend/orders/status.js';
 import { TEST_CARDS } from '../../backend/payments/testProcessor.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readdir, writeFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { apiClient } from '../../backend/testing/client.js';
-import { serveWith } from '../../backend/faults/processes.js';
+import { serveWith } from '../../backend/testing/processes.js';
 import { WEB_BUILD } from './expo.js';
 import { filesUnder, inTemporaryFolder, npm } from './run.js';
 

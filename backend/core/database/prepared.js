@@ -31,16 +31,18 @@ export function prepared(build) {
   };
 }
 
-/** A prepared insert of one row. Its columns are those of the first row given, so pass them all. */
-export function preparedInsert(table, { returning = false } = {}) {
-  let insert;
+/** A prepared insert of one row. A column that the row lacks is null, and one not declared here throws. */
+export function preparedInsert(table, columns, { returning = false } = {}) {
+  const blank = Object.fromEntries(columns.map((column) => [column, null]));
+  const insert = prepared((db, slot) =>
+    db
+      .insertInto(table)
+      .values(Object.fromEntries(columns.map((column) => [column, slot(column)])))
+      .$if(returning, (query) => query.returningAll()),
+  );
   return async (store, row) => {
-    insert ??= prepared((db, slot) =>
-      db
-        .insertInto(table)
-        .values(Object.fromEntries(Object.keys(row).map((column) => [column, slot(column)])))
-        .$if(returning, (query) => query.returningAll()),
-    );
-    return (await insert(store, row))[0];
+    const stray = Object.keys(row).find((column) => !Object.hasOwn(blank, column));
+    if (stray) throw new Error(`The insert into ${table} does not declare ${stray}.`);
+    return (await insert(store, { ...blank, ...row }))[0];
   };
 }

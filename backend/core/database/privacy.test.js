@@ -5,11 +5,12 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
 import Database from 'better-sqlite3';
+import { startChores } from '../../server/chores.js';
 import { addBuyer, ADDRESS, PASSWORD } from '../../testing/buyers.js';
 import { succeeds } from '../../testing/commands.js';
 import { startTestServer } from '../../testing/server.js';
-import { atOnce, openShop } from '../../testing/shop.js';
-import { startChores } from '../chores.js';
+import { openShop } from '../../testing/shop.js';
+import { atOnce } from '../../testing/waiting.js';
 import { sqliteFile } from './index.js';
 
 const EMBEDDED = { env: { DATABASE_URL: '' } };

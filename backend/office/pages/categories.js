@@ -4,9 +4,9 @@ import {
   removeCategory,
   saveCategory,
 } from '../../catalogue/categoryEditing.js';
+import { recentChanges } from '../../core/changeLog.js';
 import { notFound } from '../../core/errors.js';
-import * as cells from '../../imports/cells.js';
-import { logged, recentChanges } from '../changeLog.js';
+import * as cells from '../../values/index.js';
 import { describeEdit } from '../editSummary.js';
 import {
   choiceOfId,
@@ -19,6 +19,7 @@ import {
   rowOf,
 } from '../forms.js';
 import { filtered, paged } from '../lists.js';
+import { logged } from '../logged.js';
 import { PICTURE_UPLOAD, savePictures } from '../pictures.js';
 import { finish, render } from '../render.js';
 

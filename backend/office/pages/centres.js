@@ -2,12 +2,13 @@ import { formatDate, formatWeekday } from '#rules/nzTime';
 import { cautionsFor } from '../../centres/cautions.js';
 import { CENTRE_DEFAULTS, readCentres, saveCentres } from '../../centres/editing.js';
 import { holidaysAhead } from '../../centres/openPeriods.js';
+import { recentChanges } from '../../core/changeLog.js';
 import { notFound } from '../../core/errors.js';
-import { columns } from '../../imports/kinds/centres.js';
-import { logged, recentChanges } from '../changeLog.js';
+import { columns } from '../../files/kinds/centres.js';
 import { describeEdit } from '../editSummary.js';
 import { formHandler, idOf, isEmpty, NO_CHANGES, readForm } from '../forms.js';
 import { filtered, paged } from '../lists.js';
+import { logged } from '../logged.js';
 import { finish, render } from '../render.js';
 
 const blanks = Object.fromEntries(

@@ -1,14 +1,15 @@
-import { blockBuyer, unblockBuyer } from '../../accounts/blocking.js';
 import { recentProfileChanges } from '../../accounts/profileChanges.js';
 import { issueResetCode } from '../../accounts/resetCodes.js';
 import { rejectTradingAccount, verifyTradingAccount } from '../../accounts/trading.js';
 import { lockUser } from '../../accounts/users.js';
+import { recentChanges } from '../../core/changeLog.js';
 import { notFound } from '../../core/errors.js';
-import { logged, recentChanges } from '../changeLog.js';
+import { blockBuyer, unblockBuyer } from '../../customers/blocking.js';
+import { withFlags } from '../../orders/flags.js';
 import { formHandler, idOf, requireAsShown, rowOf } from '../forms.js';
 import { asked, chosen, countOf, paged, searched } from '../lists.js';
+import { logged } from '../logged.js';
 import { finish, render, sayOnce, takeSaid } from '../render.js';
-import { withFlags } from './orderFlags.js';
 import { readAccount } from './tradingAccounts.js';
 
 const CODE_COOKIE = 'office_code';

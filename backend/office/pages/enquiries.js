@@ -1,7 +1,7 @@
 import { closeEnquiry } from '../../enquiries/enquiries.js';
-import { logged } from '../changeLog.js';
 import { formHandler, requireAsShown, rowOf } from '../forms.js';
 import { asked, chosen, paged, searched } from '../lists.js';
+import { logged } from '../logged.js';
 import { finish, render } from '../render.js';
 
 const FILTERS = { open: 'Open', closed: 'Closed', all: 'All' };

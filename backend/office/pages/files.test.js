@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR } from '../../core/time.js';
-import { stopWorkers } from '../../imports/background.js';
-import { EXPORT_KINDS, MOST_FILE_BYTES } from '../../imports/limits.js';
+import { stopWorkers } from '../../files/background.js';
+import { EXPORT_KINDS, MOST_FILE_BYTES } from '../../files/limits.js';
 import { csv, exported, exportedRows, onHand, picture, SAMPLES, workbook } from '../../testing/files.js';
 import { buttons, startOffice } from '../../testing/office.js';
 

@@ -1,51 +1,15 @@
-import { ORDER_STATUSES, STATUS_LABELS } from '#rules/orderStatus';
 import { counted } from '#rules/text';
 import { readLocations } from '../../centres/editing.js';
 import { parseId } from '../../core/ids.js';
-import { atHiddenCentres, byUnverifiedBuyers, OPEN_STATUSES, shortLines } from '../../orders/concerns.js';
-import { creditsToRaise } from '../../orders/credits.js';
 import { expireUnpaidOrders } from '../../orders/expiry.js';
+import { withFlags } from '../../orders/flags.js';
+import { orderQueues } from '../../orders/queues.js';
 import { likelyMatches, SEARCHED } from '../../orders/search.js';
 import { asked, chosen, countOf, matching, paged, wordsOf } from '../lists.js';
 import { finish, render } from '../render.js';
-import { overdueBefore, PICKUP_PATIENCE_DAYS, withFlags } from './orderFlags.js';
 
 // The orders table makes each number from its id.
 const orderIdOf = (text) => /^W\d{7}$/i.test(text) && parseId(text.slice(1) - 1_000_000);
-
-const byStatus = (status) => [
-  status,
-  {
-    label: STATUS_LABELS[status],
-    work: OPEN_STATUSES.includes(status),
-    narrow: (query) => query.where('status', '=', status),
-  },
-];
-
-const alerting = (label, narrow) => ({ label, narrow, work: true, alert: true });
-
-// A queue of `work` is counted and shown oldest first. An `alert` appears only while it has orders.
-const queuesOf = (store, shortIds) => ({
-  open: { label: 'Open', work: true, narrow: (query) => query.where('status', 'in', OPEN_STATUSES) },
-  cancel_requests: alerting('Cancel requests', (query) =>
-    query
-      .where('status', '=', 'placed')
-      .where('cancelRequestedAt', 'is not', null)
-      .where('cancelDeclinedAt', 'is', null),
-  ),
-  // A list of none is not SQL, and no order has the id 0.
-  short: alerting('Short of stock', (query) => query.where('id', 'in', [0, ...shortIds])),
-  unverified: alerting('Buyer not verified', byUnverifiedBuyers),
-  centre_closed: alerting('Centre closed', atHiddenCentres),
-  overdue: alerting(`Waiting over ${PICKUP_PATIENCE_DAYS} days`, (query) =>
-    query.where('status', '=', 'ready_for_pickup').where('statusAt', '<', overdueBefore(store)),
-  ),
-  credits: alerting('Credits to raise', (query) =>
-    query.where('id', 'in', creditsToRaise(store).select('orderId')),
-  ),
-  ...Object.fromEntries(ORDER_STATUSES.map(byStatus)),
-  all: { label: 'All', narrow: (query) => query },
-});
 
 function search(store, orders, text) {
   if (!text) return orders;
@@ -77,7 +41,7 @@ export default function orderQueue(app, store) {
       .selectFrom('orders')
       .$if(Boolean(location), (query) => query.where('locationId', '=', location.id));
 
-    const queues = queuesOf(store, new Set((await shortLines(store)).map(({ orderId }) => orderId)));
+    const queues = await orderQueues(store);
     const current = chosen(request, 'status', queues, asked(request, 'q') ? 'all' : 'open');
     const query = queues[current]
       .narrow(here)

@@ -7,17 +7,17 @@ import {
   STATUS_LABELS,
 } from '#rules/orderStatus';
 import { refused } from '../../core/errors.js';
+import { sendRefunds } from '../../orders/card/reconcile.js';
 import { creditsOf, markCreditRaised } from '../../orders/credits.js';
 import { expireUnpaidOrders } from '../../orders/expiry.js';
+import { withFlags } from '../../orders/flags.js';
 import { eventsOf, lockOrder } from '../../orders/rows.js';
 import { settleOrder } from '../../orders/settlement.js';
 import { declineCancelRequest, moveOrder } from '../../orders/status.js';
 import { readOrder } from '../../orders/views.js';
-import { sendRefunds } from '../../payments/reconcile.js';
-import { logged } from '../changeLog.js';
 import { formHandler, idOf, requireAsShown, rowOf } from '../forms.js';
+import { logged } from '../logged.js';
 import { finish, render } from '../render.js';
-import { withFlags } from './orderFlags.js';
 
 const MOVES = {
   processing: 'Start processing',

@@ -1,7 +1,7 @@
 // Keeps a form from adding a SKU or product code that a file would take for another.
 import { sql } from 'kysely';
 import { prepared } from '../../core/database/prepared.js';
-import { SkuMatcher } from '../../imports/skus.js';
+import { SkuMatcher } from '../../files/skus.js';
 
 const selectAlike = (table, column) =>
   prepared((db, _slot, oneOf) => {

@@ -1,14 +1,15 @@
 import { availableQty } from '#rules/stock';
 import { readProduct } from '../../catalogue/editing.js';
 import { readLocations } from '../../centres/editing.js';
-import { quantity } from '../../imports/cells.js';
+import { recentChanges } from '../../core/changeLog.js';
 import { readLevels, recordCounts } from '../../stock/counts.js';
 import { readCountTimes } from '../../stock/countTimes.js';
 import { COUNT_DUE_DAYS, withLastCounts } from '../../stock/locationCounts.js';
 import { WAREHOUSE } from '../../stock/locations.js';
-import { logged, recentChanges } from '../changeLog.js';
+import { quantity } from '../../values/index.js';
 import { formHandler, NO_CHANGES, readForm, rowOf } from '../forms.js';
 import { asked, matching, paged } from '../lists.js';
+import { logged } from '../logged.js';
 import { finish, render } from '../render.js';
 
 const withAvailable = (level) => ({ ...level, available: availableQty(level.onHand, level.held) });

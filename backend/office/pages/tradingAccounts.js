@@ -1,13 +1,14 @@
 import { accountKey, availableCredit } from '#rules/credit';
 import { owingOn, readTradingAccount } from '../../accounts/trading.js';
-import { saveTradingAccount } from '../../accounts/tradingEditing.js';
-import { columns, newNumberFault, settledThroughFault } from '../../imports/kinds/accounts.js';
-import { logged, recentChanges } from '../changeLog.js';
+import { recentChanges } from '../../core/changeLog.js';
+import { saveTradingAccount } from '../../customers/tradingAccounts.js';
+import { columns, newNumberFault, settledThroughFault } from '../../files/kinds/accounts.js';
+import { withFlags } from '../../orders/flags.js';
 import { describeEdit } from '../editSummary.js';
 import { Form, formHandler, isEmpty, NO_CHANGES } from '../forms.js';
 import { asked, paged, searched } from '../lists.js';
+import { logged } from '../logged.js';
 import { finish, render } from '../render.js';
-import { withFlags } from './orderFlags.js';
 
 const { trading_account_no, name, phone, ...figures } = columns;
 const blanks = { name: null, phone: null, credit_limit: 0, other_balance: 0, settled_through: null };

@@ -28,7 +28,7 @@
   --tone: var(--bad);
   --tone-fill: light-dark(#fee2e2, #450a0a);
 }
-.busy {
+.progress {
   --tone: light-dark(#1d4ed8, #93c5fd);
   --tone-fill: light-dark(#dbeafe, #172554);
 }

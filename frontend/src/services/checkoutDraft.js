@@ -1,6 +1,7 @@
 // What was typed at Checkout belongs to the cart that it was typed for. `checkoutFor` names that cart's lines.
+import { addressText } from '#rules/address';
 import { formatPhone } from '#rules/phone';
-import { addressText, addressValues } from '../utils/address';
+import { addressValues } from '../utils/address';
 import { changedKeys, pick } from '../utils/objects';
 import { cartStore, currentCart, rememberAddress } from './cart';
 import { dropDraft, keepDraft, readDraft } from './drafts';

@@ -10,8 +10,5 @@ export const ADDRESS_LABELS = {
 export const addressValues = (address) =>
   Object.fromEntries(Object.keys(ADDRESS_LABELS).map((name) => [name, address?.[name] ?? '']));
 
-export const addressText = ({ line1, line2, suburb, city, postcode }) =>
-  [line1, line2, suburb !== city && suburb, `${city} ${postcode}`].filter(Boolean).join(', ');
-
 /** Whether a second save from one form corrects the first address, rather than giving another. */
 export const isSamePlace = (a, b) => ['label', 'line1', 'city'].every((field) => a[field] === b[field]);

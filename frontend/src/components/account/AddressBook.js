@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { addressText } from '#rules/address';
 import { LIMITS } from '#rules/limits';
 import { useConfirm } from '../../context/confirm';
 import { useToast } from '../../context/toast';
@@ -6,7 +7,6 @@ import { useAction } from '../../hooks/useAction';
 import { useOnline } from '../../hooks/useOnline';
 import { deleteAddress, updateAddress } from '../../services/account';
 import { onceSaved } from '../../services/outcomes';
-import { addressText } from '../../utils/address';
 import { ActionFailure } from '../forms/Unanswered';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';

@@ -1,6 +1,7 @@
+import { addressText } from '#rules/address';
 import { rememberAddress } from '../../services/cart';
 import { TYPED_ADDRESS } from '../../services/checkoutDraft';
-import { addressText, addressValues } from '../../utils/address';
+import { addressValues } from '../../utils/address';
 import { AddressFields, AddressLabelField } from '../forms/AddressFields';
 import { Button } from '../ui/Button';
 import { Card, Section } from '../ui/Card';

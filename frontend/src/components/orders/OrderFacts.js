@@ -1,6 +1,6 @@
+import { addressText } from '#rules/address';
 import { paymentLabel } from '#rules/orderStatus';
 import { formatPhone } from '#rules/phone';
-import { addressText } from '../../utils/address';
 import { LineSummary } from '../cart/LineSummary';
 import { CallButton } from '../ui/CallButton';
 import { Card, Fact } from '../ui/Card';

@@ -1,18 +1,20 @@
-import { isAwaitingPayment, statusLabel } from '#rules/orderStatus';
+import { isAwaitingPayment, statusLabel, statusTone } from '#rules/orderStatus';
 import { Badge } from '../ui/Badge';
 
-const LOOKS = {
-  placed: { tone: 'progress', icon: 'receipt-outline' },
-  processing: { tone: 'progress', icon: 'cube-outline' },
-  ready_for_pickup: { tone: 'moving', icon: 'storefront-outline' },
-  dispatched: { tone: 'moving', icon: 'car-outline' },
-  delivered: { tone: 'good', icon: 'checkmark' },
-  collected: { tone: 'good', icon: 'checkmark' },
-  cancelled: { tone: 'bad', icon: 'close' },
+const ICONS = {
+  placed: 'receipt-outline',
+  processing: 'cube-outline',
+  ready_for_pickup: 'storefront-outline',
+  dispatched: 'car-outline',
+  delivered: 'checkmark',
+  collected: 'checkmark',
+  cancelled: 'close',
 };
 
-export const lookOf = (order) =>
-  isAwaitingPayment(order) ? { tone: 'caution', icon: 'time-outline' } : LOOKS[order.status];
+export const lookOf = (order) => ({
+  tone: statusTone(order),
+  icon: isAwaitingPayment(order) ? 'time-outline' : ICONS[order.status],
+});
 
 export function StatusBadge({ order }) {
   return <Badge label={statusLabel(order)} tone={lookOf(order).tone} />;

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { addressText } from '#rules/address';
 import { formatMoney } from '#rules/money';
 import { isAwaitingPayment, statusLabel } from '#rules/orderStatus';
 import { Scroller } from '../../components/layout/Scroller';
@@ -15,7 +16,6 @@ import { SPACE } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOrder } from '../../hooks/useOrders';
 import { showTab } from '../../navigation/moves';
-import { addressText } from '../../utils/address';
 
 function outcomeOf(order) {
   if (isAwaitingPayment(order))

@@ -1,0 +1,61 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { issueResetCode } from '../accounts/resetCodes.js';
+import { TEST_CARDS } from '../payments/testProcessor.js';
+import { PASSWORD, submitCard } from '../testing/buyers.js';
+import { openShop, rowsOf } from '../testing/shop.js';
+
+async function openLoggedShop(t) {
+  const lines = [];
+  const shop = await openShop(t, {
+    env: { LOG_LEVEL: 'debug' },
+    logStream: { write: (line) => lines.push(line) },
+  });
+  return { ...shop, log: () => lines.join('') };
+}
+
+test('no password, token, code, payment URL or card number reaches the log or the database', async (t) => {
+  const { url, api, store, buyer, place, log } = await openLoggedShop(t);
+  const { paymentSession } = await place(1, { paymentMethod: 'card' });
+  await fetch(url + paymentSession.url);
+  await fetch(`${url + paymentSession.url}/extra`);
+  await fetch(`${url + paymentSession.url}%zz`);
+  await fetch(`${url}/api/auth/login`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: `{"password":"${PASSWORD}`,
+  });
+  // A careless processor puts the card in its error.
+  const { charge } = store.processor;
+  store.processor.charge = async (request) => {
+    await charge(request);
+    throw Object.assign(new Error(`Could not send ${request.card.number}`), { request });
+  };
+  await submitCard(url, paymentSession);
+  const code = await issueResetCode(store, buyer.id);
+  const { body } = await api.post('/auth/reset', { email: buyer.email, code, newPassword: PASSWORD });
+
+  assert.match(log(), /"route":"\/pay\/:token"/);
+  assert.match(log(), /Could not send/);
+  const tables = await store.db.introspection.getTables();
+  const stored = JSON.stringify(await Promise.all(tables.map(({ name }) => rowsOf(store, name))));
+  for (const secret of [
+    PASSWORD,
+    buyer.token,
+    body.token,
+    `"${code}"`,
+    paymentSession.url.slice(5),
+    TEST_CARDS.pays,
+  ]) {
+    assert.ok(!log().includes(secret) && !stored.includes(secret), secret);
+  }
+});
+
+test("a fault's details go to the log and not to the caller", async (t) => {
+  const { store, buyer, log } = await openLoggedShop(t);
+  await store.db.schema.dropTable('carts').execute();
+  const { status, body } = await buyer.get('/cart');
+  assert.deepEqual([status, Object.keys(body), body.code], [500, ['code', 'message'], 'server_error']);
+  assert.doesNotMatch(body.message, /carts/);
+  assert.match(log(), /carts/);
+});

@@ -1,0 +1,42 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import helmet from '@fastify/helmet';
+import files from '@fastify/static';
+import { notFound } from '../core/errors.js';
+import { pageHeaders } from '../core/http/headers.js';
+
+const BUILD_DIR = fileURLToPath(new URL('../../frontend/dist', import.meta.url));
+const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?(\.\w+)+$/;
+const SERVER_PATHS = /^\/(api|media|pay|office)(\/|\?|$)/;
+
+/** The phone app's web build, for trying it in a browser. */
+export default async function webApp(app, { root = BUILD_DIR }) {
+  if (!existsSync(join(root, 'index.html'))) {
+    app.log.warn(`WEB_APP is on, but there is no web build in ${root}. "npm start" makes one.`);
+  }
+  // react-native-web writes its styles inline.
+  await app.register(
+    helmet,
+    pageHeaders({ styleSrc: ["'self'", "'unsafe-inline'"], imgSrc: ["'self'", 'data:', 'blob:'] }),
+  );
+  await app.register(files, {
+    root,
+    preCompressed: true,
+    cacheControl: false,
+    suppressWarning: true,
+    setHeaders: (reply, path) =>
+      reply.header(
+        'cache-control',
+        HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      ),
+  });
+
+  // The app has links of its own, such as /product/12.
+  app.setNotFoundHandler((request, reply) => {
+    const wantsPage =
+      ['GET', 'HEAD'].includes(request.method) && request.headers.accept?.includes('text/html');
+    if (!wantsPage || SERVER_PATHS.test(request.url)) throw notFound('page');
+    return reply.sendFile('index.html');
+  });
+}
