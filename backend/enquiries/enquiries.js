@@ -2,7 +2,7 @@ import { lockUser } from '../accounts/users.js';
 import { invalid, notFound } from '../core/errors.js';
 import { requestDigest } from '../core/secrets.js';
 import { showTime } from '../core/time.js';
-import { ownsOrderNumber } from '../orders/views.js';
+import { ownsOrderNumber } from '../orders/listing.js';
 
 const showEnquiry = (row) => ({
   id: String(row.id),

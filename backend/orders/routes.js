@@ -1,12 +1,8 @@
 import * as z from 'zod';
-import { ORDER_STATUSES } from '#rules/orderStatus';
 import { id } from '#rules/schemas/fields';
 import { orderSchema } from '#rules/schemas/order';
-import { deliveryAddressReply } from '../accounts/replies.js';
 import { cartReply } from '../cart/routes.js';
-import { centreDetailsReply } from '../centres/replies.js';
 import {
-  cents,
   idInPath,
   keyHeader,
   listOf,
@@ -14,67 +10,17 @@ import {
   pageParam,
   paging,
   searchText,
-  time,
 } from '../core/http/fields.js';
 import { limitAttempts } from '../core/http/limits.js';
 import { reopenPayment } from './card/sessions.js';
 import { expireUnpaidOrders } from './expiry.js';
 import { withdrawKey } from './keys.js';
+import { listOrders } from './listing.js';
 import { placeOrder } from './place.js';
+import { orderReply, paymentSessionReply, status } from './replies.js';
 import { returnToCart } from './returnToCart.js';
 import { requestCancellation } from './status.js';
-import { listOrders, readOrder } from './views.js';
-
-const status = z.enum(ORDER_STATUSES, 'Choose one of the order statuses');
-const optionalText = z.string().nullable();
-const paymentSessionReply = z.object({ url: z.string() });
-
-const lineReply = z.object({
-  variantId: id,
-  productId: id,
-  sku: z.string(),
-  name: z.string(),
-  options: z.record(z.string(), z.string()),
-  imageUrl: optionalText,
-  qty: z.int(),
-  unitCents: cents,
-});
-
-const orderReply = z.object({
-  id,
-  number: z.string().regex(/^W\d{7}$/),
-  userId: id,
-  status,
-  statusHistory: z.array(z.object({ status, at: time })),
-  lines: z.array(lineReply),
-  subtotalCents: cents,
-  freightCents: cents,
-  gstCents: cents,
-  totalCents: cents,
-  deliveryType: z.enum(['pickup', 'courier']),
-  centreId: id.nullable(),
-  centre: centreDetailsReply.nullable(),
-  address: deliveryAddressReply.nullable(),
-  contact: z.object({ name: z.string(), phone: z.string(), email: z.string(), company: optionalText }),
-  reference: optionalText,
-  instructions: optionalText,
-  paymentMethod: z.enum(['card', 'account']),
-  paymentStatus: z.enum(['pending', 'paid', 'failed', 'on_account']),
-  unresolved: z
-    .enum(['charge', 'refund'])
-    .nullable()
-    .describe("A card's result is not known yet, or a refund is owed and not yet sent."),
-  tradingAccountNo: optionalText,
-  testPayment: z.boolean(),
-  declinedAttempts: z.int(),
-  paymentExpiresAt: time.nullable(),
-  paymentSecondsLeft: z.int().nullable().describe("By the server's clock. Null unless awaiting payment."),
-  createdAt: time,
-  cancelRequestedAt: time.nullable(),
-  cancelDeclinedAt: time.nullable(),
-  refundedAt: time.nullable(),
-  settledAt: time.nullable(),
-});
+import { readOrder } from './views.js';
 
 export default async function orderRoutes(app, { store }) {
   const retries = app.limit('payment-sessions', { max: 60, minutes: 15 });
