@@ -18,12 +18,15 @@ export function freightFor(deliveryType, subtotalCents) {
 }
 
 /** What is paid for lines of `{ qty, unitCents }`. GST is worked out once, on the whole order. */
-export function orderTotals(lines, deliveryType) {
+export function orderTotals(lines, deliveryType, mostFreightCents = Infinity) {
   const subtotalCents = lines.reduce((sum, line) => sum + line.qty * line.unitCents, 0);
-  const freightCents = freightFor(deliveryType, subtotalCents);
+  const freightCents = Math.min(freightFor(deliveryType, subtotalCents), mostFreightCents);
   const gstCents = gstOn(subtotalCents + freightCents);
   return { subtotalCents, freightCents, gstCents, totalCents: subtotalCents + freightCents + gstCents };
 }
+
+/** An order's totals once only `lines` are being supplied. Its freight never rises. */
+export const suppliedTotals = (order, lines) => orderTotals(lines, order.deliveryType, order.freightCents);
 
 /** 129900 becomes "$1,299.00". */
 export function formatMoney(cents) {

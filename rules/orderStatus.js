@@ -9,6 +9,7 @@ export const ORDER_STATUSES = [
 ];
 
 export const PAYMENT_WINDOW_MS = 30 * 60_000;
+export const EXPIRY_REASON = `It was not paid for within ${PAYMENT_WINDOW_MS / 60_000} minutes.`;
 
 /** The steps of an order that is not cancelled. */
 export const ORDER_PATHS = {
@@ -39,12 +40,16 @@ export const isAwaitingPayment = (order) => order.status === 'placed' && order.p
 export const hasOpenCancelRequest = (order) =>
   order.status === 'placed' && Boolean(order.cancelRequestedAt) && !order.cancelDeclinedAt;
 
+/** The one step back: a pickup that nobody collected returns to processing, where it can be cancelled. */
+export const isUnpacking = (order, status) => order.status === 'ready_for_pickup' && status === 'processing';
+
 /** The one transition table. An unpaid order, or one with an open cancel request, cannot go forward. */
 export function nextStatuses(order) {
   const path = ORDER_PATHS[order.deliveryType];
   const blocked = order.status === 'cancelled' || isAwaitingPayment(order) || hasOpenCancelRequest(order);
   return [
     !blocked && path[path.indexOf(order.status) + 1],
+    isUnpacking(order, 'processing') && 'processing',
     CANCELLABLE_STATUSES.includes(order.status) && 'cancelled',
   ].filter(Boolean);
 }

@@ -8,7 +8,7 @@ test('the whole transition table', () => {
   const table = [
     ['pickup', 'placed', ['processing', 'cancelled']],
     ['pickup', 'processing', ['ready_for_pickup', 'cancelled']],
-    ['pickup', 'ready_for_pickup', ['collected']],
+    ['pickup', 'ready_for_pickup', ['collected', 'processing']],
     ['pickup', 'collected', []],
     ['pickup', 'cancelled', []],
     ['courier', 'placed', ['processing', 'cancelled']],

@@ -37,6 +37,17 @@ export async function confirmLines(tx, locationId, sentLines) {
 
   return lines.map(({ variantId, qty, unitCents }, position) => {
     const { id, productId, sku, name, options, pictureId } = variants.get(variantId);
-    return { position, variantId: id, productId, sku, name, options, pictureId, qty, unitCents };
+    return {
+      position,
+      variantId: id,
+      productId,
+      sku,
+      name,
+      options,
+      pictureId,
+      orderedQty: qty,
+      qty,
+      unitCents,
+    };
   });
 }

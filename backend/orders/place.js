@@ -73,15 +73,19 @@ async function createOrder(tx, user, request, attempt) {
     accountKey: account && account.accountKey,
     tradingAccountNo: account && account.number,
   });
-  const placed = { orderId: order.id, status: 'placed', at: now, by: 'buyer' };
+  const placed = { orderId: order.id, position: 0, status: 'placed', at: now, by: 'buyer', note: null };
   await insertEvent(tx, placed);
   for (const line of lines) await insertLine(tx, { orderId: order.id, ...line });
   await removeOrdered(tx, user.id, request.lines);
-  return showOrder(tx, order, lines, [placed]);
+  return showOrder(tx, order, { lines, events: [placed] });
 }
 
 /** Snapshots, so that later edits to a profile, address or centre never alter the order. */
-function deliveryColumns({ deliveryType, address, contact, reference, instructions }, user, centre) {
+function deliveryColumns(
+  { deliveryType, address, contact, collectedBy, reference, instructions },
+  user,
+  centre,
+) {
   const { name, phone, email, company } = contact ?? user;
   return {
     deliveryType,
@@ -99,6 +103,7 @@ function deliveryColumns({ deliveryType, address, contact, reference, instructio
     contactPhone: phone,
     contactEmail: email,
     contactCompany: company ?? null,
+    collectedBy: (centre && collectedBy) ?? null,
     reference: reference ?? null,
     referenceKey: reference ? squash(reference) : null,
     instructions: instructions ?? null,

@@ -16,17 +16,32 @@ const lineReply = z.object({
   name: z.string(),
   options: z.record(z.string(), z.string()),
   imageUrl: optionalText,
-  qty: z.int(),
+  orderedQty: z.int(),
+  qty: z.int().describe('What is being supplied, which may be 0.'),
   unitCents: cents,
+});
+
+const shortSupplyReply = z.object({
+  variantId: id,
+  fromQty: z.int(),
+  qty: z.int(),
+  amountCents: cents.describe('What came off the total.'),
+  buyerAsked: z.boolean(),
+  note: optionalText,
+  at: time,
 });
 
 export const orderReply = z.object({
   id,
   number: z.string().regex(/^W\d{7}$/),
   userId: id,
+  revision: z.int().describe('Rises whenever the order changes.'),
   status,
-  statusHistory: z.array(z.object({ status, at: time })),
+  statusHistory: z
+    .array(z.object({ status, at: time, note: optionalText }))
+    .describe('Oldest first. A pickup that was unpacked repeats a status.'),
   lines: z.array(lineReply),
+  shortSupplies: z.array(shortSupplyReply),
   subtotalCents: cents,
   freightCents: cents,
   gstCents: cents,
@@ -36,6 +51,8 @@ export const orderReply = z.object({
   centre: centreDetailsReply.nullable(),
   address: deliveryAddressReply.nullable(),
   contact: z.object({ name: z.string(), phone: z.string(), email: z.string(), company: optionalText }),
+  collectedBy: optionalText,
+  tracking: z.object({ carrier: optionalText, number: optionalText, url: optionalText }).nullable(),
   reference: optionalText,
   instructions: optionalText,
   paymentMethod: z.enum(['card', 'account']),
@@ -52,6 +69,9 @@ export const orderReply = z.object({
   createdAt: time,
   cancelRequestedAt: time.nullable(),
   cancelDeclinedAt: time.nullable(),
+  cancelDeclinedNote: optionalText,
+  cancelReason: optionalText,
+  expiredAt: time.nullable().describe('When it was cancelled for want of payment.'),
   refundedAt: time.nullable(),
   settledAt: time.nullable(),
 });

@@ -18,8 +18,11 @@ export const returnToCart = (store, userId, orderId) =>
     else if (row.status !== 'cancelled') {
       throw conflict('wrong_status', 'This order is going ahead, so it cannot go back to your cart.');
     }
-    const order = await readOrder(tx, orderId);
-    if (row.returnedToCartAt !== null) return { order, cart: await readCart(tx, userId), leftOut: [] };
+    if (row.returnedToCartAt !== null) {
+      return { order: await readOrder(tx, orderId), cart: await readCart(tx, userId), leftOut: [] };
+    }
     await updateOrder(tx, orderId, { returnedToCartAt: tx.clock.now() });
-    return { order, ...(await putBack(tx, userId, order)) };
+    const order = await readOrder(tx, orderId);
+    const lines = order.lines.map((line) => ({ ...line, qty: line.orderedQty }));
+    return { order, ...(await putBack(tx, userId, { ...order, lines })) };
   });

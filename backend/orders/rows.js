@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { lockTradingAccount } from '../accounts/trading.js';
 import { prepared, preparedInsert } from '../core/database/prepared.js';
 import { notFound } from '../core/errors.js';
@@ -6,17 +7,14 @@ const byId = (db, slot) => db.selectFrom('orders').selectAll().where('id', '=', 
 const selectOrder = prepared(byId);
 const selectOrderLocked = prepared((db, slot) => byId(db, slot).forUpdate());
 
-const selectLines = prepared((db, _slot, oneOf) =>
-  db
-    .selectFrom('orderLines')
-    .selectAll()
-    .where(oneOf('orderId', 'orderIds'))
-    .orderBy('orderId')
-    .orderBy('position'),
-);
-const selectEvents = prepared((db, _slot, oneOf) =>
-  db.selectFrom('orderEvents').selectAll().where(oneOf('orderId', 'orderIds')),
-);
+/** A reader of the rows of `table` that belong to some orders, each order's in turn. */
+function partsIn(table, sequence) {
+  const select = prepared((db, _slot, oneOf) =>
+    db.selectFrom(table).selectAll().where(oneOf('orderId', 'orderIds')).orderBy('orderId').orderBy(sequence),
+  );
+  return async (store, orderIds) => (orderIds.length > 0 ? select(store, { orderIds }) : []);
+}
+
 const selectOpenCharges = prepared((db, _slot, oneOf) =>
   db
     .selectFrom('charges')
@@ -42,6 +40,7 @@ export const insertOrder = preparedInsert(
     'contactPhone',
     'contactEmail',
     'contactCompany',
+    'collectedBy',
     'reference',
     'referenceKey',
     'instructions',
@@ -66,13 +65,22 @@ export const insertLine = preparedInsert('orderLines', [
   'name',
   'options',
   'pictureId',
+  'orderedQty',
   'qty',
   'unitCents',
 ]);
-export const insertEvent = preparedInsert('orderEvents', ['orderId', 'status', 'at', 'by']);
+export const insertEvent = preparedInsert('orderEvents', [
+  'orderId',
+  'position',
+  'status',
+  'at',
+  'by',
+  'note',
+]);
 
-export const linesOf = (store, orderIds) => selectLines(store, { orderIds });
-export const eventsOf = (store, orderIds) => selectEvents(store, { orderIds });
+export const linesOf = partsIn('orderLines', 'position');
+export const eventsOf = partsIn('orderEvents', 'position');
+export const shortSuppliesOf = partsIn('shortSupplies', 'id');
 
 /** Adds `unresolved` to rows of `orders`: 'charge' while a card's result is unknown, 'refund' while one is owed. */
 export async function withUnresolved(store, orders) {
@@ -98,5 +106,8 @@ export async function lockOrder(tx, id, ownerId) {
   return (await selectOrderLocked(tx, { id }))[0];
 }
 
+/** Begins an update of orders that raises their revision, which is how a phone learns of a change. */
+export const reviseOrders = (tx) => tx.db.updateTable('orders').set({ revision: sql`revision + 1` });
+
 export const updateOrder = (tx, id, changes) =>
-  tx.db.updateTable('orders').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+  reviseOrders(tx).set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();

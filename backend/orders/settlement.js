@@ -3,7 +3,7 @@ import { NZ_ZONE } from '#rules/nzTime';
 import { addToBalance, lockTradingAccount } from '../accounts/trading.js';
 import { conflict } from '../core/errors.js';
 import { anonymiseFinished } from './anonymise.js';
-import { lockOrder, updateOrder } from './rows.js';
+import { lockOrder, reviseOrders, updateOrder } from './rows.js';
 import { readOrder } from './views.js';
 
 const BY_STATEMENT = 'settled-through date';
@@ -33,8 +33,7 @@ export const applySettledThrough = (store, accountKey, onlyOrderId) =>
     const cutOff = settledThrough
       ? DateTime.fromISO(settledThrough, { zone: NZ_ZONE }).endOf('day').toMillis()
       : 0;
-    const orders = tx.db
-      .updateTable('orders')
+    const orders = reviseOrders(tx)
       .where('accountKey', '=', accountKey)
       .$if(onlyOrderId !== undefined, (query) => query.where('id', '=', onlyOrderId))
       .returning(['id', 'totalCents']);

@@ -5,17 +5,20 @@ import {
   statusLabel,
   STATUS_LABELS,
 } from '#rules/orderStatus';
-import { addToBalance } from '../accounts/trading.js';
 import { conflict } from '../core/errors.js';
-import { markRefundDue } from '../payments/charges.js';
 import { endHold } from '../stock/holds.js';
 import { anonymiseFinished } from './anonymise.js';
-import { oweCredit } from './credits.js';
-import { insertEvent, linesOf, updateOrder } from './rows.js';
+import { repay } from './repayment.js';
+import { eventsOf, insertEvent, linesOf, updateOrder } from './rows.js';
 import { applySettledThrough } from './settlement.js';
 
 /** The one place where a locked order changes status, with all that follows for stock and money. */
-export async function transition(tx, order, status, { by, at = tx.clock.now() }) {
+export async function transition(
+  tx,
+  order,
+  status,
+  { by, at = tx.clock.now(), note = null, carrier, trackingNumber },
+) {
   if (!nextStatuses(order).includes(status)) {
     throw conflict(
       'wrong_status',
@@ -29,16 +32,16 @@ export async function transition(tx, order, status, { by, at = tx.clock.now() })
     status,
     statusAt: at,
     ...(left && { fulfilledAt: at }),
+    ...(status === 'dispatched' && { carrier, trackingNumber }),
     ...(isAwaitingPayment(order) && { paymentStatus: 'failed', paymentExpiresAt: null }),
   });
-  await insertEvent(tx, { orderId: order.id, status, at, by });
+  const position = (await eventsOf(tx, [order.id])).length;
+  await insertEvent(tx, { orderId: order.id, position, status, at, by, note });
 
-  if (order.accountKey && order.settledAt === null) {
-    if (cancelled) await addToBalance(tx, order.accountKey, -order.totalCents);
-    if (left) await applySettledThrough(tx, order.accountKey, order.id);
+  if (cancelled) await repay(tx, order, order.totalCents);
+  if (left && order.accountKey && order.settledAt === null) {
+    await applySettledThrough(tx, order.accountKey, order.id);
   }
-  if (cancelled && order.settledAt !== null) await oweCredit(tx, order.id, order.totalCents);
-  if (cancelled && order.paymentStatus === 'paid') await markRefundDue(tx, order.id);
   if (cancelled || left) await endHold(tx, order.locationId, await linesOf(tx, [order.id]), { left });
   if (order.userId === null) await anonymiseFinished(tx, [order.id]);
 }

@@ -1,11 +1,10 @@
-import { ORDER_STATUSES } from '#rules/orderStatus';
+import { groupBy } from 'es-toolkit';
+import { EXPIRY_REASON } from '#rules/orderStatus';
+import { trackingOf } from '#rules/tracking';
 import { showId } from '../core/ids.js';
 import { SECOND, showTime } from '../core/time.js';
 import { pictureUrl } from '../media/urls.js';
-import { eventsOf, findOrder, linesOf, withUnresolved } from './rows.js';
-
-// An order only ever moves forward through this list, whatever the clock did in between.
-const inStatusOrder = (a, b) => ORDER_STATUSES.indexOf(a.status) - ORDER_STATUSES.indexOf(b.status);
+import { eventsOf, findOrder, linesOf, shortSuppliesOf, withUnresolved } from './rows.js';
 
 const showLine = (line) => ({
   variantId: String(line.variantId),
@@ -14,20 +13,38 @@ const showLine = (line) => ({
   name: line.name,
   options: JSON.parse(line.options),
   imageUrl: pictureUrl(line.pictureId, 'list'),
+  orderedQty: line.orderedQty,
   qty: line.qty,
   unitCents: line.unitCents,
 });
 
-export function showOrder(store, order, lines, events) {
+const showShortSupply = (supply) => ({
+  variantId: String(supply.variantId),
+  fromQty: supply.fromQty,
+  qty: supply.qty,
+  amountCents: supply.amountCents,
+  buyerAsked: supply.buyerAsked === 1,
+  note: supply.note,
+  at: showTime(supply.at),
+});
+
+function cancelReasonOf(order, events) {
+  if (order.expiredAt !== null) return EXPIRY_REASON;
+  return events.find(({ status }) => status === 'cancelled')?.note ?? null;
+}
+
+export function showOrder(store, order, { lines = [], events = [], shortSupplies = [] }) {
   const centre = JSON.parse(order.centre);
   const expiresAt = order.paymentExpiresAt;
   return {
     id: String(order.id),
     number: order.number,
     userId: showId(order.userId),
+    revision: order.revision,
     status: order.status,
-    statusHistory: events.toSorted(inStatusOrder).map(({ status, at }) => ({ status, at: showTime(at) })),
+    statusHistory: events.map(({ status, at, note }) => ({ status, at: showTime(at), note })),
     lines: lines.map(showLine),
+    shortSupplies: shortSupplies.map(showShortSupply),
     subtotalCents: order.subtotalCents,
     freightCents: order.freightCents,
     gstCents: order.gstCents,
@@ -42,6 +59,8 @@ export function showOrder(store, order, lines, events) {
       email: order.contactEmail,
       company: order.contactCompany,
     },
+    collectedBy: order.collectedBy,
+    tracking: trackingOf(order.carrier, order.trackingNumber),
     reference: order.reference,
     instructions: order.instructions,
     paymentMethod: order.paymentMethod,
@@ -55,19 +74,30 @@ export function showOrder(store, order, lines, events) {
     createdAt: showTime(order.createdAt),
     cancelRequestedAt: showTime(order.cancelRequestedAt),
     cancelDeclinedAt: showTime(order.cancelDeclinedAt),
+    cancelDeclinedNote: order.cancelDeclinedNote,
+    cancelReason: cancelReasonOf(order, events),
+    expiredAt: showTime(order.expiredAt),
     refundedAt: showTime(order.refundedAt),
     settledAt: showTime(order.settledAt),
   };
 }
 
+const byOrder = (rows) => groupBy(rows, (row) => row.orderId);
+
 /** Rows of `orders` as the API shows them. */
 export async function showOrders(store, orders) {
-  const parts = new Map(orders.map(({ id }) => [id, { lines: [], events: [] }]));
-  const ids = [...parts.keys()];
-  for (const line of await linesOf(store, ids)) parts.get(line.orderId).lines.push(line);
-  for (const event of await eventsOf(store, ids)) parts.get(event.orderId).events.push(event);
+  const ids = orders.map(({ id }) => id);
+  const allLines = await linesOf(store, ids);
+  const shortIds = allLines.filter((line) => line.qty < line.orderedQty).map((line) => line.orderId);
+  const lines = byOrder(allLines);
+  const events = byOrder(await eventsOf(store, ids));
+  const supplies = byOrder(await shortSuppliesOf(store, shortIds));
   return (await withUnresolved(store, orders)).map((order) =>
-    showOrder(store, order, parts.get(order.id).lines, parts.get(order.id).events),
+    showOrder(store, order, {
+      lines: lines[order.id],
+      events: events[order.id],
+      shortSupplies: supplies[order.id],
+    }),
   );
 }
 

@@ -3,6 +3,7 @@ import { CompiledQuery, sql } from 'kysely';
 import { remembered } from '../core/store.js';
 import { lockCountTimes, saveCountTimes } from './countTimes.js';
 import { afterDepartures, departuresSince, placeKey } from './departures.js';
+import { lockStock } from './holds.js';
 
 // Long statements are quickest. A remainder goes in short ones, so that there are few lengths to remember.
 const STATEMENT_LENGTHS = [2000, 100];
@@ -89,6 +90,12 @@ function inBatches(counts) {
     batch.counts.push(count);
   }
   return batches;
+}
+
+/** Takes a count's locks early, for a caller that has to read orders to work the count out. */
+export async function lockForCount(tx, locationId, variantId) {
+  await lockCountTimes(tx, [variantId]);
+  await lockStock(tx, locationId, [variantId]);
 }
 
 /**

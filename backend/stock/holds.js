@@ -45,6 +45,6 @@ export async function endHold(tx, locationId, lines, { left }) {
   await lockStock(tx, locationId, variantIds);
   for (const { variantId, qty } of lines) {
     await updateLevels(tx, { variantId, locationId, heldChange: -qty, leaving: left ? qty : 0 });
-    if (left) await recordDeparture(tx, { variantId, locationId, qty, leftAt: tx.clock.now() });
+    if (left && qty > 0) await recordDeparture(tx, { variantId, locationId, qty, leftAt: tx.clock.now() });
   }
 }

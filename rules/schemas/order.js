@@ -36,6 +36,7 @@ export const contactSchema = z.object({ name: personName, phone, email, company:
 /** What the buyer fills in at checkout, apart from the address. */
 export const checkoutSchema = z.object({
   contact: contactSchema.nullish(),
+  collectedBy: optionalText(),
   reference: optionalText({ max: LIMITS.reference }),
   instructions: optionalText({ max: LIMITS.instructions, multiline: true }),
   paymentMethod: z.enum(['card', 'account'], 'Choose how to pay'),
