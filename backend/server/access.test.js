@@ -16,6 +16,7 @@ const OPEN_TO_ALL = [
   'GET /api/products',
   'GET /api/products/:id',
   'GET /api/variants',
+  'POST /api/variants/find',
   'GET /api/centres',
   'GET /media/:file',
   'GET /pay/:token',

@@ -6,6 +6,7 @@ import signInRoutes from '../accounts/signInRoutes.js';
 import cartRoutes from '../cart/routes.js';
 import centreRoutes from '../catalogue/centreRoutes.js';
 import catalogueRoutes from '../catalogue/routes.js';
+import skuRoutes from '../catalogue/skuRoutes.js';
 import { emptyLog } from '../core/database/log.js';
 import { invalidInput } from '../core/errors.js';
 import { PUBLIC } from '../core/http/fields.js';
@@ -20,6 +21,7 @@ const DOMAINS = [
   accountRoutes,
   customerRoutes,
   catalogueRoutes,
+  skuRoutes,
   centreRoutes,
   cartRoutes,
   orderRoutes,

@@ -67,6 +67,7 @@ function goodBodies({ item, centre }) {
     'DELETE /api/me': { password: PASSWORD },
     'POST /api/me/addresses': address,
     'PUT /api/me/addresses/:id': { ...address, revision: 1 },
+    'POST /api/variants/find': { skus: [item.sku] },
     'PUT /api/cart': { lines: [line], deliveryType: 'pickup', centreId: '1', addressId: '1', revision: 0 },
     'POST /api/orders': orderRequest([[item, 1]], {
       centre,
