@@ -19,6 +19,7 @@ export function readSettings(env = process.env) {
     dataDir: resolve(text('DATA_DIR') ?? 'data'),
     databaseUrl: readDatabaseUrl(text('DATABASE_URL')),
     cardProcessor: text('CARD_PROCESSOR'),
+    publicUrl: readPublicUrl(text('PUBLIC_URL')),
     storeName: text('STORE_NAME'),
     storePhone: text('STORE_PHONE'),
     storeGstNumber: text('STORE_GST_NUMBER'),
@@ -47,6 +48,15 @@ function readPort(value) {
 function readDatabaseUrl(value) {
   if (value === null || /^postgres(ql)?:\/\//.test(value)) return value;
   throw new Error('DATABASE_URL must start with postgres:// or postgresql://.');
+}
+
+function readPublicUrl(value) {
+  if (value === null) return null;
+  const url = URL.parse(value);
+  if (/^https?:$/.test(url?.protocol) && url.href === url.origin + url.pathname) {
+    return url.href.replace(/\/+$/, '');
+  }
+  throw new Error('PUBLIC_URL must be a plain web address, like https://shop.example.co.nz.');
 }
 
 /** `on` believes a proxy on this machine only. Believing everyone would let callers forge addresses. */

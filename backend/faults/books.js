@@ -73,7 +73,7 @@ async function checkMoneyTaken(store, orders) {
   const taken = (await allRows(store, 'testProcessorLedger')).filter((entry) => entry.outcome === 'paid');
   const paid = orders.filter((order) => order.paymentStatus === 'paid' && order.status !== 'cancelled');
   assert.deepEqual(
-    tally(taken.map((entry) => [orderOf.get(entry.reference), entry.amountCents])),
+    tally(taken.map((entry) => [orderOf.get(entry.reference), entry.amountCents - entry.refundedCents])),
     tally(paid.map((order) => [order.id, order.totalCents])),
     'the processor holds one payment for each paid order, and no other money',
   );

@@ -7,13 +7,13 @@ export default function createProcessor({ createTestProcessor }) {
   const processor = createTestProcessor();
   const faults = {
     'dies before charging': die,
-    'dies after charging': (payment) => processor.charge(payment).then(die),
+    'dies after charging': (payment) => processor.simulate(payment).then(die),
     async 'waits for SIGTERM'(payment) {
       const terminated = once(process, 'SIGTERM');
       console.log('Charging');
       await terminated;
-      return processor.charge(payment);
+      return processor.simulate(payment);
     },
   };
-  return { ...processor, charge: faults[process.env.PROCESSOR_FAULT] };
+  return { ...processor, simulate: faults[process.env.PROCESSOR_FAULT] };
 }

@@ -65,5 +65,6 @@ export async function shopOnDisk(t, { fill = wellStocked, env: overrides } = {})
 /** The settings for a server whose card processor has one of the faults in faultyProcessor.js. */
 export const withProcessorThat = (fault) => ({
   CARD_PROCESSOR: fileURLToPath(new URL('faultyProcessor.js', import.meta.url)),
+  PUBLIC_URL: 'http://127.0.0.1',
   PROCESSOR_FAULT: fault,
 });

@@ -1,44 +1,39 @@
-// A charge is written down as `started` before the processor hears of it, so that a crash loses nothing.
-// It then becomes `paid`, `declined` or `abandoned`; money to give back is `refund_due`, then `refunded`.
-import { randomUUID } from 'node:crypto';
+// A charge is one payment page, written down before the buyer is sent to it. Its states:
+//
+//   open, declined   it may yet be paid, so the server keeps asking
+//   closed           it took no money
+//   unanswered       the processor never said, so staff must look
+//   paid             the one payment that its order keeps, whatever is refunded later
+//   surplus          paid when the order no longer wanted it, so it goes back
+//   wrong_amount     paid, but not the amount asked, so it goes back
+import { randomBytes } from 'node:crypto';
 
-export const chargesIn = (store, state, orderId) =>
-  store.db
-    .selectFrom('charges')
-    .selectAll()
-    .where('state', '=', state)
-    .$if(orderId !== undefined, (query) => query.where('orderId', '=', orderId))
-    .execute();
+export { oweRefund as markRefundDue } from './refunds.js';
 
-export const startCharge = (tx, order) =>
+export const PAYABLE_STATES = ['open', 'declined'];
+
+/** Sixteen letters and digits, the first a letter so that no spreadsheet takes it for a number. */
+export const asReference = (letter, bytes) => letter + bytes.toString('hex').slice(0, 15);
+
+export const newChargeReference = () => asReference('C', randomBytes(8));
+
+export const findCharge = (store, reference) =>
+  store.db.selectFrom('charges').selectAll().where('reference', '=', reference).executeTakeFirst();
+
+export const insertCharge = (tx, charge) =>
   tx.db
     .insertInto('charges')
-    .values({
-      reference: randomUUID(),
-      orderId: order.id,
-      processor: tx.processor.name,
-      amountCents: order.totalCents,
-      state: 'started',
-      startedAt: tx.clock.now(),
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+    .values({ ...charge, state: 'open', startedAt: tx.clock.now() })
+    .execute();
 
-/** Tells whether this call was the one that moved it. */
-export async function moveCharge(store, { reference }, fromStates, state) {
-  const { numUpdatedRows } = await store.db
-    .updateTable('charges')
-    .set({ state })
-    .where('reference', '=', reference)
-    .where('state', 'in', fromStates)
-    .executeTakeFirst();
-  return numUpdatedRows > 0;
-}
+export const updateCharge = (tx, reference, changes) =>
+  tx.db.updateTable('charges').set(changes).where('reference', '=', reference).execute();
 
-export const markRefundDue = (tx, orderId) =>
-  tx.db
-    .updateTable('charges')
-    .set({ state: 'refund_due' })
-    .where('orderId', '=', orderId)
-    .where('state', '=', 'paid')
+/** The charges that may yet be paid: all of one order's, or everyone's that are due to be asked about. */
+export const chargesToAsk = (store, orderId) =>
+  store.db
+    .selectFrom('charges')
+    .select('reference')
+    .where('state', 'in', PAYABLE_STATES)
+    .where((eb) => (orderId ? eb('orderId', '=', orderId) : eb('askAt', '<=', store.clock.now())))
     .execute();

@@ -14,6 +14,7 @@ import office from '../office/index.js';
 import { reconcilePayments } from '../orders/card/reconcile.js';
 import cardPage from '../orders/card/routes.js';
 import { expireUnpaidOrders } from '../orders/expiry.js';
+import { stopProcessorCalls } from '../payments/calls.js';
 import api from './api.js';
 import { startChores } from './chores.js';
 import { addHealthCheck } from './health.js';
@@ -67,7 +68,7 @@ export async function buildServer(store, { logStream, webRoot, beforeRoutes } = 
     await pages.register(helmet, pageHeaders());
     await pages.register(office, { prefix: '/office', store });
   });
-  if (settings.webApp) await app.register(webApp, { root: webRoot });
+  if (settings.webApp) await app.register(webApp, { store, root: webRoot });
   else app.setNotFoundHandler(() => Promise.reject(notFound('page')));
 
   addLifecycle(app, store);
@@ -95,5 +96,6 @@ function addLifecycle(app, store) {
   app.addHook('onClose', async () => {
     timers.forEach(clearTimeout);
     await stopChores?.();
+    await stopProcessorCalls(store);
   });
 }

@@ -3,7 +3,7 @@ import { keepCatalogueCurrent } from '../catalogue/snapshot.js';
 import { forgetOldAttempts } from '../core/attempts.js';
 import { emptyLog } from '../core/database/log.js';
 import { HOUR, MINUTE, SECOND } from '../core/time.js';
-import { reconcilePayments } from '../orders/card/reconcile.js';
+import { startReconciling } from '../orders/card/reconcile.js';
 import { forgetOldPaymentSessions } from '../orders/card/sessions.js';
 import { expireUnpaidOrders } from '../orders/expiry.js';
 import { forgetOldDepartures } from '../stock/departures.js';
@@ -12,7 +12,7 @@ import { forgetOldDepartures } from '../stock/departures.js';
 const CHORES = [
   [keepCatalogueCurrent, SECOND / 4],
   [expireUnpaidOrders, SECOND],
-  [reconcilePayments, 5 * SECOND],
+  [startReconciling, 3 * SECOND],
   [emptyLog, 10 * SECOND],
   [forgetOldAttempts, MINUTE],
   [forgetIdleSessions, HOUR],

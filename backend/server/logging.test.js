@@ -26,10 +26,10 @@ test('no password, token, code, payment URL or card number reaches the log or th
     body: `{"password":"${PASSWORD}`,
   });
   // A careless processor puts the card in its error.
-  const { charge } = store.processor;
-  store.processor.charge = async (request) => {
-    await charge(request);
-    throw Object.assign(new Error(`Could not send ${request.card.number}`), { request });
+  const { simulate } = store.processor;
+  store.processor.simulate = async (request) => {
+    await simulate(request);
+    throw Object.assign(new Error(`Could not send ${TEST_CARDS.pays}`), { card: TEST_CARDS.pays });
   };
   await submitCard(url, paymentSession);
   const code = await issueResetCode(store, buyer.id);

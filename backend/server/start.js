@@ -4,6 +4,11 @@ import { assembleStore } from './store.js';
 // Well inside the app's 15 seconds, so that a buyer gets a 503 rather than a timeout.
 const LONGEST_DATABASE_SILENCE_MS = 5000;
 
+function requirePublicUrl({ cardProcessor, publicUrl }) {
+  if (!cardProcessor || cardProcessor === 'test' || publicUrl) return;
+  throw new Error("Set PUBLIC_URL to the store's address, so that the card processor can send buyers back.");
+}
+
 /** Opens a store and listens. `overrides` are those of `assembleStore`. */
 export async function startServer(settings, overrides) {
   const store = await assembleStore(settings, {
@@ -18,6 +23,7 @@ export async function startServer(settings, overrides) {
       await store.close();
     })());
   try {
+    requirePublicUrl(settings);
     app = await buildServer(store, overrides);
     await app.listen({ host: settings.host, port: settings.port });
   } catch (error) {

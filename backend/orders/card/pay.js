@@ -1,59 +1,28 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { isAwaitingPayment } from '#rules/orderStatus';
-import { readCard } from '../../payments/card.js';
-import { chargesIn, startCharge } from '../../payments/charges.js';
-import { lockUnexpired } from '../expiry.js';
-import { findOrder } from '../rows.js';
-import { requireProcessor } from '../terms.js';
-import { callProcessor, isBeingCharged, reconcilePayments, recordOutcome } from './reconcile.js';
-import { orderOfSession } from './sessions.js';
+import { callProcessor } from '../../payments/calls.js';
+import { findCharge } from '../../payments/charges.js';
+import { testCardPays } from '../../payments/testCard.js';
+import { recheckCharge } from './outcomes.js';
+import { pageFor, withdrawPage } from './pages.js';
+import { followUp } from './reconcile.js';
+import { findSession } from './sessions.js';
 
-const POLL_MS = 250;
-const PATIENCE_MS = 5000;
+/** Enters a card on the test processor's page and puts the result on the order. Gives `{ declined }`. */
+export async function payByTestCard(store, token, form) {
+  const session = await findSession(store, token);
+  const orderId = session.order.id;
+  const pays = isAwaitingPayment(session.order) && testCardPays(store, form);
+  const page = await pageFor(store, session);
+  if (!page) return { declined: false };
 
-/**
- * Charges a card for the order of a payment session, at most once however often it is called.
- * Gives the order's row afterwards, and the processor's `outcome` if this call got one.
- */
-export async function payByCard(store, token, form) {
-  const order = await orderOfSession(store, token);
-  if (!isAwaitingPayment(order)) return { order };
-  requireProcessor(store);
-  const card = readCard(store, form);
-
-  const charge = await awaitTurn(store, order.id);
-  const outcome = charge && (await chargeCard(store, charge, order, card));
-  await reconcilePayments(store, order.id);
-  return { order: await findOrder(store, order.id), outcome };
-}
-
-function chargeCard(store, charge, order, card) {
-  const request = {
-    reference: charge.reference,
-    amountCents: charge.amountCents,
-    orderNumber: order.number,
-    card,
-  };
-  return callProcessor(store, charge, 'charge', request, (outcome) => recordOutcome(store, charge, outcome));
-}
-
-/**
- * The charge to make, once no other is open for the order; null if by then it needs no payment.
- * An open charge that nobody finishes belongs to a process that died. It is taken over under the same
- * reference, which a processor never charges twice.
- */
-async function awaitTurn(store, orderId) {
-  const giveUpAt = performance.now() + PATIENCE_MS;
-  for (;;) {
-    const turn = await store.transact(async (tx) => {
-      const order = await lockUnexpired(tx, orderId);
-      if (!isAwaitingPayment(order)) return { charge: null };
-      const [open] = await chargesIn(tx, 'started', orderId);
-      if (!open) return { charge: await startCharge(tx, order) };
-      return performance.now() > giveUpAt && !isBeingCharged(store, open) ? { charge: open } : null;
-    });
-    if (turn) return turn.charge;
-    await sleep(POLL_MS);
-    await reconcilePayments(store, orderId);
+  const { reference } = page;
+  await callProcessor(store, store.processor, 'simulate', { reference, pays });
+  await followUp(store, { reference, orderId });
+  const declined = !pays && ['declined', 'closed'].includes((await findCharge(store, reference)).state);
+  if (declined) {
+    // The next card gets a page of its own, so that each decline is counted.
+    await withdrawPage(store, orderId, reference);
+    await recheckCharge(store, reference);
   }
+  return { declined };
 }

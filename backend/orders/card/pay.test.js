@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { DAY, MINUTE } from '../../core/time.js';
 import { TEST_CARDS } from '../../payments/testProcessor.js';
 import { startServer } from '../../server/start.js';
-import { orderRequest, submitCard } from '../../testing/buyers.js';
+import { cardForm, orderRequest, submitCard } from '../../testing/buyers.js';
 import { assertRefused, openShop, rowsOf } from '../../testing/shop.js';
 import { atOnce } from '../../testing/waiting.js';
 import { reconcilePayments } from './reconcile.js';
@@ -48,6 +48,15 @@ test('the test card pays, and the order is marked as a test', async (t) => {
   assertRefused(await retry(), 409, 'wrong_status');
 });
 
+test("the form has the supplier's name and our font, and takes a four-digit year", async (t) => {
+  const { url, paymentSession, pay } = await openCardSheet(t);
+  const page = await (await fetch(url + paymentSession.url)).text();
+  assert.match(page, /Test Supplies/);
+  const font = await fetch(url + page.match(/url\('(.+?)'\)/)[1]);
+  assert.equal((await font.text()).slice(0, 4), 'wOF2');
+  assert.match((await pay({ expiry: '08/2029' })).page, /Payment received/);
+});
+
 test('a declined or real card leaves the order pending, and Retry can pay it', async (t) => {
   const { order, pay, state, reread, retry } = await openCardSheet(t);
   assert.match((await pay(DECLINED)).page, /was declined/);
@@ -58,18 +67,21 @@ test('a declined or real card leaves the order pending, and Retry can pay it', a
   assert.equal(await state(), 'placed, paid');
 });
 
-test('a bad card form says what is wrong, keeps the name as text, and reaches no processor', async (t) => {
+test('a bad card form says what is wrong, keeps what was typed as text, and reaches no processor', async (t) => {
   const { url, pay, ledger } = await openCardSheet(t);
   for (const [fields, message] of [
     [{ cardNumber: '4242' }, /long number/],
     [{ expiry: '13/30' }, /like 08\/29/],
     [{ expiry: '02/27' }, /has expired/],
+    [{ expiry: '02/2027' }, /has expired/],
     [{ cvc: '' }, /security code/],
   ]) {
     const { status, page } = await pay({ cardName: '"><b>', ...fields });
     assert.equal(status, 422);
     assert.match(page, message);
-    assert.ok(page.includes('&quot;&gt;&lt;b&gt;') && !page.includes(TEST_CARDS.pays));
+    for (const [name, value] of Object.entries(cardForm({ cardName: '&quot;&gt;&lt;b&gt;', ...fields }))) {
+      assert.ok(page.includes(`name="${name}" value="${value}"`), name);
+    }
   }
   assert.equal((await submitCard(url, { url: '/pay/guess' })).status, 404);
   assert.deepEqual(await ledger(), []);
@@ -172,8 +184,9 @@ test('a pending order cancels at once, and a replayed checkout gets a working sh
 });
 
 test('money that arrives after expiry is refunded', async (t) => {
-  const { clock, order, pay, intercept, state, reread, ledger } = await openCardSheet(t);
-  intercept('charge', (charge) => (clock.advance(31 * MINUTE), charge()));
+  const { store, clock, order, pay, intercept, state, reread, ledger } = await openCardSheet(t);
+  delete store.processor.close;
+  intercept('simulate', (charge) => (clock.advance(31 * MINUTE), charge()));
   assert.match((await pay()).page, /goes back to your card/);
   assert.equal(await state(), 'cancelled, failed');
   assert.ok((await reread(order)).refundedAt);
@@ -193,7 +206,7 @@ test('cancelling a paid order refunds it, later if the processor is down', async
 
 test('a charge whose reply is lost is found by asking the processor', async (t) => {
   const { pay, intercept, state, ledger } = await openCardSheet(t);
-  intercept('charge', (charge) => charge().then(() => Promise.reject(new Error('Timed out'))));
+  intercept('simulate', (charge) => charge().then(() => Promise.reject(new Error('Timed out'))));
   assert.match((await pay()).page, /Payment received/);
   assert.equal(await state(), 'placed, paid');
   assert.deepEqual(await ledger(), ['paid']);
@@ -201,7 +214,7 @@ test('a charge whose reply is lost is found by asking the processor', async (t) 
 
 test('a charge that never reached the processor is tried again under the same reference', async (t) => {
   const { store, pay, intercept, state } = await openCardSheet(t);
-  intercept('charge', () => Promise.reject(new Error('No route')));
+  intercept('simulate', () => Promise.reject(new Error('No route')));
   assert.match((await pay()).page, /could not confirm/);
   await pay();
   assert.equal(await state(), 'placed, paid');

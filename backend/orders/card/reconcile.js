@@ -1,75 +1,69 @@
-import { isAwaitingPayment } from '#rules/orderStatus';
-import { remembered } from '../../core/store.js';
-import { HOUR } from '../../core/time.js';
-import { chargesIn, moveCharge } from '../../payments/charges.js';
-import { lockUnexpired } from '../expiry.js';
-import { lockOrder } from '../rows.js';
-import { noteDeclined, notePaid, noteRefunded } from './payment.js';
+import { callProcessor, jobFor, nextCallAt } from '../../payments/calls.js';
+import { chargesToAsk } from '../../payments/charges.js';
+import { processorNamed } from '../../payments/processor.js';
+import { findUnsentRefund, unsentRefunds, updateUnsentRefund } from '../../payments/refunds.js';
+import { lockOrder, updateOrder } from '../rows.js';
+import { checkCharge, recheckCharge } from './outcomes.js';
 
-// Longer than an order waits for payment, so nobody can still be using the reference.
-const ABANDON_AFTER = HOUR;
-
-const callsUnderWay = (store) => remembered(store, 'processor calls', () => new Set());
-
-export const isBeingCharged = (store, charge) => callsUnderWay(store).has(`charge ${charge.reference}`);
-
-/**
- * Calls one of the processor's methods about a charge and gives the answer to `record`, unless this process
- * is already doing so. A failure is logged and leaves the charge as it was, for `reconcilePayments`.
- */
-export async function callProcessor(store, charge, method, argument, record) {
-  const call = `${method} ${charge.reference}`;
-  if (charge.processor !== store.processor?.name || callsUnderWay(store).has(call)) return undefined;
-  callsUnderWay(store).add(call);
-  try {
-    const answer = await store.processor[method](argument);
-    await record(answer);
-    return answer;
-  } catch (err) {
-    store.log.error({ err, orderId: charge.orderId }, `The card processor's ${method} was left unfinished`);
-    return undefined;
-  } finally {
-    callsUnderWay(store).delete(call);
-  }
-}
-
-/** Records 'paid' or 'declined', once. Money for an order that no longer wants it is marked to go back. */
-export const recordOutcome = (store, charge, outcome) =>
+/** Records, once, that a refund has gone back, and tells whether this call did. */
+export const recordRefund = (store, refund) =>
   store.transact(async (tx) => {
-    const order = await lockUnexpired(tx, charge.orderId);
-    if (outcome === 'declined') {
-      if (await moveCharge(tx, charge, ['started'], 'declined')) await noteDeclined(tx, order);
-    } else if (outcome === 'paid') {
-      const wanted = isAwaitingPayment(order);
-      const unpaidStates = ['started', 'declined', 'abandoned'];
-      const moved = await moveCharge(tx, charge, unpaidStates, wanted ? 'paid' : 'refund_due');
-      if (moved && wanted) await notePaid(tx, order);
-    }
+    const order = await lockOrder(tx, refund.orderId);
+    const now = tx.clock.now();
+    if (!(await updateUnsentRefund(tx, refund.reference, { sentAt: now }))) return false;
+    await updateOrder(tx, order.id, {
+      refundedCents: order.refundedCents + refund.amountCents,
+      ...(order.status === 'cancelled' && { refundedAt: now }),
+    });
+    return true;
   });
 
-/** Sends the refunds that are due, for one order or for all. */
-export async function sendRefunds(store, orderId) {
-  for (const charge of await chargesIn(store, 'refund_due', orderId)) {
-    const { reference, amountCents } = charge;
-    await callProcessor(store, charge, 'refund', { reference, amountCents }, () =>
-      store.transact(async (tx) => {
-        const order = await lockOrder(tx, charge.orderId);
-        if (await moveCharge(tx, charge, ['refund_due'], 'refunded')) await noteRefunded(tx, order);
-      }),
-    );
+async function sendRefund(store, refundReference) {
+  const refund = await findUnsentRefund(store, refundReference);
+  const processor = refund && !refund.byHand && processorNamed(store, refund.processor);
+  if (!processor) return;
+
+  const { chargeReference: reference, providerRef, amountCents } = refund;
+  const request = { reference, providerRef, refundReference, amountCents };
+  if (await callProcessor(store, processor, 'refund', request)) await recordRefund(store, refund);
+  else {
+    const tryAt = nextCallAt(store.clock.now(), refund.owedAt);
+    await updateUnsentRefund(store, refundReference, { failures: refund.failures + 1, tryAt });
   }
 }
 
-/** Finishes whatever a crash or a lost reply left half done, by asking the processor what happened. */
+// Each of these starts its calls side by side and gives their promises, so that a slow one holds up no other.
+
+async function startRefunds(store, orderId) {
+  const refunds = await unsentRefunds(store)
+    .where('refunds.byHand', '=', 0)
+    .where((eb) => (orderId ? eb('refunds.orderId', '=', orderId) : eb('tryAt', '<=', store.clock.now())))
+    .execute();
+  return refunds.map(({ reference }) => jobFor(store, reference, () => sendRefund(store, reference)));
+}
+
+const startQuestions = async (store, orderId, check) =>
+  (await chargesToAsk(store, orderId)).map(({ reference }) => check(store, reference));
+
+/** The chore. It does not wait for the calls that it starts, so the next round is never late. */
+export async function startReconciling(store) {
+  await startQuestions(store, null, checkCharge);
+  await startRefunds(store);
+}
+
+/** Sends one order's refunds, or all that are due. Never call it inside a transaction. */
+export async function sendRefunds(store, orderId) {
+  await Promise.all(await startRefunds(store, orderId));
+}
+
+/** Brings one order's payments up to date with the processor, or all that are due, and waits for that. */
 export async function reconcilePayments(store, orderId) {
-  for (const charge of await chargesIn(store, 'started', orderId)) {
-    if (isBeingCharged(store, charge)) continue;
-    await callProcessor(store, charge, 'outcome', charge.reference, async (outcome) => {
-      if (outcome !== 'none') await recordOutcome(store, charge, outcome);
-      else if (store.clock.now() - charge.startedAt > ABANDON_AFTER) {
-        await moveCharge(store, charge, ['started'], 'abandoned');
-      }
-    });
-  }
+  await Promise.all(await startQuestions(store, orderId, recheckCharge));
+  await sendRefunds(store, orderId);
+}
+
+/** The same for one charge, when something may just have happened to it. */
+export async function followUp(store, { reference, orderId }) {
+  await recheckCharge(store, reference);
   await sendRefunds(store, orderId);
 }

@@ -25,15 +25,16 @@ export async function reopenPayment(store, userId, orderId) {
   return openPaymentSession(store, orderId);
 }
 
-export async function orderOfSession(store, token) {
+/** A session's `tokenHash`, and its `order` as it stands. */
+export async function findSession(store, token) {
   await expireUnpaidOrders(store);
   const session = await store.db
     .selectFrom('paymentSessions')
-    .select('orderId')
+    .select(['tokenHash', 'orderId'])
     .where('tokenHash', '=', digest(token))
     .executeTakeFirst();
   if (!session) throw notFound('payment page');
-  return findOrder(store, session.orderId);
+  return { tokenHash: session.tokenHash, order: await findOrder(store, session.orderId) };
 }
 
 export const forgetOldPaymentSessions = (store) =>

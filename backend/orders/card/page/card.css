@@ -1,3 +1,16 @@
+@font-face {
+  font-family: Montserrat;
+  font-weight: 100 900;
+  font-display: swap;
+  src: url('/pay/fonts/latin') format('woff2');
+}
+@font-face {
+  font-family: Montserrat;
+  font-weight: 100 900;
+  font-display: swap;
+  src: url('/pay/fonts/latin-ext') format('woff2');
+  unicode-range: U+0100-02BA;
+}
 :root {
   --page: #f5f2ee;
   --card: #ffffff;
@@ -48,6 +61,10 @@ main {
 }
 h1 {
   font-size: 1.125rem;
+}
+.supplier {
+  color: var(--brand-text);
+  font-weight: 700;
 }
 header strong {
   color: var(--brand-text);

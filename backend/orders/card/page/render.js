@@ -27,36 +27,57 @@ const FIELDS = [
     inputmode: 'numeric',
     maxlength: 23,
   },
-  { name: 'expiry', label: 'Expiry (MM/YY)', autocomplete: 'cc-exp', inputmode: 'numeric', maxlength: 7 },
+  { name: 'expiry', label: 'Expiry (MM/YY)', autocomplete: 'cc-exp', inputmode: 'numeric', maxlength: 9 },
   { name: 'cvc', label: 'CVC', autocomplete: 'cc-csc', inputmode: 'numeric', maxlength: 4 },
 ];
-// The number and the security code are never written into a page.
-const KEPT_FIELDS = ['cardName', 'expiry'];
 
 const inFours = (number) => number.match(/.{4}/g).join(' ');
 const testCards = { pays: inFours(TEST_CARDS.pays), declined: inFours(TEST_CARDS.declined) };
 
-export const renderMessage = (heading, message) => eta.render('card', { style, heading, message });
+const render = ({ settings }, page) => eta.render('card', { style, supplier: settings.storeName, ...page });
 
-/** The form while an order awaits payment, and otherwise what became of it. */
-export function renderOrder(store, order, { problem, errors = {}, typed } = {}) {
-  if (order.status === 'cancelled') {
-    const refunded = order.paymentStatus === 'paid' || order.refundedAt !== null;
-    const why = order.expiredAt ? 'was not paid within 30 minutes' : 'was cancelled';
-    const money = refunded ? 'Your payment goes back to your card.' : 'Nothing more can be charged for it.';
-    return renderMessage('This order is cancelled', `Order ${order.number} ${why}. ${money}`);
+export const renderMessage = (store, heading, message) => render(store, { heading, message });
+
+const RETRY = 'To pay, close this page and tap Retry payment.';
+
+function describeUnpaid({ number, unresolved }, charge) {
+  if (unresolved === 'charge') {
+    return ['Confirming your payment', `We are still finding out whether order ${number} was paid.`];
   }
-  if (!isAwaitingPayment(order)) {
-    const test = order.testPayment ? ' This was a test: no money moved.' : '';
-    return renderMessage('Payment received', `Order ${order.number} is paid.${test}`);
+  if (charge.state === 'wrong_amount') {
+    return ['That was not the right amount', `It goes back to your card. ${RETRY}`];
   }
-  const kept = (name) => (KEPT_FIELDS.includes(name) && typeof typed?.[name] === 'string' ? typed[name] : '');
-  return eta.render('card', {
-    style,
+  if (charge.state === 'declined') return ['That card was declined', RETRY];
+  return ['No payment yet', `If you have just paid, order ${number} will show it in a moment. ${RETRY}`];
+}
+
+function describeCancelled(order) {
+  const why = order.expiredAt ? 'was not paid within 30 minutes' : 'was cancelled';
+  const wasCharged = order.unresolved === 'refund' || order.refundedCents > 0;
+  const money = wasCharged
+    ? 'Your payment goes back to your card.'
+    : 'Anything paid for it will be refunded.';
+  return ['This order is cancelled', `Order ${order.number} ${why}. ${money}`];
+}
+
+/** What became of an order, which has its `unresolved`. An unpaid one needs the `charge` that was tried. */
+export function renderResult(store, order, charge) {
+  if (order.status === 'cancelled') return renderMessage(store, ...describeCancelled(order));
+  if (isAwaitingPayment(order)) return renderMessage(store, ...describeUnpaid(order, charge));
+  const test = order.testPayment ? ' This was a test: no money moved.' : '';
+  const extra =
+    charge?.paidCents && charge.state !== 'paid' ? ' Your other payment goes back to your card.' : '';
+  return renderMessage(store, 'Payment received', `Order ${order.number} is paid.${extra}${test}`);
+}
+
+/** The test processor's form. */
+export function renderTestForm(store, order, { problem, errors = {}, typed } = {}) {
+  const kept = (name) => (typeof typed?.[name] === 'string' ? typed[name] : '');
+  return render(store, {
     heading: `Order ${order.number}`,
     total: formatMoney(order.totalCents),
     problem,
     fields: FIELDS.map((field) => ({ ...field, value: kept(field.name), error: errors[field.name] })),
-    testCards: store.processor?.isTest && testCards,
+    testCards,
   });
 }
