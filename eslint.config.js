@@ -47,12 +47,18 @@ export default defineConfig([
     rules: { 'import/no-unresolved': ['error', { ignore: ['^#rules/'] }] },
   },
   {
+    files: ['frontend/src/**'],
+    rules: forbid('Import sheets from components/sheet itself.', '**/sheet/*'),
+  },
+  {
     files: ['frontend/src/services/**'],
     rules: forbid(
       'Services sit below hooks and screens.',
       '**/hooks/**',
       '**/screens/**',
       '**/components/**',
+      '**/context/**',
+      '**/navigation/**',
     ),
   },
   {

@@ -5,12 +5,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard } from './src/components/layout/CrashGuard';
 import { Startup } from './src/components/layout/Startup';
+import { SheetProvider } from './src/components/sheet';
 import { ConfirmProvider } from './src/context/confirm';
-import { OverlayProvider } from './src/context/overlay';
 import { LookProvider } from './src/context/theme';
 import { ToastProvider } from './src/context/toast';
 import { Navigation } from './src/navigation/Navigation';
-import { queryClient } from './src/services/queryClient';
+import { queryClient } from './src/services/cache/queryClient';
 
 export default function App() {
   return (
@@ -22,11 +22,11 @@ export default function App() {
             <Startup>
               <CrashGuard>
                 <ToastProvider>
-                  <OverlayProvider>
+                  <SheetProvider>
                     <ConfirmProvider>
                       <Navigation />
                     </ConfirmProvider>
-                  </OverlayProvider>
+                  </SheetProvider>
                 </ToastProvider>
               </CrashGuard>
             </Startup>

@@ -3,7 +3,7 @@
 import { CREDIT_REFUSAL } from '#rules/credit';
 import { PAYMENT_WINDOW_MS } from '#rules/orderStatus';
 import * as client from '../src/services/api';
-import { http } from '../src/services/http';
+import { http } from '../src/services/network/http';
 import { setUpRealServer } from './realStaff';
 import * as standInApi from './standIn';
 import {

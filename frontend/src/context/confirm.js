@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, useState } from 'react';
+import { Sheet } from '../components/sheet';
 import { Button } from '../components/ui/Button';
-import { Sheet } from '../components/ui/Sheet';
 import { Column } from '../components/ui/Stack';
 import { Text } from '../components/ui/Text';
 

@@ -1,7 +1,7 @@
 // A glove bounces, and a hurried buyer taps again. Every control's press passes through here.
 import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { TOUCH } from '../constants/theme';
-import { useSettled } from '../hooks/useSettled';
+import { useSettled } from '../hooks/ui/useSettled';
 
 const SAME_TAP_MS = 600;
 /** A chip that turns bold nudges the next one along, which is still where the buyer aimed. */

@@ -5,7 +5,7 @@ import { Tap } from '../components/ui/Tap';
 import { Text } from '../components/ui/Text';
 import { RADIUS, SPACE } from '../constants/theme';
 import { themedStyles } from '../context/theme';
-import { useCartCount } from '../hooks/useCart';
+import { useCartCount } from '../hooks/cart/useCart';
 
 /** The floating capsule. It takes its own room below the screen, so it never covers content. */
 export function TabBar({ state, descriptors, navigation, insets }) {

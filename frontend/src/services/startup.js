@@ -1,12 +1,12 @@
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { keepCartMirrored, mirrorCart } from './cartMirror';
-import { connection } from './connection';
-import { keepCacheSaved, restoreCache } from './offlineCache';
-import { position, refreshPosition } from './position';
-import { queryClient } from './queryClient';
-import { watchForReconnection } from './reconnect';
-import { OWNED_STORES, restoreSession, session } from './session';
+import { OWNED_STORES, restoreSession, session } from './account/session';
+import { keepCacheSaved, restoreCache } from './cache/offlineCache';
+import { rereadEverything } from './cache/queries';
+import { keepCartMirrored, mirrorCart } from './cart/cartMirror';
+import { position, refreshPosition } from './centres/position';
+import { connection } from './network/connection';
+import { watchForReconnection } from './network/reconnect';
 
 /** Reads what the device holds. It asks nothing of the network, so the first screen never waits for it. */
 export async function loadDevice() {
@@ -29,7 +29,7 @@ export function startBackgroundWork() {
     keepCacheSaved(),
     keepCartMirrored(),
     watchForReconnection(() => {
-      queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+      rereadEverything();
       catchUp();
     }),
     () => appState?.remove(),

@@ -26,26 +26,27 @@ export async function startPhone({ url, disk, network }) {
     deleteItemAsync: storage.removeItem,
   }));
 
-  const { ApiError } = require('../../src/services/ApiError');
+  const { ApiError } = require('../../src/services/network/ApiError');
   const { setToken, ...calls } = jest.requireActual('../../src/services/api');
-  require('../../src/services/http').http.defaults.baseURL = `${url}/api`;
+  require('../../src/services/network/http').http.defaults.baseURL = `${url}/api`;
   const api = { setToken };
   for (const [name, call] of Object.entries(calls)) {
     api[name] = (...args) =>
       network(name, () => call(...args)).catch((error) =>
         Promise.reject(error.status ? error : new ApiError(0)),
       );
+    Object.assign(api[name], call);
   }
   jest.doMock('../../src/services/api', () => api);
 
   await require('../../src/services/startup').loadDevice();
   return {
     direct: calls,
-    ...require('../../src/services/account'),
-    ...require('../../src/services/attempts'),
-    ...require('../../src/services/cart'),
-    ...require('../../src/services/cartMirror'),
-    ...require('../../src/services/orders'),
-    ...require('../../src/services/session'),
+    ...require('../../src/services/account/account'),
+    ...require('../../src/services/device/attempts'),
+    ...require('../../src/services/cart/cart'),
+    ...require('../../src/services/cart/cartMirror'),
+    ...require('../../src/services/orders/orders'),
+    ...require('../../src/services/account/session'),
   };
 }

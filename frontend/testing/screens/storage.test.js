@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
-import { queryClient } from '../../src/services/queryClient';
+import { queryClient } from '../../src/services/cache/queryClient';
 import { standIn } from '../standIn';
 import { PRODUCT, VARIANT } from '../standIn/fixtures';
 import { buyThrough, find, gloveLink, launch, launchAs, restart, see, setUpPhone, tap, wait } from './phone';

@@ -2,7 +2,8 @@
 //   jest.mock('../src/services/api', () => require('../testing/standIn'));
 // apiCases.test.js holds it to the real server's behaviour.
 import { ORDER_PATHS } from '#rules/orderStatus';
-import { ApiError } from '../../src/services/ApiError';
+import { ApiError } from '../../src/services/network/ApiError';
+import { buyerRead, buyerWrite, publicRead, publicWrite } from '../../src/services/network/callKinds';
 import * as accounts from './accounts';
 import * as cart from './cart';
 import * as catalogue from './catalogue';
@@ -19,52 +20,51 @@ function answer(handler, token, args, isPublic) {
   return copy(handler({ user, token }, ...args.map(copy)));
 }
 
-const endpoint =
-  (handler, isPublic) =>
-  async (...args) => {
+function endpoint(kind, handler) {
+  const call = kind(async (...args) => {
     const { token, faults, offline } = state;
     state.calls.push({ name: handler.name, args: args.map(copy) });
     if (offline) throw new ApiError(0);
-    const respond = () => answer(handler, token, args, isPublic);
+    const respond = () => answer(handler, token, args, call.isPublic);
     const at = faults.findIndex(({ name }) => name === handler.name);
     return at < 0 ? respond() : faults.splice(at, 1)[0].instead(respond, ...args);
-  };
-const open = (handler) => endpoint(handler, true);
-const signedIn = (handler) => endpoint(handler, false);
+  });
+  return call;
+}
 
 export function setToken(token) {
   state.token = token;
 }
 
-export const getHealth = open(catalogue.getHealth);
-export const getStore = open(catalogue.getStore);
-export const register = open(accounts.register);
-export const login = open(accounts.login);
-export const logout = signedIn(accounts.logout);
-export const resetPassword = open(accounts.resetPassword);
-export const getMe = signedIn(accounts.getMe);
-export const updateMe = signedIn(accounts.updateMe);
-export const changePassword = signedIn(accounts.changePassword);
-export const changeEmail = signedIn(accounts.changeEmail);
-export const deleteMe = signedIn(accounts.deleteMe);
-export const addAddress = signedIn(accounts.addAddress);
-export const updateAddress = signedIn(accounts.updateAddress);
-export const deleteAddress = signedIn(accounts.deleteAddress);
-export const getCategories = open(catalogue.getCategories);
-export const getProducts = open(catalogue.getProducts);
-export const getProduct = open(catalogue.getProduct);
-export const getVariants = open(catalogue.getVariants);
-export const getCentres = open(catalogue.getCentres);
-export const getCart = signedIn(cart.getCart);
-export const putCart = signedIn(cart.putCart);
-export const placeOrder = signedIn(orders.placeOrder);
-export const withdrawOrder = signedIn(orders.withdrawOrder);
-export const returnToCart = signedIn(orders.returnToCart);
-export const getOrders = signedIn(orders.getOrders);
-export const getOrder = signedIn(orders.getOrder);
-export const openPaymentSession = signedIn(orders.openPaymentSession);
-export const requestCancellation = signedIn(orders.requestCancellation);
-export const sendEnquiry = signedIn(orders.sendEnquiry);
+export const getHealth = endpoint(publicRead, catalogue.getHealth);
+export const getStore = endpoint(publicRead, catalogue.getStore);
+export const register = endpoint(publicWrite, accounts.register);
+export const login = endpoint(publicWrite, accounts.login);
+export const logout = endpoint(buyerWrite, accounts.logout);
+export const resetPassword = endpoint(publicWrite, accounts.resetPassword);
+export const getMe = endpoint(buyerRead, accounts.getMe);
+export const updateMe = endpoint(buyerWrite, accounts.updateMe);
+export const changePassword = endpoint(buyerWrite, accounts.changePassword);
+export const changeEmail = endpoint(buyerWrite, accounts.changeEmail);
+export const deleteMe = endpoint(buyerWrite, accounts.deleteMe);
+export const addAddress = endpoint(buyerWrite, accounts.addAddress);
+export const updateAddress = endpoint(buyerWrite, accounts.updateAddress);
+export const deleteAddress = endpoint(buyerWrite, accounts.deleteAddress);
+export const getCategories = endpoint(publicRead, catalogue.getCategories);
+export const getProducts = endpoint(publicRead, catalogue.getProducts);
+export const getProduct = endpoint(publicRead, catalogue.getProduct);
+export const getVariants = endpoint(publicRead, catalogue.getVariants);
+export const getCentres = endpoint(publicRead, catalogue.getCentres);
+export const getCart = endpoint(buyerRead, cart.getCart);
+export const putCart = endpoint(buyerWrite, cart.putCart);
+export const placeOrder = endpoint(buyerWrite, orders.placeOrder);
+export const withdrawOrder = endpoint(buyerWrite, orders.withdrawOrder);
+export const returnToCart = endpoint(buyerWrite, orders.returnToCart);
+export const getOrders = endpoint(buyerRead, orders.getOrders);
+export const getOrder = endpoint(buyerRead, orders.getOrder);
+export const openPaymentSession = endpoint(buyerWrite, orders.openPaymentSession);
+export const requestCancellation = endpoint(buyerWrite, orders.requestCancellation);
+export const sendEnquiry = endpoint(buyerWrite, orders.sendEnquiry);
 
 function addUser({ addresses, orders: pastOrders, tradingStatus, ...details }) {
   accounts.register({}, details);

@@ -1,6 +1,6 @@
 import { LIMITS } from '#rules/limits';
 import { fieldErrors } from '#rules/schemas/fields';
-import { ApiError } from '../../src/services/ApiError';
+import { ApiError } from '../../src/services/network/ApiError';
 
 /** Everything that the stand-in knows. `reset` in index.js fills it. */
 export const state = {};

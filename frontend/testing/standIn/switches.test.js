@@ -1,3 +1,5 @@
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { omit } from 'es-toolkit/object/omit';
 import * as client from '../../src/services/api';
 import { CENTRE, lineOf, VARIANT, YARD } from './fixtures';
 import * as api from './index';
@@ -16,12 +18,9 @@ beforeEach(() => {
   api.setToken(standIn.sessionFor('verified@example.com').token);
 });
 
-test('has exactly the functions of the API client', () => {
-  expect(
-    Object.keys(api)
-      .filter((name) => name !== 'standIn')
-      .sort(),
-  ).toEqual(Object.keys(client).sort());
+test('has exactly the functions of the API client, each of the same kind', () => {
+  const kindsOf = (calls) => mapValues(calls, ({ isPublic, isRead }) => ({ isPublic, isRead }));
+  expect(kindsOf(omit(api, ['standIn']))).toEqual(kindsOf(client));
 });
 
 test('a timeout writes nothing, and affects one call', async () => {

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { omit } from 'es-toolkit/object/omit';
 import { memo, useState } from 'react';
 import { shortfallText } from '#rules/centres';
 import { capMessage, roomFor, stepTo } from '#rules/stock';
-import { useFulfilment, useRemoveLine } from '../../hooks/useCart';
-import { setQty } from '../../services/cart';
-import { omit, sameData } from '../../utils/objects';
+import { useFulfilment, useRemoveLine } from '../../hooks/cart/useCart';
+import { setQty } from '../../services/cart/cart';
+import { sameData } from '../../utils/changes';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
@@ -49,7 +50,7 @@ function Problem({ line, where, onChooseCentre }) {
 const sameLine = (before, after) =>
   before.where === after.where &&
   before.onChooseCentre === after.onChooseCentre &&
-  sameData(omit(before.line, 'levels'), omit(after.line, 'levels'));
+  sameData(omit(before.line, ['levels']), omit(after.line, ['levels']));
 
 export const CartLine = memo(function CartLine({ line, where, onChooseCentre }) {
   const navigation = useNavigation();

@@ -1,5 +1,5 @@
-import { useCartNews, useNamedFulfilment } from '../../hooks/useCart';
-import { dismissNews } from '../../services/cartNews';
+import { useCartNews, useNamedFulfilment } from '../../hooks/cart/useCart';
+import { dismissNews } from '../../services/cart/cartNews';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 

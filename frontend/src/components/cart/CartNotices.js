@@ -1,11 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 import { LIMITS } from '#rules/limits';
 import { variantTitle } from '#rules/options';
 import { counted } from '#rules/text';
-import { useSupplier } from '../../hooks/useAccount';
-import { cartStore, dismissLeftOut } from '../../services/cart';
-import { server } from '../../services/server';
+import { useSupplier } from '../../hooks/account/useAccount';
+import { useLeftOut } from '../../hooks/cart/useCart';
+import { dismissLeftOut } from '../../services/cart/cart';
 import { Button } from '../ui/Button';
 import { CallButton } from '../ui/CallButton';
 import { Notice } from '../ui/Notice';
@@ -26,15 +24,9 @@ export function NoWayToPay() {
 
 /** Names the saved lines that did not fit when two carts were merged. */
 export function LeftOut() {
-  const ids = useStore(cartStore, (state) => state.leftOut);
-  const { data } = useQuery({
-    queryKey: ['leftOut', ids],
-    queryFn: () => server.getVariants(ids.slice(0, LIMITS.lookupIds)),
-    enabled: ids.length > 0,
-    gcTime: 0,
-  });
+  const { ids, variants } = useLeftOut();
   if (ids.length === 0) return null;
-  const names = data ? ` Left out: ${data.items.map(variantTitle).join(', ')}.` : '';
+  const names = variants ? ` Left out: ${variants.map(variantTitle).join(', ')}.` : '';
   return (
     <Notice
       title={`${counted(ids.length, 'saved item')} did not fit`}

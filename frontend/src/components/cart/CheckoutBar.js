@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { paymentMethodsFor } from '#rules/credit';
-import { useMe, useSignedIn, useSupplier } from '../../hooks/useAccount';
-import { useOnline } from '../../hooks/useOnline';
+import { useMe, useSignedIn, useSupplier } from '../../hooks/account/useAccount';
+import { useOnline } from '../../hooks/reads/useOnline';
 import { listed } from '../../utils/format';
 import { OfflineReason } from '../forms/FormPage';
 import { PinnedBar } from '../layout/Screen';

@@ -1,5 +1,5 @@
-import { useFulfilment } from '../../hooks/useCart';
-import { setFulfilment } from '../../services/cart';
+import { useFulfilment } from '../../hooks/cart/useCart';
+import { setFulfilment } from '../../services/cart/cart';
 import { CentreSummary } from '../centres/CentreSummary';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

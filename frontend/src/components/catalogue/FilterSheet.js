@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useNamedFulfilment } from '../../hooks/useCart';
+import { useNamedFulfilment } from '../../hooks/cart/useCart';
+import { Sheet } from '../sheet';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { ChipGroup } from '../ui/Chip';
 import { Checkbox } from '../ui/Choice';
-import { Sheet } from '../ui/Sheet';
 import { Column, Row } from '../ui/Stack';
 
 export const NO_FILTERS = { brand: undefined, inStock: undefined };

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../context/theme';
-import { useSettled } from '../../hooks/useSettled';
+import { useSettled } from '../../hooks/ui/useSettled';
 import { Picture } from '../ui/Picture';
 
 /** Lets the page scroll when a swipe over the pictures is mostly vertical. */

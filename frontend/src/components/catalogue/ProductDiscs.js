@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, TOUCH } from '../../constants/theme';
 import { useColours } from '../../context/theme';
-import { useCartCount } from '../../hooks/useCart';
+import { useCartCount } from '../../hooks/cart/useCart';
 import { showTab } from '../../navigation/moves';
 import { CartCount, cartLabel } from '../cart/CartCount';
 import { IconButton } from '../ui/Button';

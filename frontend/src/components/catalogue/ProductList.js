@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { counted } from '#rules/text';
-import { useProducts } from '../../hooks/useCatalogue';
-import { fulfilmentSheet, useSheet } from '../../hooks/useSheet';
+import { useProducts } from '../../hooks/catalogue/useCatalogue';
 import { FulfilmentButton } from '../centres/FulfilmentButton';
 import { PagedList } from '../layout/PagedList';
-import { SheetSlot } from '../layout/SheetSlot';
 import { EmptyState, Loaded } from '../layout/States';
+import { fulfilmentSheet, SheetSlot, useSheet } from '../sheet';
 import { Chip, ChipGroup } from '../ui/Chip';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';

@@ -1,9 +1,9 @@
 import { closedForGoodText, recommendCentres } from '#rules/centres';
 import { counted, groupThousands } from '#rules/text';
-import { useCentreRows } from '../../hooks/useCentreRows';
-import { useNow } from '../../hooks/useNow';
-import { useHere } from '../../hooks/useSteadyPosition';
-import { useCentres } from '../../hooks/useStock';
+import { useCentreRows } from '../../hooks/centres/useCentreRows';
+import { useHere } from '../../hooks/centres/useSteadyPosition';
+import { useCentres } from '../../hooks/centres/useStock';
+import { useNow } from '../../hooks/ui/useNow';
 import { freshnessText } from '../centres/CentreListStatus';
 import { describeOffer, wantedText } from '../centres/describeCentre';
 import { Button } from '../ui/Button';

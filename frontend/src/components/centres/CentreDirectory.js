@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { pickupAt } from '#rules/centres';
 import { useToast } from '../../context/toast';
-import { setFulfilment } from '../../services/cart';
+import { setFulfilment } from '../../services/cart/cart';
 import { CentreList } from './CentreList';
 
 /** The centre list as a page, with hours and phone numbers but no stock. */

@@ -1,8 +1,9 @@
+import { pick } from 'es-toolkit/object/pick';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { openingStatus } from '#rules/hours';
 import { SPACE } from '../../constants/theme';
-import { pick, sameData } from '../../utils/objects';
+import { sameData } from '../../utils/changes';
 import { Badge, StockBadge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Stack';

@@ -1,14 +1,13 @@
-import { useCallback, useContext } from 'react';
+import { useCallback } from 'react';
 import { pickupAt } from '#rules/centres';
-import { SheetSettled } from '../../context/sheet';
-import { setFulfilment } from '../../services/cart';
+import { setFulfilment } from '../../services/cart/cart';
 import { OfflineBanner } from '../layout/OfflineBanner';
-import { Sheet } from '../ui/Sheet';
+import { Sheet, useSheetSettled } from '../sheet';
 import { CentreList } from './CentreList';
 
 /** The centre list in a sheet. Picking a centre closes it, as does the `choose` that `intro` is given. */
 export function CentreSheet({ title, onClose, intro, ...list }) {
-  const settled = useContext(SheetSettled);
+  const settled = useSheetSettled();
   const choose = useCallback(
     (fulfilment) => {
       setFulfilment(fulfilment);

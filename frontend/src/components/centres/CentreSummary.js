@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { closedForGoodText } from '#rules/centres';
 import { openingStatus } from '#rules/hours';
-import { useNamedFulfilment } from '../../hooks/useCart';
-import { useNow } from '../../hooks/useNow';
-import { useCentres } from '../../hooks/useStock';
+import { useNamedFulfilment } from '../../hooks/cart/useCart';
+import { useCentres } from '../../hooks/centres/useStock';
+import { useNow } from '../../hooks/ui/useNow';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
 

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
-import { useNamedFulfilment } from '../../hooks/useCart';
+import { useNamedFulfilment } from '../../hooks/cart/useCart';
 import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';

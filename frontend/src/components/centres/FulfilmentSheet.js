@@ -1,9 +1,8 @@
-import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { cartCoverageText, coverage } from '#rules/centres';
 import { SPACE } from '../../constants/theme';
-import { SheetSettled } from '../../context/sheet';
-import { useCartLines, useFulfilment } from '../../hooks/useCart';
+import { useCartLines, useFulfilment } from '../../hooks/cart/useCart';
+import { useSheetSettled } from '../sheet';
 import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
@@ -42,7 +41,7 @@ function CourierChoice({ note, onPress }) {
 
 /** Chooses courier or a pickup centre, showing how much of the cart each can supply. */
 export function FulfilmentSheet({ onClose }) {
-  const { needs, refresh } = useCartLines({ live: useContext(SheetSettled) });
+  const { needs, refresh } = useCartLines({ live: useSheetSettled() });
   return (
     <CentreSheet
       title="Choose a trade centre"

@@ -1,6 +1,6 @@
 import { addressText } from '#rules/address';
-import { rememberAddress } from '../../services/cart';
-import { TYPED_ADDRESS } from '../../services/checkoutDraft';
+import { rememberAddress } from '../../services/cart/cart';
+import { TYPED_ADDRESS } from '../../services/orders/checkoutDraft';
 import { addressValues } from '../../utils/address';
 import { AddressFields, AddressLabelField } from '../forms/AddressFields';
 import { Button } from '../ui/Button';

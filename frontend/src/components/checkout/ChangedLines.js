@@ -1,7 +1,7 @@
 import { formatPrice } from '#rules/money';
 import { capMessage } from '#rules/stock';
-import { useNamedFulfilment, useRemoveLine } from '../../hooks/useCart';
-import { setQty } from '../../services/cart';
+import { useNamedFulfilment, useRemoveLine } from '../../hooks/cart/useCart';
+import { setQty } from '../../services/cart/cart';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Stack';

@@ -1,5 +1,5 @@
 import { addressText } from '#rules/address';
-import { TYPED_ADDRESS } from '../../services/checkoutDraft';
+import { TYPED_ADDRESS } from '../../services/orders/checkoutDraft';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 

@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 import { addressText } from '#rules/address';
 import { orderTotals } from '#rules/money';
-import { useOnline } from '../../hooks/useOnline';
-import { useCentres } from '../../hooks/useStock';
-import { cartStore, UNREAD_DETAILS } from '../../services/cart';
+import { useCentres } from '../../hooks/centres/useStock';
+import { useOnline } from '../../hooks/reads/useOnline';
+import { cartStore, UNREAD_DETAILS } from '../../services/cart/cart';
 import { Totals } from '../cart/Totals';
 import { OfflineReason } from '../forms/FormPage';
 import { PinnedBar } from '../layout/Screen';

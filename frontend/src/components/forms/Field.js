@@ -1,7 +1,7 @@
 import { useId, useLayoutEffect, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Platform } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useRevealOnFocus } from '../layout/Scroller';
 import { IconButton } from '../ui/Button';
 import { Icon } from '../ui/Icon';

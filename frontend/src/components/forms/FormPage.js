@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
-import { useOnline } from '../../hooks/useOnline';
-import { connection } from '../../services/connection';
+import { useOnline } from '../../hooks/reads/useOnline';
+import { connection } from '../../services/network/connection';
 import { PinnedBar } from '../layout/Screen';
 import { Scroller } from '../layout/Scroller';
 import { Button } from '../ui/Button';

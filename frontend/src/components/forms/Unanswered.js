@@ -1,4 +1,4 @@
-import { NOT_KNOWN, Unconfirmed } from '../../services/ApiError';
+import { NOT_KNOWN, Unconfirmed } from '../../services/network/ApiError';
 import { Button } from '../ui/Button';
 import { Failure, Notice } from '../ui/Notice';
 

@@ -1,5 +1,5 @@
 import { Component } from 'react';
-import { forgetCached } from '../../services/offlineCache';
+import { forgetCached } from '../../services/cache/offlineCache';
 import { EmptyState } from './States';
 
 /** If a screen fails to draw, saved reads are the likeliest cause. They are dropped; the cart is not. */

@@ -1,5 +1,5 @@
 import { FlatList } from 'react-native';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { usePullToRefresh } from '../../hooks/reads/usePullToRefresh';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { pageStyles } from './Scroller';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMe, useSignedIn } from '../../hooks/useAccount';
+import { useMe, useSignedIn } from '../../hooks/account/useAccount';
 import { Screen } from './Screen';
 import { Scroller } from './Scroller';
 import { EmptyState, Loaded } from './States';

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Animated, Platform, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles, useReducedMotion } from '../../context/theme';
-import { useReadAt } from '../../hooks/useReadAt';
+import { useReadAt } from '../../hooks/reads/useReadAt';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/Icon';
 import { Column } from '../ui/Stack';

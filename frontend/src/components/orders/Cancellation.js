@@ -1,8 +1,8 @@
 import { hasOpenCancelRequest } from '#rules/orderStatus';
 import { useConfirm } from '../../context/confirm';
-import { useAction } from '../../hooks/useAction';
-import { useOnline } from '../../hooks/useOnline';
-import { requestCancellation } from '../../services/orders';
+import { useAction } from '../../hooks/forms/useAction';
+import { useOnline } from '../../hooks/reads/useOnline';
+import { requestCancellation } from '../../services/orders/orders';
 import { Button } from '../ui/Button';
 import { Failure, Notice } from '../ui/Notice';
 

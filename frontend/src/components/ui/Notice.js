@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { useColours } from '../../context/theme';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';

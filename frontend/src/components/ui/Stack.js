@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 
@@ -15,9 +16,7 @@ export function Row({ gap = 'sm', wrap, spread, top, style, ...props }) {
   );
 }
 
-const gaps = StyleSheet.create(
-  Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])),
-);
+const gaps = StyleSheet.create(mapValues(SPACE, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

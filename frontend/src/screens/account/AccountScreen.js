@@ -10,8 +10,8 @@ import { Button } from '../../components/ui/Button';
 import { Card, RowsCard, Section } from '../../components/ui/Card';
 import { MenuRow } from '../../components/ui/MenuRow';
 import { Text } from '../../components/ui/Text';
-import { useMe, useSignedIn } from '../../hooks/useAccount';
-import { useSignOut } from '../../hooks/useSignOut';
+import { useMe, useSignedIn } from '../../hooks/account/useAccount';
+import { useSignOut } from '../../hooks/account/useSignOut';
 
 const centresRow = (go) => (
   <MenuRow

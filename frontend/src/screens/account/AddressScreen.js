@@ -6,9 +6,9 @@ import { SignedInOnly } from '../../components/layout/SignedInOnly';
 import { Card } from '../../components/ui/Card';
 import { Checkbox } from '../../components/ui/Choice';
 import { Notice } from '../../components/ui/Notice';
-import { useEditForm } from '../../hooks/useEditForm';
-import { addAddress, updateAddress } from '../../services/account';
-import { onceSaved } from '../../services/outcomes';
+import { useEditForm } from '../../hooks/forms/useEditForm';
+import { addAddress, updateAddress } from '../../services/account/account';
+import { onceSaved } from '../../services/account/outcomes';
 import { ADDRESS_LABELS, addressValues, isSamePlace } from '../../utils/address';
 
 const LABELS = { ...ADDRESS_LABELS, isDefault: 'Default address' };

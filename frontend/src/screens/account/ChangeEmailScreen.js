@@ -4,9 +4,9 @@ import { Field } from '../../components/forms/Field';
 import { FormPage } from '../../components/forms/FormPage';
 import { SignedInOnly } from '../../components/layout/SignedInOnly';
 import { Card, Fact } from '../../components/ui/Card';
-import { useEditForm } from '../../hooks/useEditForm';
-import { changeEmail } from '../../services/account';
-import { isInDoubt } from '../../services/outcomes';
+import { useEditForm } from '../../hooks/forms/useEditForm';
+import { changeEmail } from '../../services/account/account';
+import { isInDoubt } from '../../services/account/outcomes';
 
 const FORM = 'email';
 const blank = () => ({ email: '', password: '' });

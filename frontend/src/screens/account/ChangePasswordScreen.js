@@ -5,8 +5,8 @@ import { NEW_PASSWORD_HINT } from '../../components/forms/ProfileFields';
 import { SignedInOnly } from '../../components/layout/SignedInOnly';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
-import { useEditForm } from '../../hooks/useEditForm';
-import { changePassword } from '../../services/account';
+import { useEditForm } from '../../hooks/forms/useEditForm';
+import { changePassword } from '../../services/account/account';
 
 const FORM = 'password';
 const blank = () => ({ currentPassword: '', newPassword: '' });

@@ -10,8 +10,8 @@ import { SignedInOnly } from '../../components/layout/SignedInOnly';
 import { Card } from '../../components/ui/Card';
 import { ChipGroup } from '../../components/ui/Chip';
 import { SPACE } from '../../constants/theme';
-import { useEditForm } from '../../hooks/useEditForm';
-import { sendEnquiry } from '../../services/account';
+import { useEditForm } from '../../hooks/forms/useEditForm';
+import { sendEnquiry } from '../../services/account/account';
 
 const VIEWS = [
   { value: 'message', label: 'Write to us', icon: 'chatbubble-outline' },

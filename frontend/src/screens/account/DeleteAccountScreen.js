@@ -7,8 +7,8 @@ import { Icon } from '../../components/ui/Icon';
 import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useConfirm } from '../../context/confirm';
-import { useDraftForm } from '../../hooks/useDraftForm';
-import { deleteAccount } from '../../services/account';
+import { useDraftForm } from '../../hooks/forms/useDraftForm';
+import { deleteAccount } from '../../services/account/account';
 
 const GOES = [
   'Your profile, saved addresses, cart and messages to us.',

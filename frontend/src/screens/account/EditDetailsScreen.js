@@ -5,8 +5,8 @@ import { FormPage } from '../../components/forms/FormPage';
 import { PROFILE_LABELS, ProfileFields } from '../../components/forms/ProfileFields';
 import { SignedInOnly } from '../../components/layout/SignedInOnly';
 import { Card, Section } from '../../components/ui/Card';
-import { useEditForm } from '../../hooks/useEditForm';
-import { updateProfile } from '../../services/account';
+import { useEditForm } from '../../hooks/forms/useEditForm';
+import { updateProfile } from '../../services/account/account';
 
 const FORM = 'details';
 const toValues = (me) => ({ name: me.name, phone: formatPhone(me.phone), company: me.company ?? '' });

@@ -12,12 +12,12 @@ import { Card, Fact } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
 import { useConfirm } from '../../context/confirm';
 import { useToast } from '../../context/toast';
-import { useMe } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
-import { useEditForm } from '../../hooks/useEditForm';
-import { useOnline } from '../../hooks/useOnline';
-import { readFreshMe, updateProfile } from '../../services/account';
-import { isInDoubt, onceSaved } from '../../services/outcomes';
+import { useMe } from '../../hooks/account/useAccount';
+import { useAction } from '../../hooks/forms/useAction';
+import { useEditForm } from '../../hooks/forms/useEditForm';
+import { useOnline } from '../../hooks/reads/useOnline';
+import { readFreshMe, updateProfile } from '../../services/account/account';
+import { isInDoubt, onceSaved } from '../../services/account/outcomes';
 
 const FORM = 'trading';
 // Staff often verify a number while the buyer is on the phone to them, with this screen open.

@@ -7,9 +7,9 @@ import { Button } from '../../components/ui/Button';
 import { CallButton } from '../../components/ui/CallButton';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
-import { useSupplier } from '../../hooks/useAccount';
-import { useSignInForm } from '../../hooks/useSignInForm';
-import { resetPassword } from '../../services/account';
+import { useSupplier } from '../../hooks/account/useAccount';
+import { useSignInForm } from '../../hooks/account/useSignInForm';
+import { resetPassword } from '../../services/account/account';
 
 export function ForgotPasswordScreen({ navigation, route }) {
   const values = { email: route.params?.email ?? '', code: '', newPassword: '' };

@@ -4,9 +4,9 @@ import { FormPage } from '../../components/forms/FormPage';
 import { NEW_PASSWORD_HINT, ProfileFields, TradingNumberField } from '../../components/forms/ProfileFields';
 import { Screen } from '../../components/layout/Screen';
 import { Card, Section } from '../../components/ui/Card';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useSignInForm } from '../../hooks/useSignInForm';
-import { register } from '../../services/account';
+import { useSignInForm } from '../../hooks/account/useSignInForm';
+import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
+import { register } from '../../services/account/account';
 
 const FORM = 'register';
 const BLANK = { name: '', phone: '', company: '', email: '', password: '', tradingAccountNo: '' };

@@ -6,9 +6,9 @@ import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
-import { useSignInForm } from '../../hooks/useSignInForm';
-import { server } from '../../services/server';
-import { lapse } from '../../services/session';
+import { useSignInForm } from '../../hooks/account/useSignInForm';
+import { lapse } from '../../services/account/session';
+import { server } from '../../services/network/server';
 
 const BLANK = { email: '', password: '' };
 

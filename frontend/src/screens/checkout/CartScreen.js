@@ -10,13 +10,13 @@ import { UNANSWERED_TITLE } from '../../components/checkout/UnansweredOrder';
 import { Screen } from '../../components/layout/Screen';
 import { pageStyles, Scroller } from '../../components/layout/Scroller';
 import { EmptyState } from '../../components/layout/States';
+import { fulfilmentSheet, useSheet } from '../../components/sheet';
 import { Notice } from '../../components/ui/Notice';
 import { Column } from '../../components/ui/Stack';
-import { useCartLines, useCartReadOnFocus, useNamedFulfilment } from '../../hooks/useCart';
-import { useUnansweredOrder } from '../../hooks/useCheckout';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { fulfilmentSheet, useSheet } from '../../hooks/useSheet';
-import { mirrorCart } from '../../services/cartMirror';
+import { useCartLines, useCartReadOnFocus, useNamedFulfilment } from '../../hooks/cart/useCart';
+import { useUnansweredOrder } from '../../hooks/orders/useCheckout';
+import { usePullToRefresh } from '../../hooks/reads/usePullToRefresh';
+import { mirrorCart } from '../../services/cart/cartMirror';
 
 export function CartScreen({ navigation }) {
   const { lines, complete, refresh } = useCartLines();

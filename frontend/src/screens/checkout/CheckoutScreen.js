@@ -4,12 +4,12 @@ import { CheckoutForm } from '../../components/checkout/CheckoutForm';
 import { UnansweredOrder } from '../../components/checkout/UnansweredOrder';
 import { SignedInOnly } from '../../components/layout/SignedInOnly';
 import { Loaded, Skeleton } from '../../components/layout/States';
-import { useSupplierQuery } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
-import { useCartReadOnFocus } from '../../hooks/useCart';
-import { useOrderSender, useUnansweredOrder } from '../../hooks/useCheckout';
-import { cartStore } from '../../services/cart';
-import { draftFitsCart, dropCheckoutDraft, openCheckoutDraft } from '../../services/checkoutDraft';
+import { useSupplierQuery } from '../../hooks/account/useAccount';
+import { useCartReadOnFocus } from '../../hooks/cart/useCart';
+import { useAction } from '../../hooks/forms/useAction';
+import { useOrderSender, useUnansweredOrder } from '../../hooks/orders/useCheckout';
+import { cartStore } from '../../services/cart/cart';
+import { draftFitsCart, dropCheckoutDraft, openCheckoutDraft } from '../../services/orders/checkoutDraft';
 
 /** The form reads its draft once, so it waits until another cart's has been dropped, and is made anew to clear it. */
 function DraftedForm(props) {

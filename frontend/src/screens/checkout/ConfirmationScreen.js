@@ -13,8 +13,8 @@ import { IconTile } from '../../components/ui/Icon';
 import { Column } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { SPACE } from '../../constants/theme';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useOrder } from '../../hooks/useOrders';
+import { useOrder } from '../../hooks/orders/useOrders';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { showTab } from '../../navigation/moves';
 
 function outcomeOf(order) {

@@ -15,8 +15,8 @@ import { Card, Fact } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
-import { useSupplier } from '../../hooks/useAccount';
-import { useOrder } from '../../hooks/useOrders';
+import { useSupplier } from '../../hooks/account/useAccount';
+import { useOrder } from '../../hooks/orders/useOrders';
 
 function Order({ query, navigation, unpaidFirst }) {
   const supplier = useSupplier();

@@ -9,8 +9,8 @@ import { ChipGroup } from '../../components/ui/Chip';
 import { SearchPill } from '../../components/ui/Input';
 import { Column } from '../../components/ui/Stack';
 import { SPACE } from '../../constants/theme';
-import { useDebounced } from '../../hooks/useDebounced';
-import { useOrders } from '../../hooks/useOrders';
+import { useOrders } from '../../hooks/orders/useOrders';
+import { useDebounced } from '../../hooks/ui/useDebounced';
 import { showTab } from '../../navigation/moves';
 
 const STATUS_OPTIONS = [

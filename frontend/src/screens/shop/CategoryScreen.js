@@ -6,7 +6,7 @@ import { RowsCard } from '../../components/ui/Card';
 import { MenuRow } from '../../components/ui/MenuRow';
 import { Picture } from '../../components/ui/Picture';
 import { RADIUS } from '../../constants/theme';
-import { childrenOf, useCategories } from '../../hooks/useCatalogue';
+import { childrenOf, useCategories } from '../../hooks/catalogue/useCatalogue';
 import { openCategory } from '../../navigation/moves';
 
 export function CategoryScreen({ navigation, route }) {

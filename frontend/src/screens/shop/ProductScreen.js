@@ -13,18 +13,17 @@ import { ProductStockSheet } from '../../components/catalogue/ProductStockSheet'
 import { StockPanel } from '../../components/catalogue/StockPanel';
 import { Screen } from '../../components/layout/Screen';
 import { pageStyles, Scroller } from '../../components/layout/Scroller';
-import { SheetSlot } from '../../components/layout/SheetSlot';
 import { EmptyState, Loaded } from '../../components/layout/States';
+import { SheetSlot, useSheet } from '../../components/sheet';
 import { StockBadge } from '../../components/ui/Badge';
 import { Card } from '../../components/ui/Card';
 import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
-import { useProduct } from '../../hooks/useCatalogue';
-import { useProductChoice } from '../../hooks/useProductChoice';
-import { refetchAll } from '../../hooks/useRefetchOnFocus';
-import { useSettled } from '../../hooks/useSettled';
-import { useSheet } from '../../hooks/useSheet';
-import { useStockRead } from '../../hooks/useStock';
+import { useProduct } from '../../hooks/catalogue/useCatalogue';
+import { useProductChoice } from '../../hooks/catalogue/useProductChoice';
+import { useStockRead } from '../../hooks/centres/useStock';
+import { refetchAll } from '../../hooks/reads/useRefetchOnFocus';
+import { useSettled } from '../../hooks/ui/useSettled';
 
 function Heading({ product, buying: { variant, available, fulfilment } }) {
   const prices = (variant ? [variant] : product.variants).map(({ priceCents }) => priceCents);

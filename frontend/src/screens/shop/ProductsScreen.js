@@ -1,6 +1,6 @@
 import { ProductList } from '../../components/catalogue/ProductList';
 import { Screen } from '../../components/layout/Screen';
-import { useCategories } from '../../hooks/useCatalogue';
+import { useCategories } from '../../hooks/catalogue/useCatalogue';
 
 export function ProductsScreen({ navigation, route }) {
   const categoryId = route.params?.categoryId;

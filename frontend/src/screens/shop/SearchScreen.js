@@ -9,8 +9,8 @@ import { Section } from '../../components/ui/Card';
 import { RemovableChip } from '../../components/ui/Chip';
 import { SearchPill } from '../../components/ui/Input';
 import { Row } from '../../components/ui/Stack';
-import { useDebounced } from '../../hooks/useDebounced';
-import { forgetSearch, rememberSearch, searches } from '../../services/recentSearches';
+import { useDebounced } from '../../hooks/ui/useDebounced';
+import { forgetSearch, rememberSearch, searches } from '../../services/catalogue/recentSearches';
 
 const TYPING_PAUSE_MS = 200;
 

@@ -3,6 +3,7 @@ import { FulfilmentButton } from '../../components/centres/FulfilmentButton';
 import { Band, Screen } from '../../components/layout/Screen';
 import { Scroller } from '../../components/layout/Scroller';
 import { EmptyState, Loaded } from '../../components/layout/States';
+import { fulfilmentSheet, useSheet } from '../../components/sheet';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { Picture } from '../../components/ui/Picture';
@@ -12,9 +13,8 @@ import { Text } from '../../components/ui/Text';
 import { textWidth } from '../../constants/fonts';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { useColours } from '../../context/theme';
-import { useMe, useSupplier } from '../../hooks/useAccount';
-import { childrenOf, useCategories } from '../../hooks/useCatalogue';
-import { fulfilmentSheet, useSheet } from '../../hooks/useSheet';
+import { useMe, useSupplier } from '../../hooks/account/useAccount';
+import { childrenOf, useCategories } from '../../hooks/catalogue/useCatalogue';
 import { openCategory } from '../../navigation/moves';
 
 function Greeting({ onSearch }) {

@@ -1,0 +1,55 @@
+// Sheets are drawn here, above every screen. React Native's Modal cannot draw its content before it is shown.
+import { omit } from 'es-toolkit/object/omit';
+import { createContext, startTransition, useContext, useId, useLayoutEffect, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+const SetLayers = createContext(null);
+
+export function SheetProvider({ children }) {
+  const [layers, setLayers] = useState({});
+  const covered = Object.values(layers).some((layer) => layer.covering);
+  return (
+    <SetLayers value={setLayers}>
+      <View aria-hidden={covered} inert={covered} collapsable={false} style={styles.screens}>
+        {children}
+      </View>
+      {Object.entries(layers).map(([id, { shown, content }]) => (
+        <View
+          key={id}
+          aria-hidden={!shown}
+          accessibilityViewIsModal={shown}
+          collapsable={false}
+          style={[StyleSheet.absoluteFill, styles.layer, !shown && styles.unseen]}
+        >
+          {content}
+        </View>
+      ))}
+    </SetLayers>
+  );
+}
+
+/**
+ * Draws `children` over the whole window, where they have the app's contexts but not their screen's.
+ * Until `shown` they are laid out unseen and out of reach, and their updates give way to everything else.
+ * `covering` takes the screens out of reach. That restyles all of them, so it should follow the first frames.
+ */
+export function Overlay({ shown, covering, children }) {
+  const id = useId();
+  const setLayers = useContext(SetLayers);
+  useLayoutEffect(() => {
+    const draw = () => setLayers((layers) => ({ ...layers, [id]: { shown, covering, content: children } }));
+    if (shown) draw();
+    else startTransition(draw);
+  }, [id, setLayers, shown, covering, children]);
+  useLayoutEffect(() => () => setLayers((layers) => omit(layers, [id])), [id, setLayers]);
+  return null;
+}
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+  layer: { overflow: 'hidden' },
+  unseen: Platform.select({
+    web: { visibility: 'hidden' },
+    default: { opacity: 0, pointerEvents: 'none' },
+  }),
+});

@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** False within whatever is drawn ahead of its tap, and so cannot be seen yet. */
+export const InView = createContext(true);

@@ -1,0 +1,159 @@
+import { useNavigation } from '@react-navigation/native';
+import { pick } from 'es-toolkit/object/pick';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useStore } from 'zustand';
+import { paymentMethodsFor } from '#rules/credit';
+import { orderTotals } from '#rules/money';
+import { addressSchema, deliveryAddressSchema } from '#rules/schemas/account';
+import { id } from '#rules/schemas/fields';
+import { checkoutSchema } from '#rules/schemas/order';
+import { useToast } from '../../context/toast';
+import { showConfirmation, showTab } from '../../navigation/moves';
+import { addAddress } from '../../services/account/account';
+import { rereadStock, rereadWaysToPay } from '../../services/cache/queries';
+import { currentCart } from '../../services/cart/cart';
+import { attempts, forgetAttempt } from '../../services/device/attempts';
+import { Unconfirmed } from '../../services/network/ApiError';
+import { CHECKOUT_FORM, contactValues, TYPED_ADDRESS } from '../../services/orders/checkoutDraft';
+import { placeOrder, resendOrder, withdrawOrder } from '../../services/orders/orders';
+import { addressValues } from '../../utils/address';
+import { sameData } from '../../utils/changes';
+import { useCartLines, useFulfilment } from '../cart/useCart';
+import { useDraftForm } from '../forms/useDraftForm';
+
+const ADDRESS_ATTEMPT = 'checkoutAddress';
+const ADDRESS_FIELDS = Object.keys(deliveryAddressSchema.shape);
+
+export const useUnansweredOrder = () => useStore(attempts, (state) => state.unanswered.order?.body);
+
+function startingValues(me) {
+  return {
+    contact: contactValues(me),
+    addressId: currentCart().addressId ?? me.addresses[0]?.id ?? TYPED_ADDRESS,
+    address: pick(addressValues(), [...ADDRESS_FIELDS, 'label']),
+    keepAddress: false,
+    reference: '',
+    instructions: '',
+    paymentMethod: me.tradingStatus === 'verified' ? 'account' : 'card',
+  };
+}
+
+/** Sends an order, or settles the unanswered one. After a success `sending` stays on while the screen slides away. */
+export function useOrderSender() {
+  const navigation = useNavigation();
+  const [changes, setChanges] = useState([]);
+  const [sending, setSending] = useState(false);
+  const toast = useToast();
+  const unanswered = useUnansweredOrder();
+  async function run(request, body) {
+    setSending(true);
+    try {
+      const order = await request(body);
+      forgetAttempt(ADDRESS_ATTEMPT);
+      if (!order || order.status === 'cancelled') return showTab(navigation, 'Cart');
+      if (request === withdrawOrder) toast('That order had already gone through');
+      showConfirmation(navigation, order.id);
+    } catch (error) {
+      setSending(false);
+      if (error.code === 'payment_pending')
+        return navigation.navigate('Order', { orderId: error.body.orderId, unpaidFirst: true });
+      if (error.code === 'lines_changed') {
+        const news = error.body.changedLines.map((change) => ({
+          ...change,
+          sentCents: body.lines.find((line) => line.variantId === change.variantId).unitCents,
+        }));
+        setChanges((earlier) => [
+          ...earlier.filter((old) => !news.some((it) => it.variantId === old.variantId)),
+          ...news,
+        ]);
+        await rereadStock();
+      } else if (error.refused) {
+        // Credit, verification or card payments may have changed since they were read.
+        rereadWaysToPay();
+      }
+      throw error;
+    }
+  }
+  return {
+    send: (body) => run(placeOrder, body),
+    resend: () => run(resendOrder, unanswered),
+    withdraw: () => run(withdrawOrder),
+    sending,
+    changes,
+  };
+}
+
+/**
+ * The checkout form. Prices are held as the buyer saw them on arriving, so a change never slips in unseen:
+ * it comes back from the server as `changes`, and they confirm again.
+ */
+export function useCheckout(me, supplier, sender) {
+  const fulfilment = useFulfilment();
+  const cart = useCartLines();
+  const [seen] = useState(() => new Map(cart.lines.map((line) => [line.variantId, line.unitCents])));
+  const [saved] = useState(() => ({ values: startingValues(me) }));
+  const lines = cart.lines.map((line) => {
+    const change = sender.changes.find(({ variantId }) => variantId === line.variantId);
+    const unitCents = change?.unitCents ?? seen.get(line.variantId) ?? line.unitCents;
+    return { ...line, unitCents, wasCents: change?.sentCents === unitCents ? undefined : change?.sentCents };
+  });
+  const methods = paymentMethodsFor(me, supplier);
+  const methodOf = (values) => (methods.includes(values.paymentMethod) ? values.paymentMethod : methods[0]);
+  const byCourier = fulfilment.deliveryType === 'courier';
+
+  function schema({ addressId, keepAddress }) {
+    if (!byCourier) return checkoutSchema;
+    if (addressId !== TYPED_ADDRESS) return checkoutSchema.extend({ addressId: id });
+    return checkoutSchema.extend({ address: keepAddress ? addressSchema : deliveryAddressSchema });
+  }
+
+  async function addressFor({ addressId, address }, setValue) {
+    if (addressId) return me.addresses.find((known) => known.id === addressId);
+    if (!address.label) return address;
+    const kept = await addAddress(ADDRESS_ATTEMPT, address).catch((error) => {
+      if (error instanceof Unconfirmed)
+        error.message =
+          'Your order has not been sent. We don’t know yet whether the address was saved. Try again.';
+      throw error;
+    });
+    setValue('addressId', kept.id);
+    return kept;
+  }
+
+  async function onSubmit(parsed, { setValue }) {
+    const address = byCourier ? pick(await addressFor(parsed, setValue), ADDRESS_FIELDS) : undefined;
+    await sender.send({
+      lines: lines.map((line) => pick(line, ['variantId', 'qty', 'unitCents'])),
+      ...fulfilment,
+      address,
+      ...pick(parsed, ['contact', 'reference', 'instructions']),
+      paymentMethod: methodOf(parsed),
+    });
+  }
+  const form = useDraftForm({ name: CHECKOUT_FORM, schema, saved, onSubmit });
+  const [kept] = useState(form.restored);
+
+  // A saved profile shows first, and a fresher one may follow.
+  const followProfile = useEffectEvent(() =>
+    form.rebase({ values: { ...form.base.values, contact: contactValues(me) } }),
+  );
+  const profileMoved = !sameData(form.base.values.contact, contactValues(me));
+  useEffect(() => {
+    if (profileMoved) followProfile();
+  }, [profileMoved]);
+
+  const { addressId } = form.values;
+  const addressGone =
+    byCourier && addressId !== TYPED_ADDRESS && !me.addresses.some((known) => known.id === addressId);
+  return {
+    form,
+    kept,
+    lines,
+    byCourier,
+    methods,
+    method: methodOf(form.values),
+    addressGone,
+    totals: cart.complete ? orderTotals(lines, fulfilment.deliveryType) : undefined,
+    ready: cart.complete && methods.length > 0 && !addressGone && !lines.some((line) => line.problem),
+  };
+}

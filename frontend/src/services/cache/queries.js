@@ -1,0 +1,111 @@
+// Every query's key, and every change that the app makes to what is cached under one.
+import { queryClient } from './queryClient';
+
+const keyOf =
+  (kind) =>
+  (...which) => [kind, ...which];
+
+/** `keys.order(id)` names one read, and `keys.order()` all of its kind. Saved reads are stored by key. */
+export const keys = {
+  store: keyOf('store'),
+  categories: keyOf('categories'),
+  products: keyOf('products'),
+  product: keyOf('product'),
+  centres: keyOf('centres'),
+  stock: keyOf('stock'),
+  stockRead: keyOf('stockRead'),
+  variants: keyOf('variants'),
+  leftOut: keyOf('leftOut'),
+  me: keyOf('me'),
+  guest: keyOf('guest'),
+  orders: keyOf('orders'),
+  order: keyOf('order'),
+};
+
+/** The kinds that are saved on the device, and the room that each has. */
+export const BUDGET_BYTES = {
+  store: 5_000,
+  categories: 200_000,
+  centres: 100_000,
+  products: 250_000,
+  product: 600_000,
+  stock: 350_000,
+  me: 60_000,
+  orders: 200_000,
+  order: 150_000,
+};
+
+/** The kinds that are dropped when a session ends. */
+export const PERSONAL_KINDS = ['me', 'orders', 'order'];
+
+export const cached = (queryKey) => queryClient.getQueryData(queryKey);
+
+/** Every read under a key that has data, as `{ queryKey, params, data, readAt }`. */
+export const savedReads = (under) =>
+  queryClient
+    .getQueryCache()
+    .findAll({ queryKey: under, predicate: ({ state }) => state.data !== undefined })
+    .map(({ queryKey, state }) => ({
+      queryKey,
+      params: queryKey[1],
+      data: state.data,
+      readAt: state.dataUpdatedAt,
+    }));
+
+const reread = (...queryKeys) =>
+  Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+
+export const rereadEverything = () => queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+export const rereadMe = () => reread(keys.me());
+export const rereadWaysToPay = () => reread(keys.me(), keys.store());
+export const rereadOrder = (id) => reread(keys.order(id));
+export const rereadStock = () => reread(keys.stockRead(), keys.variants(), keys.products());
+
+export function showMe(update) {
+  // A read that began before the change would put the old details back.
+  queryClient.cancelQueries({ queryKey: keys.me() }, { revert: false });
+  queryClient.setQueryData(keys.me(), update);
+}
+
+/** An order moves stock and credit as well as the order list. */
+export function showOrder(order) {
+  queryClient.setQueryData(keys.order(order.id), order);
+  reread(keys.orders(), keys.me());
+  rereadStock();
+  return order;
+}
+
+export const showCentres = (directory) => queryClient.setQueryData(keys.centres(), directory);
+
+/** Replies can arrive out of order, so newer figures stay. */
+export const showLevels = (variantId, levels) =>
+  queryClient.setQueryData(keys.stock(variantId), (held) => (held?.asOf > levels.asOf ? undefined : levels));
+
+/** Changes saved reads without making them look any newer. `change` returns undefined to leave one alone. */
+function correct(under, change) {
+  for (const { queryKey, readAt } of savedReads(under))
+    queryClient.setQueryData(queryKey, change, { updatedAt: readAt });
+}
+
+export const dropRows = (isGone) =>
+  correct(keys.products(), (list) => {
+    const gone = list.pages.flatMap(({ items }) => items).filter(isGone).length;
+    const without = (page) => ({
+      ...page,
+      items: page.items.filter((row) => !isGone(row)),
+      total: page.total - gone,
+    });
+    return gone > 0 ? { ...list, pages: list.pages.map(without) } : undefined;
+  });
+
+/** Takes the inactive ones among these variants off saved products and searches, so none offers them again. */
+export function forgetWithdrawn(variants) {
+  for (const { id, productId } of variants.filter(({ active }) => !active)) {
+    correct(keys.product(productId), (product) => ({
+      ...product,
+      variants: product.variants.filter((variant) => variant.id !== id),
+    }));
+    const noneLeft = cached(keys.product(productId))?.variants.length === 0;
+    dropRows((row) => row.matchedVariantId === id || (noneLeft && row.id === productId));
+  }
+}

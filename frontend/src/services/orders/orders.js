@@ -1,0 +1,114 @@
+import { createStore } from 'zustand';
+import { fulfilmentOf, lineChanges, sameFulfilment, withOrderBack } from '#rules/cart';
+import { rereadOrder, showOrder } from '../cache/queries';
+import { cartStore, currentCart, takeOrdered } from '../cart/cart';
+import { absorb, mirrorCart, withCartSent } from '../cart/cartMirror';
+import { dismissNews, noteOnCart } from '../cart/cartNews';
+import { forgetAttempt, sendOnce, unansweredAttempt } from '../device/attempts';
+import { ApiError, Unconfirmed } from '../network/ApiError';
+import { server } from '../network/server';
+import { draftCheckoutFrom, dropCheckoutDraft } from './checkoutDraft';
+
+const ATTEMPT = 'order';
+
+/** The open card sheet. Its address is a secret, so it stays out of navigation state and links. */
+export const cardSheet = createStore(() => ({ open: null }));
+
+const openCardSheet = (order, { url }) =>
+  cardSheet.setState({ open: { orderId: order.id, url, declinedBefore: order.declinedAttempts } });
+
+export const closeCardSheet = () => cardSheet.setState({ open: null });
+
+function takeBack({ order, cart, leftOut }) {
+  absorb(cart, withOrderBack(currentCart(), order).cart);
+  cartStore.setState((state) => ({ leftOut: [...state.leftOut, ...leftOut] }));
+  noteOnCart(`Order ${order.number} was cancelled, and its items were put back in your cart.`);
+}
+
+/** Brings the cart into line with the order that the attempt made, which may have been cancelled since. */
+async function takeIn({ order, paymentSession }) {
+  const returned = order.status === 'cancelled' && (await server.returnToCart(order.id));
+  takeOrdered(unansweredAttempt(ATTEMPT));
+  dropCheckoutDraft();
+  dismissNews();
+  if (returned) {
+    takeBack(returned);
+    draftCheckoutFrom(order);
+  }
+  if (paymentSession) openCardSheet(order, paymentSession);
+  return showOrder(order);
+}
+
+const send = (body) =>
+  sendOnce(ATTEMPT, body, server.placeOrder, takeIn).catch((error) => {
+    if (error.code === 'stale') absorb(error.body.current);
+    throw error;
+  });
+
+/** Mirroring waits while an order is unanswered, so it catches up afterwards. */
+const changingCart = (work) => withCartSent(work).finally(() => void mirrorCart({ pull: true }));
+
+const sameGoods = (a, b) =>
+  sameFulfilment(fulfilmentOf(a), fulfilmentOf(b)) && lineChanges(a, b).length === 0;
+
+/**
+ * Orders the cart on the screen, and opens the card sheet if it is to be paid by card.
+ * It is refused as `stale` if that is no longer the buyer's cart.
+ */
+export const placeOrder = (body) =>
+  changingCart(() => {
+    const { cart, mirrored } = cartStore.getState();
+    if (!sameGoods(body, cart)) throw new ApiError(409, { code: 'stale', message: 'Your cart has changed.' });
+    return send({ ...body, cartRevision: mirrored.revision });
+  });
+
+export const resendOrder = () => changingCart(() => send(unansweredAttempt(ATTEMPT).body));
+
+/** Gives up the unanswered order. Resolves with null, or with the order if it had been made after all. */
+export const withdrawOrder = () =>
+  changingCart(async () => {
+    const { order } = await server.withdrawOrder(unansweredAttempt(ATTEMPT).key);
+    if (order) await takeIn({ order });
+    else noteOnCart('The order was withdrawn. Nothing was ordered or charged.');
+    forgetAttempt(ATTEMPT);
+    return order;
+  });
+
+/** A refusal means that the order has moved on, so it is read again. */
+const actOn = (order, request) =>
+  request.catch((error) => {
+    if (error.refused) rereadOrder(order.id);
+    throw error;
+  });
+
+/** Cancelling is safe to repeat, so asking again is how we learn what became of a try with no reply. */
+async function cancelBy(request, order, triesLeft = 1) {
+  try {
+    return await actOn(order, request(order.id));
+  } catch (error) {
+    if (error.refused) throw error;
+    if (triesLeft === 0) throw new Unconfirmed(error);
+    return cancelBy(request, order, triesLeft - 1);
+  }
+}
+
+export const retryPayment = async (order) =>
+  openCardSheet(order, await actOn(order, server.openPaymentSession(order.id)));
+
+export const requestCancellation = async (order) =>
+  showOrder(await cancelBy(server.requestCancellation, order));
+
+/** Cancels an unpaid order and puts its lines back whole; the cart flags any that have since run short. */
+export async function cancelIntoCart(order) {
+  // Reached through My Orders, it may be the very order that this phone never heard back about.
+  const waiting = unansweredAttempt(ATTEMPT);
+  const made = waiting && sameGoods(waiting.body, order) && (await withdrawOrder());
+  if (made?.id === order.id && made.status === 'cancelled') return;
+  // First, so that the details are there even if the reply is lost.
+  draftCheckoutFrom(order);
+  await withCartSent(async () => {
+    const returned = await cancelBy(server.returnToCart, order);
+    if (!unansweredAttempt(ATTEMPT)) takeBack(returned);
+    showOrder(returned.order);
+  });
+}
