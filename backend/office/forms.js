@@ -121,7 +121,7 @@ export const formHandler = (show, work) => async (request, reply) => {
   try {
     return await work(request, reply);
   } catch (error) {
-    if (!(error instanceof Refusal) || error.status === 404) throw error;
+    if (!(error instanceof Refusal) || [403, 404].includes(error.status)) throw error;
     const errors = error.details.fields;
     const refusal =
       errors && error.code === 'invalid' ? 'Nothing was saved. Correct the marked fields.' : error.message;

@@ -1,10 +1,10 @@
-// Every page needs a staff session unless its route is marked public, and every form needs its CSRF token.
+// A route needs an administrator's session unless it says otherwise, and every form needs its CSRF token.
 import cookie from '@fastify/cookie';
 import csrfProtection from '@fastify/csrf-protection';
-import { Refusal } from '../core/errors.js';
 import { DAY, SECOND } from '../core/time.js';
 import { canBeKept, keepForm } from './keptForm.js';
 import { finish } from './render.js';
+import { forbidden, isAdministrator } from './roles.js';
 import { staffOfSession } from './staff.js';
 
 export const SESSION_COOKIE = 'office_session';
@@ -12,6 +12,9 @@ export const SESSION_COOKIE = 'office_session';
 const COOKIE = { path: '/office', httpOnly: true, sameSite: 'strict', secure: 'auto' };
 
 const needsSignIn = (request) => !request.staff && !request.routeOptions.config.public;
+
+const isOutsideRole = ({ staff, routeOptions: { config } }) =>
+  staff && !isAdministrator(staff) && !config.public && !config.anyStaff;
 
 function sendToSignIn({ method, url, routeOptions }, reply) {
   const signInFor = (next) => `/sign-in?${new URLSearchParams({ next })}`;
@@ -34,12 +37,13 @@ export async function guardPages(app, store) {
     const token = request.cookies[SESSION_COOKIE];
     request.staff = (token && (await staffOfSession(store, token))) || null;
     if (needsSignIn(request) && !canBeKept(request)) return sendToSignIn(request, reply);
+    if (isOutsideRole(request)) throw forbidden('Only an administrator can do that.');
     // A neighbouring subdomain can plant cookies, and so could otherwise make a token of its own.
     if (
       request.method === 'POST' &&
       ['cross-site', 'same-site'].includes(request.headers['sec-fetch-site'])
     ) {
-      throw new Refusal(403, 'forbidden', 'Forms can be sent only from the back office itself.');
+      throw forbidden('Forms can be sent only from the back office itself.');
     }
   });
 

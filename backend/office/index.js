@@ -21,9 +21,11 @@ import orderQueue from './pages/orderQueue.js';
 import orders from './pages/orders.js';
 import products from './pages/products.js';
 import signIn from './pages/signIn.js';
+import staff from './pages/staff.js';
 import stock from './pages/stock.js';
 import tradingAccounts from './pages/tradingAccounts.js';
 import { helpers, render } from './render.js';
+import { ANY_STAFF } from './roles.js';
 
 const PAGES = [
   signIn,
@@ -37,6 +39,7 @@ const PAGES = [
   tradingAccounts,
   enquiries,
   files,
+  staff,
   activity,
 ];
 
@@ -119,7 +122,7 @@ async function pages(app, { store }) {
   await guardPages(app, store);
   app.setErrorHandler(showFailure);
   // A route, since the web app's own catch-all would come before a not-found handler here.
-  app.get('/*', () => Promise.reject(notFound('page')));
+  app.get('/*', ANY_STAFF, () => Promise.reject(notFound('page')));
   for (const addPages of PAGES) addPages(app, store);
 }
 

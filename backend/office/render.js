@@ -8,6 +8,8 @@ import { formatPhone } from '#rules/phone';
 import { counted, groupThousands } from '#rules/text';
 import { pictureUrl } from '../media/urls.js';
 import { dollars, writeList, writePairs } from '../values/index.js';
+import { isAdministrator } from './roles.js';
+import { canFollow, sectionsFor } from './sections.js';
 
 const DONE_COOKIE = 'office_done';
 
@@ -32,17 +34,6 @@ export const helpers = {
   writePairs,
 };
 
-const SECTIONS = [
-  { label: 'Orders', paths: ['orders'] },
-  { label: 'Catalogue', paths: ['products', 'categories'] },
-  { label: 'Stock', paths: ['stock'] },
-  { label: 'Centres', paths: ['centres'] },
-  { label: 'Customers', paths: ['customers', 'accounts'] },
-  { label: 'Enquiries', paths: ['enquiries'] },
-  { label: 'Import and export', paths: ['files'] },
-  { label: 'Activity', paths: ['activity'] },
-];
-
 /** Leaves `text` for the page after a redirect, which takes it, so that a reload repeats nothing. */
 export function sayOnce(reply, cookie, text) {
   reply.setCookie(cookie, text, { maxAge: 60 });
@@ -63,11 +54,9 @@ export function render(reply, template, data) {
     staff: request.staff,
     storeName: server.store.settings.storeName,
     csrf: request.cookies && reply.generateCsrf(),
-    sections: SECTIONS.map(({ label, paths }) => ({
-      label,
-      href: `/office/${paths[0]}`,
-      current: paths.includes(path.split('/')[2]),
-    })),
+    isAdministrator: isAdministrator(request.staff),
+    canFollow: (href) => canFollow(request.staff, href),
+    sections: sectionsFor(request.staff, path),
     ...data,
   });
 }

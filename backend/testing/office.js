@@ -79,10 +79,10 @@ export function officeClient(url) {
   };
 }
 
-/** A client signed in as a new member of staff. */
-export async function signedInStaff({ url, store }, email = 'staff@example.com') {
+/** A client signed in as a new member of staff: an administrator, or with a `location`, a branch. */
+export async function signedInStaff({ url, store }, email = 'staff@example.com', location) {
   const office = officeClient(url);
-  const page = await office.signIn(email, await addStaff(store, email));
+  const page = await office.signIn(email, await addStaff(store, email, { location }));
   assert.equal(page.path, '/orders', page.text);
   return office;
 }

@@ -10,6 +10,7 @@ const PAGES = {
   import: 'files/',
   order: 'orders/',
   product: 'products/',
+  staff: 'staff/',
   stock: 'stock/',
   user: 'customers/',
 };

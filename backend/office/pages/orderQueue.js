@@ -7,6 +7,7 @@ import { orderQueues } from '../../orders/queues.js';
 import { likelyMatches, SEARCHED } from '../../orders/search.js';
 import { asked, chosen, countOf, matching, paged, wordsOf } from '../lists.js';
 import { finish, render } from '../render.js';
+import { ANY_STAFF } from '../roles.js';
 
 // The orders table makes each number from its id.
 const orderIdOf = (text) => /^W\d{7}$/i.test(text) && parseId(text.slice(1) - 1_000_000);
@@ -31,12 +32,14 @@ async function otherWork({ db }) {
 }
 
 export default function orderQueue(app, store) {
-  app.get('/', (_request, reply) => finish(reply, '/orders'));
+  app.get('/', ANY_STAFF, (_request, reply) => finish(reply, '/orders'));
 
-  app.get('/orders', async (request, reply) => {
+  app.get('/orders', ANY_STAFF, async (request, reply) => {
     await expireUnpaidOrders(store);
     const locations = await readLocations(store);
-    const location = locations.find(({ id }) => String(id) === asked(request, 'centre'));
+    const location = locations.find(
+      ({ id }) => String(id) === String(request.staff.locationId ?? asked(request, 'centre')),
+    );
     const here = store.db
       .selectFrom('orders')
       .$if(Boolean(location), (query) => query.where('locationId', '=', location.id));

@@ -5,6 +5,7 @@ import { formHandler } from '../forms.js';
 import { SESSION_COOKIE } from '../guard.js';
 import { keptIn, showSignIn } from '../keptForm.js';
 import { finish, render } from '../render.js';
+import { ANY_STAFF } from '../roles.js';
 import { endSession, SESSION_MS, staffWithEmail, startSession } from '../staff.js';
 
 const PUBLIC = { config: { public: true } };
@@ -46,7 +47,7 @@ export default function signIn(app, store) {
     }),
   );
 
-  app.post('/sign-out', { config: { neverKept: true } }, async (request, reply) => {
+  app.post('/sign-out', { config: { ...ANY_STAFF.config, neverKept: true } }, async (request, reply) => {
     await endSession(store, request.cookies[SESSION_COOKIE]);
     return finish(reply.clearCookie(SESSION_COOKIE), '/sign-in', 'You are signed out.');
   });
