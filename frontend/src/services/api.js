@@ -38,6 +38,7 @@ export const putCart = buyerWrite((cart) => http.put('/cart', cart));
 export const placeOrder = buyerWrite((order, key) => http.post('/orders', order, once(key)));
 export const withdrawOrder = buyerWrite((key) => http.post('/orders/withdraw', {}, once(key)));
 export const getOrders = buyerRead((params) => http.get('/orders', { params }));
+export const getUsual = buyerRead(() => http.get('/orders/usual'));
 export const getOrder = buyerRead((id) => http.get(`/orders/${segment(id)}`));
 export const openPaymentSession = buyerWrite((id) => http.post(`/orders/${segment(id)}/payment-session`, {}));
 export const returnToCart = buyerWrite((id) => http.post(`/orders/${segment(id)}/return-to-cart`, {}));

@@ -13,9 +13,9 @@ const SETTLE_MS = 700;
 /**
  * Two circles round a typed number. It reports what was asked for; the owner decides what `qty` becomes.
  * With `takesZero`, a 0 or an empty box asks for 0. Otherwise it asks for nothing, and `qty` shows through.
- * `onDiffer` is told while the digits being typed are not `qty`.
+ * `onDiffer` is told while the digits being typed are not `qty`. The minus circle stops at `least`.
  */
-export function Stepper({ qty, onAsk, label = 'Quantity', disabled, takesZero, onDiffer }) {
+export function Stepper({ qty, onAsk, label = 'Quantity', least = 1, disabled, takesZero, onDiffer }) {
   const styles = useStyles();
   const reveal = useRevealOnFocus();
   // Digits stay as typed for a moment, or a cap of 3 would turn "120" into "30" half way through.
@@ -35,7 +35,7 @@ export function Stepper({ qty, onAsk, label = 'Quantity', disabled, takesZero, o
     if (asks) onAsk(Number(text));
   }
   const step = (icon, verb, to) => {
-    const off = disabled || to < 1 || to > LIMITS.qty;
+    const off = disabled || to < least || to > LIMITS.qty;
     const press = () => {
       setTyped(null);
       onAsk(to);
