@@ -75,7 +75,7 @@ export function parseList(list) {
     if (titled) columns = titled;
     if (titled || !line.trim()) continue;
     const readings = columns ? readingsUnder(columns, line) : freeReadings(line);
-    lines.push({ text: line.trim(), readings: readings.filter(couldBeSku) });
+    lines.push({ text: line, readings: readings.filter(couldBeSku) });
   }
   return lines;
 }

@@ -20,3 +20,11 @@ export const groupThousands = (number) => String(number).replace(/\B(?=(\d{3})+$
 /** "1 item", "1,200 items". */
 export const counted = (count, noun, plural = `${noun}s`) =>
   `${groupThousands(count)} ${count === 1 ? noun : plural}`;
+
+/** At most `most` characters, ending in an ellipsis if any were cut. Spread, so that none is cut in half. */
+export function shortened(text, most) {
+  const characters = [...text];
+  if (characters.length <= most) return text;
+  const kept = characters.slice(0, most - 1).join('');
+  return `${kept.trimEnd()}…`;
+}
