@@ -50,7 +50,7 @@ async function record(tx, { orderId, reference }, answer, processor) {
   if (answer?.state === 'paid') await recordPayment(tx, order, charge, answer.amountCents, processor);
   else if (charge.state !== 'closed') await recordUnpaid(tx, order, charge, answer?.state);
   // Raises its revision.
-  if ((await unresolved()) !== before) await updateOrder(tx, orderId, { status: order.status });
+  if ((await unresolved()) !== before) await updateOrder(tx, orderId, {});
 }
 
 async function recordPayment(tx, order, charge, paidCents, { isTest }) {
