@@ -22,6 +22,7 @@ export const HOLDING_STATUSES = ['placed', 'processing', 'ready_for_pickup'];
 /** Reaching one of these takes the goods off the shelf. */
 export const LEAVING_STATUSES = ['dispatched', 'collected'];
 export const CLOSED_STATUSES = ['delivered', 'collected', 'cancelled'];
+export const OPEN_STATUSES = ORDER_STATUSES.filter((status) => !CLOSED_STATUSES.includes(status));
 const CANCELLABLE_STATUSES = ['placed', 'processing'];
 
 export const STATUS_LABELS = {
@@ -60,7 +61,7 @@ export const statusLabel = (order) =>
 export function paymentLabel(order) {
   if (order.unresolved === 'refund') return 'Refund on its way';
   if (order.unresolved === 'charge') return 'Confirming payment';
-  if (order.refundedAt) return 'Refunded';
+  if (order.refundedAt || (order.paymentStatus === 'failed' && order.refundedCents > 0)) return 'Refunded';
   return { pending: 'Awaiting payment', paid: 'Paid', failed: 'Not charged', on_account: 'On account' }[
     order.paymentStatus
   ];

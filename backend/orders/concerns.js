@@ -1,7 +1,7 @@
 // What has gone wrong for open orders since they were placed. Each is worked out afresh, so it clears itself.
-import { CLOSED_STATUSES, HOLDING_STATUSES, ORDER_STATUSES } from '#rules/orderStatus';
+import { HOLDING_STATUSES, OPEN_STATUSES } from '#rules/orderStatus';
 
-export const OPEN_STATUSES = ORDER_STATUSES.filter((status) => !CLOSED_STATUSES.includes(status));
+export { OPEN_STATUSES };
 
 const furthestAlongFirst = (a, b) =>
   HOLDING_STATUSES.indexOf(b.status) - HOLDING_STATUSES.indexOf(a.status) || a.orderId - b.orderId;

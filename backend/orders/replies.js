@@ -73,5 +73,6 @@ export const orderReply = z.object({
   cancelReason: optionalText,
   expiredAt: time.nullable().describe('When it was cancelled for want of payment.'),
   refundedAt: time.nullable(),
+  refundedCents: cents.describe('What has gone back to the card so far.'),
   settledAt: time.nullable(),
 });

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { lockTradingAccount } from '../accounts/trading.js';
 import { prepared, preparedInsert } from '../core/database/prepared.js';
 import { notFound } from '../core/errors.js';
+import { unresolvedOf } from '../payments/unresolved.js';
 
 const byId = (db, slot) => db.selectFrom('orders').selectAll().where('id', '=', slot('id'));
 const selectOrder = prepared(byId);
@@ -14,14 +15,6 @@ function partsIn(table, sequence) {
   );
   return async (store, orderIds) => (orderIds.length > 0 ? select(store, { orderIds }) : []);
 }
-
-const selectOpenCharges = prepared((db, _slot, oneOf) =>
-  db
-    .selectFrom('charges')
-    .select(['orderId', 'state'])
-    .where(oneOf('orderId', 'orderIds'))
-    .where('state', 'in', ['started', 'refund_due']),
-);
 
 export const insertOrder = preparedInsert(
   'orders',
@@ -85,10 +78,7 @@ export const shortSuppliesOf = partsIn('shortSupplies', 'id');
 /** Adds `unresolved` to rows of `orders`: 'charge' while a card's result is unknown, 'refund' while one is owed. */
 export async function withUnresolved(store, orders) {
   const orderIds = orders.filter((order) => order.paymentMethod === 'card').map((order) => order.id);
-  const charges = orderIds.length > 0 ? await selectOpenCharges(store, { orderIds }) : [];
-  const kinds = new Map(
-    charges.map(({ orderId, state }) => [orderId, state === 'started' ? 'charge' : 'refund']),
-  );
+  const kinds = await unresolvedOf(store, orderIds);
   return orders.map((order) => ({ ...order, unresolved: kinds.get(order.id) }));
 }
 

@@ -78,6 +78,7 @@ export function showOrder(store, order, { lines = [], events = [], shortSupplies
     cancelReason: cancelReasonOf(order, events),
     expiredAt: showTime(order.expiredAt),
     refundedAt: showTime(order.refundedAt),
+    refundedCents: order.refundedCents,
     settledAt: showTime(order.settledAt),
   };
 }
