@@ -35,9 +35,14 @@ export async function register(store, { name, email, phone, company = null, pass
   });
 }
 
-export async function logIn(store, { email, password }) {
+export async function userWithCredentials(store, { email, password }) {
   const user = await findUserByEmail(store, email);
   if (!(await passwordMatches(user?.passwordHash, password))) throw badCredentials();
+  return user;
+}
+
+export async function logIn(store, credentials) {
+  const user = await userWithCredentials(store, credentials);
   return store.transact(async (tx) => {
     // A password changed while this one was being checked must not leave a session behind.
     const { passwordHash } = await lockUser(tx, user.id, badCredentials);

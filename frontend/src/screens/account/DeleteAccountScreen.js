@@ -1,3 +1,4 @@
+import { GOES, STAYS } from '#rules/deletion';
 import { deleteAccountSchema } from '#rules/schemas/account';
 import { Field } from '../../components/forms/Field';
 import { FormPage } from '../../components/forms/FormPage';
@@ -10,16 +11,6 @@ import { useConfirm } from '../../context/confirm';
 import { useDraftForm } from '../../hooks/forms/useDraftForm';
 import { deleteAccount } from '../../services/account/account';
 
-const GOES = [
-  'Your profile, saved addresses, cart and messages to us.',
-  'Your sign-in on every phone, and your details on this one.',
-  'A card order that is awaiting payment is cancelled.',
-];
-const STAYS = [
-  'Your orders and their totals, for our records, without your name, contact, address, reference or instructions.',
-  'An order that is still on its way, or still owed for, keeps those details until it is finished and paid.',
-  'Orders on account keep the account number. Anything owing is still owed.',
-];
 const LAST_CHANCE = {
   title: 'Delete your account for good?',
   message: 'This cannot be undone.',
