@@ -1,4 +1,5 @@
 import { registerSchema } from '#rules/schemas/account';
+import { PolicyLinks } from '../../components/account/PolicyLinks';
 import { Field } from '../../components/forms/Field';
 import { FormPage } from '../../components/forms/FormPage';
 import { NEW_PASSWORD_HINT, ProfileFields, TradingNumberField } from '../../components/forms/ProfileFields';
@@ -49,6 +50,7 @@ export function RegisterScreen() {
             />
           </Card>
         </Section>
+        <PolicyLinks />
       </FormPage>
     </Screen>
   );
