@@ -8,6 +8,7 @@ import {
   hasRoomForLine,
   lineChanges,
   qtyInCart,
+  reorderInto,
   withoutOrdered,
   withQty,
 } from '#rules/cart';
@@ -54,24 +55,60 @@ const cartWith = (variantId, qty) => withQty(currentCart(), variantId, qty, new 
 
 export const setQty = (variantId, qty) => editCart(cartWith(variantId, qty), 'set');
 
+/** A variant from a product's page, with the details that a cart line needs. */
+export const variantOf = (product, variant) => ({
+  ...variant,
+  productId: product.id,
+  name: product.name,
+  imageUrl: variant.imageUrl ?? product.imageUrl,
+  active: true,
+});
+
 export const addToCart = (product, variant, qty) =>
   editCart(cartWith(variant.id, qtyInCart(currentCart(), variant.id) + qty), 'add', [
-    { ...variant, productId: product.id, name: product.name, imageUrl: product.imageUrl, active: true },
+    variantOf(product, variant),
   ]);
 
-/** Returns the function that puts the line back where it was. */
-export function removeLine(variantId) {
+/**
+ * Adds each `{ variant, qty, available }` in one edit, as far as its stock and the cart's limits allow.
+ * Returns what became of each that asked for any, as `reorderInto` does.
+ */
+export function addSeveral(items) {
+  const wanted = items.filter(({ qty }) => qty > 0);
+  const today = new Map(
+    wanted.map(({ variant, available }) => [variant.id, { active: variant.active, available }]),
+  );
+  const lines = wanted.map(({ variant, qty }) => ({ variantId: variant.id, qty }));
+  const { cart, results } = reorderInto(
+    currentCart(),
+    lines,
+    (id) => today.get(id),
+    new Date().toISOString(),
+  );
+  const variants = wanted.map(({ variant }) => variant);
+  editCart(cart, 'add', variants);
+  return results;
+}
+
+/** Returns the function that puts the lines back where they were, but for any that have been added again. */
+function removeWhere(isRemoved) {
   const { cart, details } = cartStore.getState();
-  const at = cart.lines.findIndex((line) => line.variantId === variantId);
-  const line = cart.lines[at];
-  setQty(variantId, 0);
+  editCart({ ...cart, lines: cart.lines.filter((line) => !isRemoved(line)) }, 'set');
   return () => {
-    if (!line || qtyInCart(currentCart(), variantId) > 0 || !hasRoomForLine(currentCart(), variantId)) return;
-    const { lines } = currentCart();
-    const restored = { ...currentCart(), lines: [...lines.slice(0, at), line, ...lines.slice(at)] };
-    editCart(restored, 'add', details[variantId] && [{ ...details[variantId], id: variantId }]);
+    const restored = { ...currentCart(), lines: [...currentCart().lines] };
+    for (const [at, line] of cart.lines.entries()) {
+      const isMissing = isRemoved(line) && qtyInCart(restored, line.variantId) === 0;
+      if (isMissing && hasRoomForLine(restored, line.variantId)) restored.lines.splice(at, 0, line);
+    }
+    const known = { ...details, ...cartStore.getState().details };
+    const variants = Object.entries(known).map(([id, variant]) => ({ ...variant, id }));
+    editCart(restored, 'add', variants);
   };
 }
+
+export const removeLine = (variantId) => removeWhere((line) => line.variantId === variantId);
+
+export const emptyCart = () => removeWhere(() => true);
 
 /** Does here what an order did to the server's cart. A restart may hear of the same attempt twice. */
 export function takeOrdered({ key, body: { lines } }) {

@@ -29,6 +29,11 @@ const RECORDS = {
     guestQty: z.record(z.string(), z.int()).nullable().default(null),
     lastOrderKey: z.string().nullable().default(null),
     checkoutFor: z.array(z.string()).nullable().default(null),
+    part: z
+      .looseObject({ caps: z.record(z.string(), z.int()) })
+      .nullable()
+      .default(null),
+    restOf: z.string().nullable().default(null),
     news: z
       .looseObject({ changes: z.array(z.looseObject({ variantId: z.string(), from: z.int(), to: z.int() })) })
       .default({ changes: [] }),
@@ -39,6 +44,7 @@ const RECORDS = {
     ),
   }),
   attempts: z.object({ unanswered: byName({ key: z.string(), body: z.looseObject({}) }).default({}) }),
+  viewed: z.object({ productIds: z.array(z.string()).default([]) }),
   searches: z.object({ recent: z.array(z.string()).default([]) }),
 };
 
