@@ -40,6 +40,13 @@ export const withdrawOrder = buyerWrite((key) => http.post('/orders/withdraw', {
 export const getOrders = buyerRead((params) => http.get('/orders', { params }));
 export const getUsual = buyerRead(() => http.get('/orders/usual'));
 export const getOrder = buyerRead((id) => http.get(`/orders/${segment(id)}`));
+export const getOrderChanges = buyerRead((known) =>
+  http.get('/orders/changes', {
+    params: { known: known.map(({ id, revision }) => `${id}.${revision}`).join() },
+  }),
+);
+export const getJobs = buyerRead((params) => http.get('/orders/jobs', { params }));
+export const getUnsettledOrders = buyerRead((params) => http.get('/orders/unsettled', { params }));
 export const openPaymentSession = buyerWrite((id) => http.post(`/orders/${segment(id)}/payment-session`, {}));
 export const returnToCart = buyerWrite((id) => http.post(`/orders/${segment(id)}/return-to-cart`, {}));
 export const requestCancellation = buyerWrite((id) => http.post(`/orders/${segment(id)}/cancel-request`, {}));
