@@ -1,12 +1,14 @@
 // Everything that the app keeps on the device, with its shape. The version is in each key: a release that
 // changes a shape reads the old key and writes the new one. Only cache entries may be thrown away.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { partition } from 'es-toolkit/array/partition';
 import * as z from 'zod';
 import { createStore } from 'zustand';
 import { EMPTY_CART } from '#rules/cart';
 
 const RECORD_PREFIX = 'v1/';
-const CACHE_PREFIX = 'cache/v1/';
+const ANY_CACHE = 'cache/';
+const CACHE_PREFIX = `${ANY_CACHE}v2/`;
 
 const cart = z.looseObject({
   lines: z.array(z.looseObject({ variantId: z.string(), qty: z.int().min(1) })),
@@ -45,6 +47,7 @@ const RECORDS = {
   }),
   attempts: z.object({ unanswered: byName({ key: z.string(), body: z.looseObject({}) }).default({}) }),
   viewed: z.object({ productIds: z.array(z.string()).default([]) }),
+  followed: z.object({ seen: byName({ steps: z.int(), cuts: z.int() }).default({}) }),
   searches: z.object({ recent: z.array(z.string()).default([]) }),
 };
 
@@ -57,7 +60,7 @@ async function read(key, shape) {
   }
 }
 
-const cacheKeys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(CACHE_PREFIX));
+const cacheKeys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(ANY_CACHE));
 
 /** On a full device the cache makes way, so that it never costs the cart. */
 async function writeRecord(key, text) {
@@ -97,7 +100,9 @@ export function deviceStore(name, toDisk = (state) => state) {
 export const cacheShelf = {
   async readAll() {
     try {
-      const pairs = await AsyncStorage.multiGet(await cacheKeys());
+      const [current, outdated] = partition(await cacheKeys(), (key) => key.startsWith(CACHE_PREFIX));
+      if (outdated.length > 0) await AsyncStorage.multiRemove(outdated);
+      const pairs = await AsyncStorage.multiGet(current);
       return pairs.map(([key, text]) => [key.slice(CACHE_PREFIX.length), text]);
     } catch {
       return [];
