@@ -11,7 +11,7 @@ import { optionClashes, optionNamesOf } from './optionClashes.js';
 export const MOST_PICTURES = 12;
 
 const productShape = recordShape({
-  json: ['specs', 'standards', 'optionNames', 'pictureIds'],
+  json: ['specs', 'standards', 'optionNames', 'pictureIds', 'pictureColours'],
   flags: ['active'],
 });
 const variantShape = recordShape({ json: ['options'], flags: ['active'] });
@@ -127,12 +127,16 @@ export const saveProducts = (store, edits, movesFrom = new Map()) =>
     return productIds;
   });
 
-/** Replaces a product's pictures with what `change` makes of the list as it stands. */
-export const changePictures = (store, id, change) =>
+/** Replaces a product's pictures with what `change` makes of the list as it stands. `colours` are new ones, by id. */
+export const changePictures = (store, id, change, colours = {}) =>
   store.transact(async (tx) => {
     await catalogueChanged(tx);
-    const pictureIds = [...new Set(change((await readProduct(tx, id)).pictureIds))];
+    const product = await readProduct(tx, id);
+    const pictureIds = [...new Set(change(product.pictureIds))];
     if (pictureIds.length > MOST_PICTURES)
       throw invalid({ pictures: `A product has at most ${MOST_PICTURES} pictures.` });
-    await saveProducts(tx, [{ id, fields: { pictureIds } }]);
+    const coloured = Object.entries({ ...product.pictureColours, ...colours }).filter(
+      ([pictureId, colour]) => colour && pictureIds.includes(pictureId),
+    );
+    await saveProducts(tx, [{ id, fields: { pictureIds, pictureColours: Object.fromEntries(coloured) } }]);
   });

@@ -1,8 +1,10 @@
+import { picturesFor } from '#rules/pictures';
 import { availableQty } from '#rules/stock';
 import { prepared } from '../core/database/prepared.js';
 import { notFound } from '../core/errors.js';
 import { pictureUrl } from '../media/urls.js';
 import { WAREHOUSE } from '../stock/locations.js';
+import { pictureIdFor, picturesOf } from './colourPictures.js';
 
 const VARIANT_COLUMNS = [
   'variants.id',
@@ -24,7 +26,7 @@ const withWarehouseStock = (db) =>
 const selectByIds = prepared((db, _slot, oneOf) =>
   withWarehouseStock(db)
     .innerJoin('products', 'products.id', 'variants.productId')
-    .select(['name', 'pictureIds', 'products.active as productActive'])
+    .select(['name', 'pictureIds', 'pictureColours', 'products.active as productActive'])
     .where(oneOf('variants.id', 'ids')),
 );
 
@@ -40,17 +42,17 @@ const selectProduct = prepared((db, slot) =>
   db.selectFrom('products').selectAll().where('id', '=', slot('id')).where('active', '=', 1),
 );
 
-/** Variants with their product's name and picture. One at $0, or of an inactive product, is inactive. */
+/** Variants with their picture and product's name. One at $0, or of an inactive product, is inactive. */
 export async function readVariants(store, ids) {
   const rows = await selectByIds(store, { ids });
   for (const row of rows) {
     row.active &&= row.priceCents > 0 ? row.productActive : 0;
-    row.pictureId = JSON.parse(row.pictureIds)[0] ?? null;
+    row.pictureId = pictureIdFor(row, JSON.parse(row.options));
   }
   return rows;
 }
 
-const showVariant = (row) => ({
+const showVariant = (row, pictureId) => ({
   id: String(row.id),
   productId: String(row.productId),
   sku: row.sku,
@@ -58,15 +60,12 @@ const showVariant = (row) => ({
   priceCents: row.priceCents,
   warehouseQty: availableQty(row.onHand ?? 0, row.held ?? 0),
   active: row.active === 1,
+  imageUrl: pictureUrl(pictureId, 'list'),
 });
 
 export async function listVariants(store, ids) {
   const rows = (await readVariants(store, ids)).sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
-  return rows.map((row) => ({
-    ...showVariant(row),
-    name: row.name,
-    imageUrl: pictureUrl(row.pictureId, 'list'),
-  }));
+  return rows.map((row) => ({ ...showVariant(row, row.pictureId), name: row.name }));
 }
 
 export const activeVariantIds = async (store, productId) =>
@@ -75,7 +74,8 @@ export const activeVariantIds = async (store, productId) =>
 export async function readProduct(store, id) {
   const [product] = await selectProduct(store, { id });
   if (!product) throw notFound('product');
-  const pictureIds = JSON.parse(product.pictureIds);
+  const pictures = picturesOf(product);
+  const withPicture = (row) => showVariant(row, picturesFor(pictures, JSON.parse(row.options))[0]?.id);
   return {
     id: String(product.id),
     categoryId: String(product.categoryId),
@@ -84,10 +84,11 @@ export async function readProduct(store, id) {
     description: product.description,
     specs: JSON.parse(product.specs),
     standards: JSON.parse(product.standards),
-    imageUrl: pictureUrl(pictureIds[0], 'list'),
-    imageUrls: pictureIds.map((pictureId) => pictureUrl(pictureId, 'detail')),
+    imageUrl: pictureUrl(pictures[0]?.id, 'list'),
+    imageUrls: pictures.map((picture) => pictureUrl(picture.id, 'detail')),
+    imageColours: pictures.map((picture) => picture.colour),
     optionNames: JSON.parse(product.optionNames),
     active: true,
-    variants: (await selectByProduct(store, { id })).map(showVariant),
+    variants: (await selectByProduct(store, { id })).map(withPicture),
   };
 }

@@ -18,7 +18,7 @@ const signIn = async (api, email) => (await api.post('/auth/login', { email, pas
 
 test('every product has a drawing of its own, with every colour and measure filled in', () => {
   const pictures = demoProducts().flatMap((product) =>
-    drawProduct(product).map((svg) => [product.code, svg]),
+    drawProduct(product).map(({ svg }) => [product.code, svg]),
   );
   assert.deepEqual(
     pictures.filter(([, svg]) => /undefined|NaN/.test(svg)).map(([code]) => code),

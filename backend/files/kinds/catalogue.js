@@ -8,6 +8,7 @@ import { asCell } from '../records.js';
 import { FileProblem } from '../report.js';
 import { openTable } from '../sheets/table.js';
 import { inBatches } from './catalogueBatches.js';
+import { keyColoursById } from './catalogueColours.js';
 import { columns, optionColumns } from './catalogueColumns.js';
 import { planEdits } from './catalogueEdits.js';
 import { CataloguePictures } from './cataloguePictures.js';
@@ -53,6 +54,8 @@ export async function check(bytes, job) {
   const pictured = [...products.values()].filter(({ values }) => values.images);
   const firstRows = pictured.flatMap(({ values, rows }) => values.images.map((name) => [name, rows.images]));
   await pictures.check(new Map(firstRows.reverse()), (done) => job.progress(0.5 + done / 2));
+  for (const record of products.values())
+    if (record.values.image_colours) keyColoursById(record, pictures, report);
   for (const { values } of pictured) values.images = pictures.idsOf(values.images);
 
   const edits = planEdits({ products, variants }, stored, report);
@@ -70,7 +73,7 @@ export async function* write({ batches, movesFrom, pictures }, { store }) {
 }
 
 // Pictures are left out: their files are not kept, and an absent column changes nothing.
-const EXPORTED = Object.keys(columns).filter((name) => name !== 'images' && !(name in optionColumns));
+const EXPORTED = Object.keys(columns).filter((name) => !name.startsWith('image') && !(name in optionColumns));
 
 export async function* exportRows(store) {
   const tree = await CategoryTree.read(store);

@@ -35,6 +35,12 @@ export const productColumns = {
     field: 'pictureIds',
     show: (ids) => ids.length,
   },
+  image_colours: {
+    read: cells.pairs(cells.name, MOST_PICTURES),
+    field: 'pictureColours',
+    show: (colours) => cells.writeList(Object.values(colours)),
+    aliases: ['image colors'],
+  },
   product_active: { read: cells.yesOrNo, field: 'active' },
 };
 

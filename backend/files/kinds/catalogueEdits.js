@@ -6,6 +6,7 @@ import { isUnpriced, NEEDS_PRICE } from '../../catalogue/unpriced.js';
 import { quoted } from '../../values/index.js';
 import { describeChange, differences, hasNeeded } from '../records.js';
 import { ownersOfCodes } from './catalogueCodes.js';
+import { settleColours } from './catalogueColours.js';
 import { MOST_OPTIONS, optionColumns, productColumns, variantColumns } from './catalogueColumns.js';
 
 const PRODUCT_FIELDS = { product_code: { field: 'code' }, ...productColumns };
@@ -58,6 +59,7 @@ function checkOptions(record, was, { file, stored, report }) {
   for (const { variant, message } of optionClashes([...untouched, ...listed], describe)) {
     report.problem(variant.row ?? record.row, 'options', message);
   }
+  if (record.values.image_colours) settleColours(record, [...untouched, ...listed], report);
 }
 
 function checkPrice({ key, label, row, rows, values }, was, product, { stored, report }) {

@@ -9,6 +9,7 @@ import { asked, countOf, matching, paged } from '../lists.js';
 import { logged } from '../logged.js';
 import { PICTURE_UPLOAD, savePictures } from '../pictures.js';
 import { finish, render } from '../render.js';
+import { colourChoices, readColours } from './productColours.js';
 import { describeProductEdit, newRows, readProductEdit } from './productForms.js';
 
 const categoryChoices = (tree) => tree.list().map(({ id, path }) => [id, path]);
@@ -71,6 +72,7 @@ export default function products(app, store) {
     return render(reply, 'products/edit', {
       title: product.name,
       product,
+      colours: colourChoices(product),
       newRows: newRows(reply.locals?.typed),
       categories: categoryChoices(await CategoryTree.read(store)),
       changes: await recentChanges(store, `product:${product.id}`),
@@ -107,12 +109,13 @@ export default function products(app, store) {
   editForm('/variants', prepareEdit);
 
   const picturesEdit =
-    ({ body }, product, summary, change) =>
+    ({ body }, product, summary, change, colours) =>
     async (tx) => {
-      await changePictures(tx, product.id, (ids) => {
+      function changeAsShown(ids) {
         requireAsShown(body, { pictures: ids.join() });
         return change(ids);
-      });
+      }
+      await changePictures(tx, product.id, changeAsShown, colours);
       return summary;
     };
 
@@ -133,6 +136,12 @@ export default function products(app, store) {
       ids.filter((id) => id !== request.body.picture),
     ),
   );
+
+  editForm('/pictures/colours', (request, product) => {
+    const colours = readColours(request.body, product);
+    if (isEmpty(colours)) return null;
+    return picturesEdit(request, product, "changed the pictures' colours", (ids) => ids, colours);
+  });
 
   editForm('/pictures/first', (request, product) =>
     picturesEdit(request, product, 'changed the first picture', (ids) => [
