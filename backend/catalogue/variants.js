@@ -1,9 +1,11 @@
+import { inOptionOrder } from '#rules/optionOrder';
 import { picturesFor } from '#rules/pictures';
 import { availableQty } from '#rules/stock';
 import { prepared } from '../core/database/prepared.js';
 import { notFound } from '../core/errors.js';
 import { pictureUrl } from '../media/urls.js';
 import { WAREHOUSE } from '../stock/locations.js';
+import { withoutHtml } from '../values/html.js';
 import { pictureIdFor, picturesOf } from './colourPictures.js';
 
 const VARIANT_COLUMNS = [
@@ -74,6 +76,7 @@ export const activeVariantIds = async (store, productId) =>
 export async function readProduct(store, id) {
   const [product] = await selectProduct(store, { id });
   if (!product) throw notFound('product');
+  const optionNames = JSON.parse(product.optionNames);
   const pictures = picturesOf(product);
   const withPicture = (row) => showVariant(row, picturesFor(pictures, JSON.parse(row.options))[0]?.id);
   return {
@@ -81,14 +84,14 @@ export async function readProduct(store, id) {
     categoryId: String(product.categoryId),
     name: product.name,
     brand: product.brand,
-    description: product.description,
+    description: withoutHtml(product.description),
     specs: JSON.parse(product.specs),
     standards: JSON.parse(product.standards),
     imageUrl: pictureUrl(pictures[0]?.id, 'list'),
     imageUrls: pictures.map((picture) => pictureUrl(picture.id, 'detail')),
     imageColours: pictures.map((picture) => picture.colour),
-    optionNames: JSON.parse(product.optionNames),
+    optionNames,
     active: true,
-    variants: (await selectByProduct(store, { id })).map(withPicture),
+    ...inOptionOrder(optionNames, (await selectByProduct(store, { id })).map(withPicture)),
   };
 }

@@ -22,7 +22,7 @@ async function listUsual(store, userId) {
     )
     .innerJoin('variants', 'variants.id', 'bought.variantId')
     .innerJoin('products', 'products.id', 'variants.productId')
-    .select(['bought.variantId', 'last.qty', 'times'])
+    .select(['bought.variantId', 'last.orderedQty as qty', 'times'])
     .where('variants.active', '=', 1)
     .where('products.active', '=', 1)
     .where('priceCents', '>', 0)
