@@ -57,6 +57,7 @@ const variantReply = z.object({
   sku: z.string(),
   options: textMap,
   priceCents: cents,
+  imageUrl,
   warehouseQty: z.int(),
   active: z.boolean(),
 });
@@ -71,7 +72,13 @@ const productReply = z.object({
   standards: z.array(z.string()),
   imageUrl,
   imageUrls: z.array(z.string()),
+  imageColours: z
+    .array(z.string().nullable())
+    .describe('For each of imageUrls, the option value that it shows, or null.'),
   optionNames: z.array(z.string()),
+  optionValues: z
+    .record(z.string(), z.array(z.string()))
+    .describe("Each option's values in the order to show them, which `variants` follow."),
   active: z.boolean(),
   variants: z.array(variantReply),
 });
@@ -108,7 +115,7 @@ export default async function catalogueRoutes(app, { store }) {
     schema: {
       summary: 'Variants by id, inactive ones included',
       querystring: z.object({ ids: idListParam }),
-      response: { 200: listOf(variantReply.extend({ name: z.string(), imageUrl })) },
+      response: { 200: listOf(variantReply.extend({ name: z.string() })) },
     },
     handler: async ({ query }) => ({ items: await listVariants(store, query.ids) }),
   });

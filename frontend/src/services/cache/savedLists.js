@@ -50,7 +50,7 @@ export function savedProducts(wanted) {
   const same = within.filter(({ params }) => params.categoryId === categoryId && params.q === q);
   const unfiltered = same.filter(({ params }) => !params.brand && !params.inStock);
   const ranked = unfiltered.filter(({ params }) => params.sort === 'relevance');
-  // Another search's row for one SKU has that variant's price and stock, not its product's.
+  // Another search's row for one variant has that variant's price and stock, not its product's.
   const belongs = (row) =>
     !row.matchedVariantId &&
     (!q || hasEveryWord([row.name, row.brand, ...variantsOf(row).map(({ sku }) => sku)], q));
@@ -75,6 +75,7 @@ export function savedOrders(wanted) {
   const opened = savedReads(keys.order()).map(({ data, readAt }) => ({ ...data, readAt }));
   if (lists.length === 0 && opened.length === 0) return null;
   const orders = [...newestOf([...lists.flatMap(rowsOf), ...opened]).values()];
-  const complete = lists.some((list) => !list.params.status && !list.params.q && isWhole(list));
+  const isUnfiltered = ({ params }) => Object.values(params).every((value) => value === undefined);
+  const complete = lists.filter(isUnfiltered).some(isWhole);
   return pageOf(arrangeOrders(orders, wanted), [...lists, ...opened], complete);
 }
