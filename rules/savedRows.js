@@ -1,4 +1,5 @@
 // The server's sorts and filters, for a phone that has only the rows that it saved.
+import { isBetween, isSale, jobKey } from './jobs.js';
 import { compareText, squash } from './text.js';
 
 const byId = (a, b) => a.id - b.id;
@@ -21,10 +22,22 @@ export function hasEveryWord(texts, q) {
   return words.length > 0 && words.every((word) => keys.some((key) => key.includes(word)));
 }
 
+/** Whether a search of orders names this item. "gloves" finds a Glove. */
+export const matchesItemName = (name, q) => hasEveryWord([name], q.replace(/([a-z]{3})e?s\b/gi, '$1'));
+
+/** Whether a search is part of this number, reference or SKU, ignoring case, macrons and punctuation. */
+export const matchesCode = (code, q) => hasEveryWord([code ?? ''], squash(q));
+
+const matchesOrder = ({ number, reference, lines }, q) =>
+  [number, reference].some((code) => matchesCode(code, q)) ||
+  lines.some(({ sku, name }) => matchesCode(sku, q) || matchesItemName(name, q));
+
 /** Newest first. */
-export function arrangeOrders(orders, { status, q }) {
+export function arrangeOrders(orders, { status, q, job, from, to }) {
   return orders
     .filter((order) => !status || order.status === status)
-    .filter((order) => !q || hasEveryWord([order.number, order.reference ?? ''], squash(q)))
+    .filter((order) => !q || matchesOrder(order, q))
+    .filter((order) => job === undefined || (isSale(order) && jobKey(order.reference) === jobKey(job)))
+    .filter((order) => isBetween(order.createdAt, { from, to }))
     .sort((a, b) => byId(b, a));
 }

@@ -28,15 +28,26 @@ test('a search needs every word, whatever its case, macrons or hyphens', () => {
   assert.ok(!hasEveryWord(['Hi-Vis Vest'], '%'));
 });
 
-test('saved orders are found by status, number or reference, newest first', () => {
+test('saved orders are found by status, number, reference, item or job, newest first', () => {
   const orders = [
-    { id: '9', number: 'W1000009', status: 'placed', reference: 'Job 22-40' },
-    { id: '10', number: 'W1000010', status: 'cancelled', reference: null },
-  ];
+    { id: '9', number: 'W1000009', status: 'placed', reference: 'Job 22-40', lines: [] },
+    {
+      id: '10',
+      number: 'W1000010',
+      status: 'cancelled',
+      reference: null,
+      lines: [{ sku: 'GLV-L', name: 'Rigger Glove' }],
+    },
+  ].map((order) => ({ ...order, createdAt: '2027-01-31T11:00:00Z' }));
   const found = (wanted) => ids(arrangeOrders(orders, wanted));
   assert.equal(found({}), '10,9');
   assert.equal(found({ status: 'placed' }), '9');
   assert.equal(found({ q: 'job 2240' }), '9');
   assert.equal(found({ q: 'w1000010' }), '10');
   assert.equal(found({ q: 'job', status: 'cancelled' }), '');
+  assert.equal(found({ q: 'gloves rigger' }), '10');
+  assert.equal(found({ q: 'glvl' }), '10');
+  assert.equal(found({ job: 'JOB 22-40', from: '2027-02-01' }), '9');
+  assert.equal(found({ job: 'JOB 22-40', to: '2027-01-31' }), '');
+  assert.equal(found({ job: '' }), '');
 });

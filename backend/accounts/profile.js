@@ -2,6 +2,7 @@ import { availableCredit } from '#rules/credit';
 import { stale } from '../core/errors.js';
 import { showTime } from '../core/time.js';
 import { listAddresses } from './addresses.js';
+import { hasOpenOrders } from './openOrders.js';
 import { logProfileChanges } from './profileChanges.js';
 import { changesTo, isEmpty, isStale } from './revisions.js';
 import { owingOn, readTradingAccount, tradingChanges } from './trading.js';
@@ -21,6 +22,7 @@ export async function readProfile(store, userId) {
     creditLimit: account && account.creditLimitCents,
     owingCents: account && owingOn(account),
     availableCreditCents: account && availableCredit(account.creditLimitCents, owingOn(account)),
+    hasOpenOrders: await hasOpenOrders(store, userId),
     createdAt: showTime(user.createdAt),
     revision: user.revision,
     addresses: await listAddresses(store, userId),

@@ -31,6 +31,7 @@ export const userReply = z.object({
   creditLimit: verifiedOnly,
   owingCents: verifiedOnly,
   availableCreditCents: verifiedOnly,
+  hasOpenOrders: z.boolean().describe('Whether `GET /orders/changes` has anything to follow.'),
   createdAt: time,
   revision: z.int(),
   addresses: z.array(addressReply).describe('The default comes first.'),

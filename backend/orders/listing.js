@@ -1,22 +1,44 @@
-import { sql } from 'kysely';
 import { LIMITS } from '#rules/limits';
+import { matchesCode, matchesItemName } from '#rules/savedRows';
 import { squash } from '#rules/text';
+import { isOneOf } from '../core/database/lists.js';
+import { isForJob, placedBetween } from './jobs.js';
 import { showOrders } from './views.js';
 
-/** Matches part of an order's number or reference, ignoring case, macrons and punctuation. */
-export function mentions(text) {
+/** A test for the buyer's orders with this text in their number or reference, or in an item's SKU or name. */
+async function mentions(store, userId, text) {
   const key = squash(text);
-  if (!key) return sql`false`;
-  return sql`(number like ${`%${key.toUpperCase()}%`} or "referenceKey" like ${`%${key}%`})`;
+  if (!key) return (eb) => eb.lit(false);
+  // Items are matched here, because the engines do not agree on how to ignore case and macrons.
+  const items = await store.db
+    .selectFrom('orders')
+    .innerJoin('orderLines', 'orderId', 'id')
+    .select(['sku', 'name'])
+    .distinct()
+    .where('userId', '=', userId)
+    .execute();
+  const skus = items.map(({ sku }) => sku).filter((sku) => matchesCode(sku, text));
+  const names = items.map(({ name }) => name).filter((name) => matchesItemName(name, text));
+  return (eb) =>
+    eb.or([
+      eb('number', 'like', `%${key.toUpperCase()}%`),
+      eb('referenceKey', 'like', `%${key}%`),
+      eb.exists(
+        eb
+          .selectFrom('orderLines')
+          .select('orderId')
+          .whereRef('orderId', '=', 'orders.id')
+          .where(eb.or([isOneOf('sku', skus), isOneOf('name', names)])),
+      ),
+    ]);
 }
 
-export async function listOrders(store, userId, { status, q, page = 1 }) {
+export async function listOrders(store, userId, { status, q, job, from, to, page = 1 }) {
   const { pageSize } = LIMITS;
-  const matching = store.db
-    .selectFrom('orders')
-    .where('userId', '=', userId)
-    .$if(Boolean(status), (query) => query.where('status', '=', status))
-    .$if(Boolean(q), (query) => query.where(mentions(q)));
+  let matching = placedBetween(store.db.selectFrom('orders').where('userId', '=', userId), { from, to });
+  if (status) matching = matching.where('status', '=', status);
+  if (q) matching = matching.where(await mentions(store, userId, q));
+  if (job !== undefined) matching = matching.where(await isForJob(store, userId, job));
   const { total } = await matching.select((eb) => eb.fn.countAll().as('total')).executeTakeFirstOrThrow();
   const orders = await matching
     .selectAll()

@@ -2,22 +2,13 @@ import * as z from 'zod';
 import { id } from '#rules/schemas/fields';
 import { orderSchema } from '#rules/schemas/order';
 import { cartReply } from '../cart/routes.js';
-import {
-  idInPath,
-  keyHeader,
-  listOf,
-  optionalParam,
-  pageParam,
-  paging,
-  searchText,
-} from '../core/http/fields.js';
+import { idInPath, keyHeader } from '../core/http/fields.js';
 import { limitAttempts } from '../core/http/limits.js';
 import { reopenPayment } from './card/sessions.js';
 import { expireUnpaidOrders } from './expiry.js';
 import { withdrawKey } from './keys.js';
-import { listOrders } from './listing.js';
 import { placeOrder } from './place.js';
-import { orderReply, paymentSessionReply, status } from './replies.js';
+import { orderReply, paymentSessionReply } from './replies.js';
 import { returnToCart } from './returnToCart.js';
 import { requestCancellation } from './status.js';
 import { readOrder } from './views.js';
@@ -47,20 +38,6 @@ export default async function orderRoutes(app, { store }) {
     },
     preHandler: expireFirst,
     handler: ({ session, headers }) => withdrawKey(store, session.userId, headers['idempotency-key']),
-  });
-
-  app.get('/orders', {
-    schema: {
-      summary: "A page of the user's orders, newest first",
-      querystring: z.object({
-        status: optionalParam(status),
-        q: searchText.describe('Part of a number or reference.'),
-        page: pageParam,
-      }),
-      response: { 200: listOf(orderReply, paging) },
-    },
-    preHandler: expireFirst,
-    handler: ({ session, query }) => listOrders(store, session.userId, query),
   });
 
   app.get('/orders/:id', {

@@ -21,6 +21,11 @@ const OPEN_TO_ALL = [
   'GET /media/:file',
   'GET /pay/:token',
   'POST /pay/:token',
+  'GET /pay/fonts/:subset',
+  'GET /pay/return/:reference',
+  'POST /pay/return/:reference',
+  'GET /pay/notify/:reference',
+  'POST /pay/notify/:reference',
   'GET /office/sign-in',
   'POST /office/sign-in',
 ];
@@ -79,6 +84,7 @@ test("nobody can read or change another user's records, not even a colleague", a
     'orderNumber',
   );
   assert.equal((await other.get(`/orders?q=${order.number}`)).body.total, 0);
+  assert.deepEqual((await other.get(`/orders/changes?known=${order.id}.0`)).body.items, []);
   assert.deepEqual((await other.get('/cart')).body.lines, []);
   await other.post('/me/addresses', { ...address, label: 'Mine' }, { 'idempotency-key': 'k' });
 

@@ -13,6 +13,7 @@ import { PUBLIC } from '../core/http/fields.js';
 import { DATA_HEADERS } from '../core/http/headers.js';
 import customerRoutes from '../customers/routes.js';
 import enquiryRoutes from '../enquiries/routes.js';
+import orderListRoutes from '../orders/listRoutes.js';
 import orderRoutes from '../orders/routes.js';
 import { addOpenApi } from './openApi.js';
 
@@ -25,6 +26,7 @@ const DOMAINS = [
   centreRoutes,
   cartRoutes,
   orderRoutes,
+  orderListRoutes,
   enquiryRoutes,
 ];
 

@@ -50,6 +50,10 @@ const QUERY_NAMES = [
   'variantIds',
   'productId',
   'status',
+  'job',
+  'from',
+  'to',
+  'known',
 ];
 const query = fc.array(fc.tuple(fc.constantFrom(...QUERY_NAMES), text), { maxLength: 2 });
 
