@@ -73,7 +73,7 @@ test('an enquiry is checked, and may name only the buyer’s own order', async (
   const [theirs] = (await (await shop.as('card@example.com')).get('/orders')).body.items;
   await app.signIn(FOREMAN);
   await app.open('/contact');
-  await app.radio('Centres and hours').click();
+  await app.radio('Centres').click();
   await expect(app.centreRows().first()).toContainText(/Albany.*Open/);
   await app.radio('Write to us').click();
   await app.fill({ 'Order number (optional)': theirs.number, Message: 'Too short' });

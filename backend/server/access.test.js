@@ -28,6 +28,8 @@ const OPEN_TO_ALL = [
   'POST /pay/notify/:reference',
   'GET /office/sign-in',
   'POST /office/sign-in',
+  'GET /delete-account',
+  'POST /delete-account',
 ];
 const OFFICE_ASSETS = /^GET \/office\/(static|fonts)\//;
 

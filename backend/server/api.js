@@ -15,6 +15,7 @@ import customerRoutes from '../customers/routes.js';
 import enquiryRoutes from '../enquiries/routes.js';
 import orderListRoutes from '../orders/listRoutes.js';
 import orderRoutes from '../orders/routes.js';
+import usualRoutes from '../orders/usual.js';
 import { addOpenApi } from './openApi.js';
 
 const DOMAINS = [
@@ -27,6 +28,7 @@ const DOMAINS = [
   cartRoutes,
   orderRoutes,
   orderListRoutes,
+  usualRoutes,
   enquiryRoutes,
 ];
 
@@ -98,6 +100,8 @@ async function storeRoutes(app, { store }) {
           name: detail,
           phone: detail,
           gstNumber: detail,
+          privacyUrl: detail,
+          termsUrl: detail,
           cardPayments: z.boolean(),
           demo: z.boolean(),
         }),
@@ -107,6 +111,8 @@ async function storeRoutes(app, { store }) {
       name: store.settings.storeName,
       phone: store.settings.storePhone,
       gstNumber: store.settings.storeGstNumber,
+      privacyUrl: store.settings.storePrivacyUrl,
+      termsUrl: store.settings.storeTermsUrl,
       cardPayments: Boolean(store.processor),
       demo: store.settings.demo,
     }),

@@ -6,9 +6,11 @@ import { register } from '../../backend/accounts/signIn.js';
 import { rejectTradingAccount, verifyTradingAccount } from '../../backend/accounts/trading.js';
 import { catalogueChanged } from '../../backend/catalogue/changes.js';
 import { saveCentres } from '../../backend/centres/editing.js';
+import { replyToEnquiry } from '../../backend/enquiries/enquiries.js';
 import { importBytes } from '../../backend/files/importer.js';
 import { placeOrder } from '../../backend/orders/place.js';
-import { moveOrder } from '../../backend/orders/status.js';
+import { declineCancelRequest, moveOrder } from '../../backend/orders/status.js';
+import { supplyFewer } from '../../backend/orders/supply.js';
 import { TEST_CARDS } from '../../backend/payments/testProcessor.js';
 import { recordCounts } from '../../backend/stock/counts.js';
 import { WAREHOUSE } from '../../backend/stock/locations.js';
@@ -18,6 +20,8 @@ import { startTestServer } from '../../backend/testing/server.js';
 import { testClock } from '../../backend/testing/store.js';
 import { ORDER_PATHS } from '../../rules/orderStatus.js';
 import { orderSchema } from '../../rules/schemas/order.js';
+
+const STAFF = 'staff@example.com';
 
 let server;
 let stop;
@@ -111,10 +115,13 @@ const staff = {
 
   issueResetCode: async (email) => issueResetCode(server.store, (await rowOf('users', 'email', email)).id),
 
-  async moveOrder(orderId, ...statuses) {
-    for (const status of statuses)
-      await moveOrder(server.store, Number(orderId), status, 'staff@example.com');
+  async moveOrder(orderId, ...steps) {
+    for (const step of steps)
+      await moveOrder(server.store, Number(orderId), step.status ?? step, STAFF, step.status && step);
   },
+  supplyFewer: (orderId, line) => supplyFewer(server.store, Number(orderId), line, STAFF),
+  declineCancelRequest: (orderId, note) => declineCancelRequest(server.store, Number(orderId), STAFF, note),
+  replyToEnquiry: (id, message) => replyToEnquiry(server.store, Number(id), message, STAFF),
 
   payCard: (url) => submitCard(server.url, { url }),
   declineCard: (url) => submitCard(server.url, { url }, { cardNumber: TEST_CARDS.declined }),

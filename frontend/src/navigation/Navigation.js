@@ -7,6 +7,7 @@ import { FulfilmentSheet } from '../components/centres/FulfilmentSheet';
 import { fulfilmentSheet, SheetSlot } from '../components/sheet';
 import { useColours, useReducedMotion } from '../context/theme';
 import { useFarewell } from '../hooks/account/useFarewell';
+import { useOrderChecks } from '../hooks/orders/useFollowedOrders';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { AddressesScreen } from '../screens/account/AddressesScreen';
 import { AddressScreen } from '../screens/account/AddressScreen';
@@ -23,6 +24,7 @@ import { SignInScreen } from '../screens/auth/SignInScreen';
 import { CartScreen } from '../screens/checkout/CartScreen';
 import { CheckoutScreen } from '../screens/checkout/CheckoutScreen';
 import { ConfirmationScreen } from '../screens/checkout/ConfirmationScreen';
+import { JobScreen } from '../screens/orders/JobScreen';
 import { OrderScreen } from '../screens/orders/OrderScreen';
 import { OrdersScreen } from '../screens/orders/OrdersScreen';
 import { CategoryScreen } from '../screens/shop/CategoryScreen';
@@ -45,6 +47,7 @@ const ABOVE_TABS = {
   Confirmation: ConfirmationScreen,
   Orders: OrdersScreen,
   Order: OrderScreen,
+  Job: JobScreen,
   SignIn: SignInScreen,
   Register: RegisterScreen,
   ForgotPassword: ForgotPasswordScreen,
@@ -79,9 +82,16 @@ function ShopTab() {
 
 const tabBar = (props) => <TabBar {...props} />;
 
+/** A component of its own, so that an order's news does not draw the tabs again. */
+function OrderChecks() {
+  useOrderChecks();
+  return null;
+}
+
 function Tabs() {
   return (
     <>
+      <OrderChecks />
       <Tab.Navigator tabBar={tabBar} screenOptions={{ headerShown: false }}>
         <Tab.Screen name="ShopTab" component={ShopTab} options={{ title: 'Shop', icon: 'storefront' }} />
         <Tab.Screen name="Search" component={SearchScreen} options={{ title: 'Search', icon: 'search' }} />

@@ -1,23 +1,30 @@
 import { View } from 'react-native';
+import { counted } from '#rules/text';
 import { CartCount, cartLabel } from '../components/cart/CartCount';
+import { Dot } from '../components/ui/Dot';
 import { Icon } from '../components/ui/Icon';
 import { Tap } from '../components/ui/Tap';
 import { Text } from '../components/ui/Text';
 import { RADIUS, SPACE } from '../constants/theme';
 import { themedStyles } from '../context/theme';
 import { useCartCount } from '../hooks/cart/useCart';
+import { useUnseenIds } from '../hooks/orders/useFollowedOrders';
 
 /** The floating capsule. It takes its own room below the screen, so it never covers content. */
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
   const count = useCartCount();
+  const unseen = useUnseenIds().length;
+  const spoken = {
+    Cart: cartLabel(count),
+    Account: unseen > 0 && `Account, ${counted(unseen, 'order')} updated`,
+  };
   return (
     <View style={[styles.room, { paddingBottom: Math.max(insets.bottom, SPACE.sm) }]}>
       <View role="tablist" style={styles.capsule}>
         {state.routes.map((route, index) => {
           const { title, icon } = descriptors[route.key].options;
           const selected = index === state.index;
-          const isCart = route.name === 'Cart';
           function press() {
             const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
             if (!selected && !event.defaultPrevented) navigation.navigate(route.name);
@@ -26,7 +33,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
             <Tap
               key={route.key}
               role="tab"
-              label={isCart ? cartLabel(count) : title}
+              label={spoken[route.name] || title}
               aria-selected={selected}
               onPress={press}
               style={[styles.tab, selected && styles.selected]}
@@ -35,7 +42,8 @@ export function TabBar({ state, descriptors, navigation, insets }) {
               <Text kind="label" tone="onBrand" frame>
                 {title}
               </Text>
-              {isCart && <CartCount count={count} style={styles.count} />}
+              {route.name === 'Cart' && <CartCount count={count} style={styles.count} />}
+              {route.name === 'Account' && unseen > 0 && <Dot style={styles.dot} />}
             </Tap>
           );
         })}
@@ -55,5 +63,6 @@ const useStyles = themedStyles((colours) => ({
   },
   tab: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: RADIUS.band - 6 },
   selected: { backgroundColor: colours.activeTab },
+  dot: { position: 'absolute', top: 2, left: '56%' },
   count: { top: 0, left: '56%' },
 }));

@@ -1,5 +1,6 @@
 import { accountKey, availableCredit, tradingStatusAfter } from '#rules/credit';
 import { LIMITS } from '#rules/limits';
+import { isOpen } from '#rules/orderNews';
 import {
   addressSchema,
   changeEmailSchema,
@@ -11,6 +12,7 @@ import {
   updateAddressSchema,
   updateMeSchema,
 } from '#rules/schemas/account';
+import { ordersOf } from './orderLists';
 import { cancelUnpaidOrder, creditOf } from './orders';
 import { byId, found, invalid, nextId, parsed, refusal, stale, state, timestamp } from './state';
 
@@ -28,6 +30,7 @@ export function getMe({ user }) {
     creditLimit: ifVerified(limit),
     owingCents: ifVerified(owing),
     availableCreditCents: ifVerified(availableCredit(limit, owing)),
+    hasOpenOrders: ordersOf(user).some(isOpen),
     addresses: [...addresses].sort((a, b) => b.isDefault - a.isDefault).map(showAddress),
   };
 }

@@ -7,14 +7,19 @@ import { buyerRead, buyerWrite, publicRead, publicWrite } from '../../src/servic
 import * as accounts from './accounts';
 import * as cart from './cart';
 import * as catalogue from './catalogue';
+import * as enquiries from './enquiries';
 import { FIXTURES } from './fixtures';
+import * as orderLists from './orderLists';
 import * as orders from './orders';
+import { expireUnpaidOrders } from './orderSteps';
 import { locationOf } from './shelves';
+import * as skus from './skus';
 import * as staff from './staff';
 import { copy, state } from './state';
+import * as usual from './usual';
 
 function answer(handler, token, args, isPublic) {
-  orders.expireUnpaidOrders();
+  expireUnpaidOrders();
   const user = state.sessions.get(token);
   if (!user && !isPublic) throw accounts.refusalOfToken(token);
   return copy(handler({ user, token }, ...args.map(copy)));
@@ -54,17 +59,23 @@ export const getCategories = endpoint(publicRead, catalogue.getCategories);
 export const getProducts = endpoint(publicRead, catalogue.getProducts);
 export const getProduct = endpoint(publicRead, catalogue.getProduct);
 export const getVariants = endpoint(publicRead, catalogue.getVariants);
+export const findVariants = endpoint(publicRead, skus.findVariants);
 export const getCentres = endpoint(publicRead, catalogue.getCentres);
 export const getCart = endpoint(buyerRead, cart.getCart);
 export const putCart = endpoint(buyerWrite, cart.putCart);
 export const placeOrder = endpoint(buyerWrite, orders.placeOrder);
 export const withdrawOrder = endpoint(buyerWrite, orders.withdrawOrder);
 export const returnToCart = endpoint(buyerWrite, orders.returnToCart);
-export const getOrders = endpoint(buyerRead, orders.getOrders);
+export const getOrders = endpoint(buyerRead, orderLists.getOrders);
+export const getOrderChanges = endpoint(buyerRead, orderLists.getOrderChanges);
+export const getJobs = endpoint(buyerRead, orderLists.getJobs);
+export const getUnsettledOrders = endpoint(buyerRead, orderLists.getUnsettledOrders);
+export const getUsual = endpoint(buyerRead, usual.getUsual);
 export const getOrder = endpoint(buyerRead, orders.getOrder);
 export const openPaymentSession = endpoint(buyerWrite, orders.openPaymentSession);
 export const requestCancellation = endpoint(buyerWrite, orders.requestCancellation);
-export const sendEnquiry = endpoint(buyerWrite, orders.sendEnquiry);
+export const sendEnquiry = endpoint(buyerWrite, enquiries.sendEnquiry);
+export const getEnquiries = endpoint(buyerRead, enquiries.getEnquiries);
 
 function addUser({ addresses, orders: pastOrders, tradingStatus, ...details }) {
   accounts.register({}, details);
@@ -120,7 +131,11 @@ export const standIn = {
   sessionFor: (email) => copy(accounts.startSession(accounts.userByEmail(email))),
   /** Makes a call as the same buyer on another phone, past every switch: `('updateMe', { name })`. */
   onAnotherPhone: (email, name, ...args) =>
-    answer({ ...accounts, ...cart, ...orders }[name], standIn.sessionFor(email).token, args),
+    answer(
+      { ...accounts, ...cart, ...enquiries, ...orderLists, ...orders }[name],
+      standIn.sessionFor(email).token,
+      args,
+    ),
 
   setOffline: (offline) => void (state.offline = offline),
   failNext,

@@ -2,61 +2,23 @@ import { combineLines } from '#rules/cart';
 import { closedForGoodText } from '#rules/centres';
 import { accountKey, CREDIT_REFUSAL, withinCredit } from '#rules/credit';
 import { orderTotals } from '#rules/money';
-import {
-  isAwaitingPayment,
-  LEAVING_STATUSES,
-  nextStatuses,
-  PAYMENT_WINDOW_MS,
-  statusLabel,
-} from '#rules/orderStatus';
-import { enquirySchema, orderSchema } from '#rules/schemas/order';
+import { hasOpenCancelRequest, isAwaitingPayment, statusLabel } from '#rules/orderStatus';
+import { orderSchema } from '#rules/schemas/order';
 import { changeReason } from '#rules/stock';
-import { squash } from '#rules/text';
 import { getCart, putBack, removeOrderedLines, requireRevision } from './cart';
 import { describeVariant } from './catalogue';
-import { availableAt, locationOf, takeOffShelf } from './shelves';
-import { byId, found, invalid, nextId, now, pageOf, parsed, refusal, state, timestamp } from './state';
+import { ordersOf, requireVerified, unsettledFor } from './orderLists';
+import { moveOrder, revise, showOrder } from './orderSteps';
+import { availableAt, locationOf } from './shelves';
+import { byId, found, invalid, nextId, parsed, refusal, state, timestamp } from './state';
 
-const ordersOf = (user) => state.orders.filter((order) => order.userId === user.id);
 const orderMadeBy = (user, key) => ordersOf(user).find((order) => order.key === key);
 const ownOrder = (user, id) => found(byId(ordersOf(user), id), 'order');
 
-export function creditOf(user) {
-  const key = accountKey(user.tradingAccountNo);
-  const owed = state.orders.filter(
-    (order) => accountKey(order.tradingAccountNo) === key && order.status !== 'cancelled',
-  );
-  return {
-    limit: state.creditLimits[key] ?? 0,
-    owing: owed.reduce((sum, order) => sum + order.totalCents, 0),
-  };
-}
-
-export function showOrder({ key, request, returned, ...order }) {
-  const expiresAt = isAwaitingPayment(order) ? Date.parse(order.createdAt) + PAYMENT_WINDOW_MS : null;
-  return {
-    ...order,
-    paymentExpiresAt: expiresAt && new Date(expiresAt).toISOString(),
-    paymentSecondsLeft: expiresAt && Math.ceil((expiresAt - now()) / 1000),
-  };
-}
-
-export function moveOrder(order, status, at = timestamp()) {
-  if (!nextStatuses(order).includes(status))
-    throw new Error(`A ${order.status} order cannot become ${status}.`);
-  if (LEAVING_STATUSES.includes(status)) takeOffShelf(order);
-  if (status === 'cancelled' && order.paymentStatus === 'pending') order.paymentStatus = 'failed';
-  if (status === 'cancelled' && order.paymentStatus === 'paid') order.refundedAt = at;
-  order.status = status;
-  order.statusHistory.push({ status, at });
-}
-
-export function expireUnpaidOrders() {
-  for (const order of state.orders.filter(isAwaitingPayment)) {
-    const { paymentSecondsLeft, paymentExpiresAt } = showOrder(order);
-    if (paymentSecondsLeft <= 0) moveOrder(order, 'cancelled', paymentExpiresAt);
-  }
-}
+export const creditOf = (user) => ({
+  limit: state.creditLimits[accountKey(user.tradingAccountNo)] ?? 0,
+  owing: unsettledFor(user).reduce((sum, order) => sum + order.totalCents, 0),
+});
 
 export function cancelUnpaidOrder(user) {
   for (const order of ordersOf(user).filter(isAwaitingPayment)) moveOrder(order, 'cancelled');
@@ -87,11 +49,7 @@ function checkLines(request, lines) {
 }
 
 function checkPaymentMethod(user, method) {
-  if (method === 'account') {
-    if (user.tradingStatus !== 'verified')
-      throw refusal(422, 'account_not_verified', 'Your trading account has not been verified yet.');
-    return;
-  }
+  if (method === 'account') return requireVerified(user);
   if (!state.store.cardPayments)
     throw refusal(
       422,
@@ -110,7 +68,7 @@ function checkPaymentMethod(user, method) {
 
 function snapshotLine({ variantId, qty, unitCents }) {
   const { productId, sku, name, options, imageUrl } = describeVariant(byId(state.variants, variantId));
-  return { variantId, productId, sku, name, options, imageUrl, qty, unitCents };
+  return { variantId, productId, sku, name, options, imageUrl, orderedQty: qty, qty, unitCents };
 }
 
 function snapshotCentre(centreId) {
@@ -140,13 +98,17 @@ function createOrder(user, request, key) {
     id,
     number: `W${1_000_000 + Number(id)}`,
     userId: user.id,
+    revision: 1,
     lines: lines.map(snapshotLine),
+    shortSupplies: [],
     ...totals,
     deliveryType,
     centreId: centre?.id ?? null,
     centre,
     address: centre ? null : { line2: null, ...request.address },
     contact: { name, phone, email, company },
+    collectedBy: (centre && request.collectedBy) ?? null,
+    tracking: null,
     reference: request.reference ?? null,
     instructions: request.instructions ?? null,
     paymentMethod,
@@ -155,11 +117,15 @@ function createOrder(user, request, key) {
     testPayment: false,
     declinedAttempts: 0,
     status: 'placed',
-    statusHistory: [{ status: 'placed', at: timestamp() }],
+    statusHistory: [{ status: 'placed', at: timestamp(), note: null }],
     createdAt: timestamp(),
     cancelRequestedAt: null,
     cancelDeclinedAt: null,
+    cancelDeclinedNote: null,
+    cancelReason: null,
+    expiredAt: null,
     refundedAt: null,
+    refundedCents: 0,
     settledAt: null,
     key,
     request: JSON.stringify(request),
@@ -197,17 +163,8 @@ export function returnToCart({ user }, id) {
   else if (order.status !== 'cancelled')
     throw refusal(409, 'wrong_status', 'This order is going ahead, so it cannot go back to your cart.');
   const outcome = order.returned ? { cart: getCart({ user }), leftOut: [] } : putBack(user, order);
-  order.returned = true;
+  if (!order.returned) revise(order, { returned: true });
   return { order: showOrder(order), ...outcome };
-}
-
-export function getOrders({ user }, { status, q = '', page } = {}) {
-  const listed = ordersOf(user)
-    .filter((order) => !status || order.status === status)
-    .filter((order) =>
-      [order.number, order.reference ?? ''].some((text) => squash(text).includes(squash(q))),
-    );
-  return pageOf(listed.reverse().map(showOrder), page);
 }
 
 export const getOrder = ({ user }, id) => showOrder(ownOrder(user, id));
@@ -227,27 +184,7 @@ export function requestCancellation({ user }, id) {
       `This order is already ${statusLabel(order).toLowerCase()}, so it cannot be cancelled here.`,
     );
   if (isAwaitingPayment(order)) moveOrder(order, 'cancelled');
-  else order.cancelRequestedAt ??= timestamp();
+  else if (!hasOpenCancelRequest(order))
+    revise(order, { cancelRequestedAt: timestamp(), cancelDeclinedAt: null, cancelDeclinedNote: null });
   return showOrder(order);
-}
-
-export function sendEnquiry({ user }, body, key) {
-  const { topic, orderNumber = null, message } = parsed(enquirySchema, body);
-  if (orderNumber && !ordersOf(user).some((order) => order.number === orderNumber)) {
-    throw invalid({ orderNumber: 'None of your orders has this number. Check it in My Orders' });
-  }
-  const attempt = JSON.stringify([user.id, key, topic, orderNumber, message]);
-  const sent = key && state.enquiries.find((other) => other.attempt === attempt);
-  if (sent) return sent.enquiry;
-  const enquiry = {
-    id: nextId('enquiries'),
-    userId: user.id,
-    topic,
-    orderNumber,
-    message,
-    createdAt: timestamp(),
-    status: 'open',
-  };
-  state.enquiries.push({ attempt, enquiry });
-  return enquiry;
 }

@@ -2,8 +2,8 @@
 import { accountKey } from '#rules/credit';
 import { isAwaitingPayment } from '#rules/orderStatus';
 import { userByEmail } from './accounts';
-import * as orders from './orders';
-import { byId, state } from './state';
+import * as orders from './orderSteps';
+import { byId, nextId, state, timestamp } from './state';
 
 /** Sets stock on hand at a centre's id, or at WAREHOUSE. */
 export function setStock(variantId, location, qty) {
@@ -33,14 +33,27 @@ export function issueResetCode(email) {
   return (userByEmail(email).resetCode = '24681357');
 }
 
-export function moveOrder(orderId, ...statuses) {
-  for (const status of statuses) orders.moveOrder(byId(state.orders, orderId), status);
+/** Each step is a status, or `{ status, note, carrier, trackingNumber }`. */
+export function moveOrder(orderId, ...steps) {
+  for (const { status, ...details } of steps.map((step) => (step.status ? step : { status: step })))
+    orders.moveOrder(byId(state.orders, orderId), status, details);
+}
+
+export const supplyFewer = (orderId, line) => orders.supplyFewer(byId(state.orders, orderId), line);
+
+export const declineCancelRequest = (orderId, note) =>
+  orders.revise(byId(state.orders, orderId), { cancelDeclinedAt: timestamp(), cancelDeclinedNote: note });
+
+export function replyToEnquiry(id, message) {
+  const { enquiry } = state.enquiries.find((sent) => sent.enquiry.id === id);
+  enquiry.replies.push({ id: nextId('enquiryReplies'), message, createdAt: timestamp() });
+  enquiry.status = 'closed';
 }
 
 function submitCard(url, outcome) {
   orders.expireUnpaidOrders();
   const order = state.paymentSessions.get(new URL(url, 'http://stand-in').pathname);
-  if (isAwaitingPayment(order)) Object.assign(order, outcome(order));
+  if (isAwaitingPayment(order)) orders.revise(order, outcome(order));
 }
 
 /** Submits the card page at a payment session's `url`, with a good card or a declined one. */

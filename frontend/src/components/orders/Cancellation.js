@@ -1,17 +1,16 @@
-import { hasOpenCancelRequest } from '#rules/orderStatus';
 import { useConfirm } from '../../context/confirm';
 import { useAction } from '../../hooks/forms/useAction';
 import { useOnline } from '../../hooks/reads/useOnline';
 import { requestCancellation } from '../../services/orders/orders';
 import { Button } from '../ui/Button';
-import { Failure, Notice } from '../ui/Notice';
+import { Failure } from '../ui/Notice';
 
 const MONEY_BACK = {
   card: 'Your card is then refunded.',
   account: 'It then comes off your trading account.',
 };
 
-/** Asks to cancel a placed order, and says what became of the request. */
+/** Asks to cancel a placed order. `OrderState` says what became of the request. */
 export function Cancellation({ order }) {
   const confirm = useConfirm();
   const online = useOnline();
@@ -24,10 +23,7 @@ export function Cancellation({ order }) {
     };
     if (await confirm(question)) await requestCancellation(order);
   });
-  if (hasOpenCancelRequest(order))
-    return <Notice tone="progress" message="Cancellation requested. Our answer will show here." announce />;
-  if (order.cancelDeclinedAt && order.status !== 'cancelled')
-    return <Notice tone="plain" message="We couldn’t cancel this order. Contact us if you need help." />;
+  if (order.cancelRequestedAt) return null;
   return (
     <>
       <Failure error={action.error} />

@@ -73,7 +73,8 @@ export function Reorder({ order }) {
   const sheet = useSheet();
   const [results, setResults] = useState([]);
   const action = useAction(async () => {
-    setResults(await reorder(order));
+    const lines = order.lines.map((line) => ({ ...line, qty: line.orderedQty }));
+    setResults(await reorder({ ...order, lines }));
     sheet.open();
   });
   const rest = useAction(async () => setResults(await reorderRest(order, results)));

@@ -12,13 +12,15 @@ import { lookOf } from './StatusBadge';
 export function Timeline({ order }) {
   const styles = useStyles();
   const steps = timelineOf(order);
+  // The present step's note is at the top of the screen.
+  const present = order.statusHistory.length - 1;
   return (
     <Card title="Progress">
       <View role="list" aria-label="Progress">
-        {steps.map(({ status, at }, index) => {
+        {steps.map(({ status, at, note }, index) => {
           const look = at ? lookOf({ status }) : { tone: 'plain', icon: 'ellipse-outline' };
           return (
-            <View key={status} role="listitem" accessible style={styles.step}>
+            <View key={index} role="listitem" accessible style={styles.step}>
               <View style={styles.rail}>
                 <IconTile name={look.icon} tone={look.tone} size={28} round />
                 {index < steps.length - 1 && (
@@ -32,6 +34,7 @@ export function Timeline({ order }) {
                 <Text kind="note" tone="muted">
                   {at ? formatDateTime(at) : 'Still to come'}
                 </Text>
+                {note && index < present && <Text>{note}</Text>}
               </Column>
             </View>
           );

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { counted } from '#rules/text';
 import { AccountBand } from '../../components/account/AccountBand';
+import { PolicyLinks } from '../../components/account/PolicyLinks';
 import { tradingWords } from '../../components/account/tradingWords';
 import { OfflineBanner } from '../../components/layout/OfflineBanner';
 import { BandTop, Screen } from '../../components/layout/Screen';
@@ -12,6 +13,7 @@ import { MenuRow } from '../../components/ui/MenuRow';
 import { Text } from '../../components/ui/Text';
 import { useMe, useSignedIn } from '../../hooks/account/useAccount';
 import { useSignOut } from '../../hooks/account/useSignOut';
+import { useUnseenIds } from '../../hooks/orders/useFollowedOrders';
 
 const centresRow = (go) => (
   <MenuRow
@@ -34,12 +36,14 @@ function Guest({ go }) {
         <Button kind="outline" label="Create an account" onPress={go('Register')} />
       </Card>
       <RowsCard>{centresRow(go)}</RowsCard>
+      <PolicyLinks />
     </Scroller>
   );
 }
 
 function Member({ go, query }) {
   const askToSignOut = useSignOut();
+  const unseen = useUnseenIds().length;
   const menu = (me) => {
     const trading = tradingWords(me);
     const addresses =
@@ -56,7 +60,7 @@ function Member({ go, query }) {
               icon="receipt-outline"
               tone="progress"
               title="My Orders"
-              note="Track, cancel or reorder"
+              note={unseen > 0 ? `${counted(unseen, 'order')} updated` : 'Track, cancel or reorder'}
               onPress={go('Orders')}
             />
             <MenuRow
@@ -91,7 +95,7 @@ function Member({ go, query }) {
                 icon="chatbubble-outline"
                 tone="caution"
                 title="Contact us"
-                note="Send a message, or phone a centre"
+                note="Messages, replies and centres’ phones"
                 onPress={go('Contact')}
               />
               {centresRow(go)}
@@ -101,6 +105,7 @@ function Member({ go, query }) {
             <MenuRow icon="log-out-outline" tone="plain" title="Sign out" onPress={askToSignOut} />
             <MenuRow icon="trash-outline" tone="bad" title="Delete account" onPress={go('DeleteAccount')} />
           </RowsCard>
+          <PolicyLinks />
         </View>
       </Scroller>
     );

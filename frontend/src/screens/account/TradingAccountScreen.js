@@ -3,6 +3,7 @@ import { tradingStatusAfter } from '#rules/credit';
 import { tradingAccountSchema } from '#rules/schemas/account';
 import { creditFigures } from '../../components/account/AccountBand';
 import { tradingWords } from '../../components/account/tradingWords';
+import { UnsettledOrders } from '../../components/account/UnsettledOrders';
 import { FormPage } from '../../components/forms/FormPage';
 import { PROFILE_LABELS, TradingNumberField } from '../../components/forms/ProfileFields';
 import { ActionFailure } from '../../components/forms/Unanswered';
@@ -99,6 +100,7 @@ function TradingAccount({ me }) {
         )}
         <ActionFailure action={remove} />
       </Card>
+      {verified && <UnsettledOrders owingCents={me.owingCents} />}
     </FormPage>
   );
 }

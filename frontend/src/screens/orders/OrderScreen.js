@@ -1,58 +1,37 @@
-import { formatDateTime } from '#rules/nzTime';
-import { isAwaitingPayment } from '#rules/orderStatus';
-import { Totals } from '../../components/cart/Totals';
+import { hasOpenCancelRequest, isAwaitingPayment } from '#rules/orderStatus';
 import { Scroller } from '../../components/layout/Scroller';
 import { SignedInOnly } from '../../components/layout/SignedInOnly';
 import { Loaded } from '../../components/layout/States';
 import { Cancellation } from '../../components/orders/Cancellation';
-import { OrderDelivery, OrderItems, PaymentFacts } from '../../components/orders/OrderFacts';
+import { OrderDelivery } from '../../components/orders/OrderDelivery';
+import { OrderState } from '../../components/orders/OrderState';
+import { Receipt } from '../../components/orders/Receipt';
 import { Reorder } from '../../components/orders/Reorder';
-import { StatusBadge } from '../../components/orders/StatusBadge';
 import { Timeline } from '../../components/orders/Timeline';
 import { UnpaidOrder } from '../../components/orders/UnpaidOrder';
 import { Button } from '../../components/ui/Button';
-import { Card, Fact } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
-import { Row } from '../../components/ui/Stack';
-import { Text } from '../../components/ui/Text';
-import { useSupplier } from '../../hooks/account/useAccount';
+import { useSeen } from '../../hooks/orders/useFollowedOrders';
 import { useOrder } from '../../hooks/orders/useOrders';
 
 function Order({ query, navigation, unpaidFirst }) {
-  const supplier = useSupplier();
   const order = query.data;
   const unpaid = isAwaitingPayment(order);
+  useSeen(order);
   return (
     <>
-      <Scroller onRefresh={query.refetch}>
+      <Scroller onRefresh={query.refetch} toTopOn={hasOpenCancelRequest(order)}>
         {unpaid && unpaidFirst && (
           <Notice
             message="This earlier order is still awaiting payment. Pay or cancel it before placing another by card."
             announce
           />
         )}
-        <Card>
-          <Row spread wrap>
-            <Text kind="hero" heading={2} selectable>
-              {order.number}
-            </Text>
-            <StatusBadge order={order} />
-          </Row>
-          <Fact name="Ordered" value={formatDateTime(order.createdAt)} />
-          {order.reference && <Fact name="Reference" value={order.reference} />}
-          <PaymentFacts order={order} />
-        </Card>
+        <OrderState order={order} />
         {unpaid && <UnpaidOrder query={query} />}
-        <Timeline order={order} />
-        <OrderItems order={order} />
         <OrderDelivery order={order} />
-        <Totals totals={order}>
-          {supplier && (
-            <Text kind="note" tone="muted" selectable>
-              {supplier.name}, GST number {supplier.gstNumber}
-            </Text>
-          )}
-        </Totals>
+        <Timeline order={order} />
+        <Receipt order={order} />
         {!unpaid && <Cancellation order={order} />}
         <Button
           kind="link"

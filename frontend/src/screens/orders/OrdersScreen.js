@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { PERIODS } from '#rules/jobs';
 import { ORDER_STATUSES, STATUS_LABELS } from '#rules/orderStatus';
-import { PagedList } from '../../components/layout/PagedList';
 import { SignedInOnly } from '../../components/layout/SignedInOnly';
-import { EmptyState, Loaded } from '../../components/layout/States';
-import { OrderRow } from '../../components/orders/OrderRow';
+import { EmptyState } from '../../components/layout/States';
+import { JobTotals } from '../../components/orders/JobTotals';
+import { OrderList } from '../../components/orders/OrderList';
 import { ChipGroup } from '../../components/ui/Chip';
 import { SearchPill } from '../../components/ui/Input';
 import { Column } from '../../components/ui/Stack';
@@ -12,13 +13,30 @@ import { SPACE } from '../../constants/theme';
 import { useOrders } from '../../hooks/orders/useOrders';
 import { useDebounced } from '../../hooks/ui/useDebounced';
 import { showTab } from '../../navigation/moves';
+import { markStepsSeen } from '../../services/orders/followedOrders';
 
+const VIEWS = [
+  { value: 'orders', label: 'By date' },
+  { value: 'jobs', label: 'By job' },
+];
+const PERIOD_OPTIONS = Object.entries(PERIODS).map(([value, label]) => ({ value, label }));
 const STATUS_OPTIONS = [
   { value: '', label: 'All' },
   ...ORDER_STATUSES.map((value) => ({ value, label: STATUS_LABELS[value] })),
 ];
 
-const renderOrder = ({ item }) => <OrderRow order={item} />;
+function ChipStrip(props) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.gutters}
+    >
+      <ChipGroup {...props} wrap={false} />
+    </ScrollView>
+  );
+}
 
 function Orders({ navigation }) {
   const [status, setStatus] = useState('');
@@ -34,7 +52,7 @@ function Orders({ navigation }) {
       <EmptyState
         icon="search-outline"
         title={query.isPartial ? 'No saved orders match' : 'No orders match'}
-        message="Try another status, number or reference."
+        message="Try another status, number, reference or item."
         action="Clear filters"
         onPress={clear}
       />
@@ -51,35 +69,47 @@ function Orders({ navigation }) {
     <>
       <Column style={styles.filters}>
         <View style={styles.gutters}>
-          <SearchPill label="Number or reference" value={typed} onChangeText={setTyped} />
+          <SearchPill label="Number, job or item" value={typed} onChangeText={setTyped} />
         </View>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.gutters}
-        >
-          <ChipGroup
-            label="Status"
-            wrap={false}
-            options={STATUS_OPTIONS}
-            value={status}
-            onChange={setStatus}
-          />
-        </ScrollView>
+        <ChipStrip label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
       </Column>
-      <Loaded query={query}>
-        {() => <PagedList query={query} renderItem={renderOrder} empty={empty} />}
-      </Loaded>
+      <OrderList query={query} empty={empty} />
+    </>
+  );
+}
+
+function Jobs() {
+  const [period, setPeriod] = useState('thisMonth');
+  return (
+    <>
+      <View style={styles.filters}>
+        <ChipStrip label="Period" options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
+      </View>
+      <JobTotals period={period} />
     </>
   );
 }
 
 export function OrdersScreen({ navigation }) {
-  return <SignedInOnly title="My Orders">{() => <Orders navigation={navigation} />}</SignedInOnly>;
+  const [view, setView] = useState('orders');
+  // On leaving, so that the rows keep their dots for as long as they are being read.
+  useEffect(() => markStepsSeen, []);
+  return (
+    <SignedInOnly title="My Orders">
+      {() => (
+        <>
+          <View style={styles.views}>
+            <ChipGroup label="Show orders" fill options={VIEWS} value={view} onChange={setView} />
+          </View>
+          {view === 'jobs' ? <Jobs /> : <Orders navigation={navigation} />}
+        </>
+      )}
+    </SignedInOnly>
+  );
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingTop: SPACE.md },
+  views: { paddingTop: SPACE.between, paddingHorizontal: SPACE.md },
+  filters: { paddingTop: SPACE.sm },
   gutters: { paddingHorizontal: SPACE.md },
 });

@@ -15,11 +15,17 @@ export const keys = {
   stock: keyOf('stock'),
   stockRead: keyOf('stockRead'),
   variants: keyOf('variants'),
+  skuList: keyOf('skuList'),
   leftOut: keyOf('leftOut'),
   me: keyOf('me'),
   guest: keyOf('guest'),
   orders: keyOf('orders'),
   order: keyOf('order'),
+  orderCheck: keyOf('orderCheck'),
+  usual: keyOf('usual'),
+  jobs: keyOf('jobs'),
+  unsettled: keyOf('unsettled'),
+  enquiries: keyOf('enquiries'),
 };
 
 /** The kinds that are saved on the device, and the room that each has. */
@@ -33,10 +39,14 @@ export const BUDGET_BYTES = {
   me: 60_000,
   orders: 200_000,
   order: 150_000,
+  usual: 30_000,
+  jobs: 40_000,
+  unsettled: 20_000,
+  enquiries: 100_000,
 };
 
 /** The kinds that are dropped when a session ends. */
-export const PERSONAL_KINDS = ['me', 'orders', 'order'];
+export const PERSONAL_KINDS = ['me', 'orders', 'order', 'usual', 'jobs', 'unsettled', 'enquiries'];
 
 export const cached = (queryKey) => queryClient.getQueryData(queryKey);
 
@@ -59,6 +69,7 @@ export const rereadEverything = () => queryClient.invalidateQueries(undefined, {
 export const rereadMe = () => reread(keys.me());
 export const rereadWaysToPay = () => reread(keys.me(), keys.store());
 export const rereadOrder = (id) => reread(keys.order(id));
+export const rereadEnquiries = () => reread(keys.enquiries());
 export const rereadStock = () => reread(keys.stockRead(), keys.variants(), keys.products());
 
 export function showMe(update) {
@@ -67,13 +78,15 @@ export function showMe(update) {
   queryClient.setQueryData(keys.me(), update);
 }
 
-/** An order moves stock and credit as well as the order list. */
-export function showOrder(order) {
-  queryClient.setQueryData(keys.order(order.id), order);
-  reread(keys.orders(), keys.me());
-  rereadStock();
-  return order;
-}
+/** Everything that is worked out from the buyer's orders, their credit included. */
+export const rereadOrderLists = () =>
+  reread(keys.orders(), keys.usual(), keys.jobs(), keys.unsettled(), keys.me());
+
+/** Replies can arrive out of order, so a later revision stays. */
+export const showOrder = (order) =>
+  queryClient.setQueryData(keys.order(order.id), (held) =>
+    held?.revision > order.revision ? undefined : order,
+  );
 
 export const showCentres = (directory) => queryClient.setQueryData(keys.centres(), directory);
 
@@ -87,16 +100,21 @@ function correct(under, change) {
     queryClient.setQueryData(queryKey, change, { updatedAt: readAt });
 }
 
-export const dropRows = (isGone) =>
+export function dropRows(isGone) {
+  correct(keys.usual(), (rows) => (rows.some(isGone) ? rows.filter((row) => !isGone(row)) : undefined));
   correct(keys.products(), (list) => {
     const gone = list.pages.flatMap(({ items }) => items).filter(isGone).length;
     const without = (page) => ({
       ...page,
       items: page.items.filter((row) => !isGone(row)),
+      closest: page.closest?.filter((row) => !isGone(row)),
       total: page.total - gone,
     });
-    return gone > 0 ? { ...list, pages: list.pages.map(without) } : undefined;
+    return gone > 0 || list.pages[0].closest?.some(isGone)
+      ? { ...list, pages: list.pages.map(without) }
+      : undefined;
   });
+}
 
 /** Takes the inactive ones among these variants off saved products and searches, so none offers them again. */
 export function forgetWithdrawn(variants) {

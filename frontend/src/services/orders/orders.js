@@ -1,13 +1,14 @@
 import { createStore } from 'zustand';
-import { fulfilmentOf, lineChanges, sameFulfilment, withOrderBack } from '#rules/cart';
-import { rereadOrder, showOrder } from '../cache/queries';
+import { combineLines, fulfilmentOf, lineChanges, sameFulfilment, withOrderBack } from '#rules/cart';
+import { rereadOrder, rereadOrderLists, rereadStock } from '../cache/queries';
 import { cartStore, currentCart, takeOrdered } from '../cart/cart';
 import { absorb, mirrorCart, withCartSent } from '../cart/cartMirror';
 import { dismissNews, noteOnCart } from '../cart/cartNews';
 import { forgetAttempt, sendOnce, unansweredAttempt } from '../device/attempts';
 import { ApiError, Unconfirmed } from '../network/ApiError';
 import { server } from '../network/server';
-import { draftCheckoutFrom, dropCheckoutDraft } from './checkoutDraft';
+import { draftCheckoutForRest, draftCheckoutFrom, dropCheckoutDraft } from './checkoutDraft';
+import { keepOrder, markSeen } from './followedOrders';
 
 const ATTEMPT = 'order';
 
@@ -18,6 +19,15 @@ const openCardSheet = (order, { url }) =>
   cardSheet.setState({ open: { orderId: order.id, url, declinedBefore: order.declinedAttempts } });
 
 export const closeCardSheet = () => cardSheet.setState({ open: null });
+
+/** Placing or cancelling an order moves stock as well, and is no news to the buyer who did it. */
+function afterOwnChange(order) {
+  keepOrder(order);
+  if (order.status === 'cancelled') markSeen(order);
+  rereadOrderLists();
+  rereadStock();
+  return order;
+}
 
 function takeBack({ order, cart, leftOut }) {
   absorb(cart, withOrderBack(currentCart(), order).cart);
@@ -35,8 +45,11 @@ async function takeIn({ order, paymentSession }) {
     takeBack(returned);
     draftCheckoutFrom(order);
   }
+  const leftRest = !returned && cartStore.getState().part && currentCart().lines.length > 0;
+  if (leftRest) draftCheckoutForRest(order);
+  cartStore.setState({ part: null, restOf: leftRest ? order.id : null });
   if (paymentSession) openCardSheet(order, paymentSession);
-  return showOrder(order);
+  return afterOwnChange(order);
 }
 
 const send = (body) =>
@@ -52,13 +65,15 @@ const sameGoods = (a, b) =>
   sameFulfilment(fulfilmentOf(a), fulfilmentOf(b)) && lineChanges(a, b).length === 0;
 
 /**
- * Orders the cart on the screen, and opens the card sheet if it is to be paid by card.
+ * Orders the cart on the screen but for any `rest`, and opens the card sheet if it is to be paid by card.
  * It is refused as `stale` if that is no longer the buyer's cart.
  */
-export const placeOrder = (body) =>
+export const placeOrder = (body, rest = []) =>
   changingCart(() => {
     const { cart, mirrored } = cartStore.getState();
-    if (!sameGoods(body, cart)) throw new ApiError(409, { code: 'stale', message: 'Your cart has changed.' });
+    const shown = { ...body, lines: combineLines([...body.lines, ...rest]) };
+    if (!sameGoods(shown, cart))
+      throw new ApiError(409, { code: 'stale', message: 'Your cart has changed.' });
     return send({ ...body, cartRevision: mirrored.revision });
   });
 
@@ -96,7 +111,7 @@ export const retryPayment = async (order) =>
   openCardSheet(order, await actOn(order, server.openPaymentSession(order.id)));
 
 export const requestCancellation = async (order) =>
-  showOrder(await cancelBy(server.requestCancellation, order));
+  afterOwnChange(await cancelBy(server.requestCancellation, order));
 
 /** Cancels an unpaid order and puts its lines back whole; the cart flags any that have since run short. */
 export async function cancelIntoCart(order) {
@@ -109,6 +124,6 @@ export async function cancelIntoCart(order) {
   await withCartSent(async () => {
     const returned = await cancelBy(server.returnToCart, order);
     if (!unansweredAttempt(ATTEMPT)) takeBack(returned);
-    showOrder(returned.order);
+    afterOwnChange(returned.order);
   });
 }
