@@ -122,6 +122,7 @@ test('staff accept a cancel request, which refunds the card and frees the stock'
   await staff.follow('Orders');
   await staff.click(staff.page.getByRole('link', { name: 'Cancel requests' }));
   await staff.follow(number);
+  await staff.page.getByLabel('Why it is cancelled').fill('As you asked.');
   await staff.press('Accept: cancel and refund $58.31');
   await staff.see('Refunded');
 
@@ -145,6 +146,7 @@ test('cancelling an account order gives its credit back', async ({ app, staff, s
 
   await step(staff, number, 'Start processing');
   await staff.click(staff.page.getByText('Cancel this order'));
+  await staff.page.getByLabel('Why it is cancelled').fill('As you asked.');
   await staff.press('Yes, cancel');
   await staff.see(`${number} is now cancelled`);
   await expectTimeline(app, number, ['Placed', 'Processing', 'Cancelled']);

@@ -27,14 +27,19 @@ async function decide(tx, userId, number, tradingStatus) {
   return user;
 }
 
+/** Opens an account with no credit. Gives nothing if there is one already. */
+export const openTradingAccount = (tx, number) =>
+  tx.db
+    .insertInto('tradingAccounts')
+    .values({ accountKey: accountKey(number), number })
+    .onConflict((clash) => clash.column('accountKey').doNothing())
+    .returning('accountKey')
+    .executeTakeFirst();
+
 export const verifyTradingAccount = (store, userId, number) =>
   store.transact(async (tx) => {
     const user = await decide(tx, userId, number, 'verified');
-    await tx.db
-      .insertInto('tradingAccounts')
-      .values({ accountKey: user.accountKey, number: user.tradingAccountNo })
-      .onConflict((clash) => clash.column('accountKey').doNothing())
-      .execute();
+    await openTradingAccount(tx, user.tradingAccountNo);
   });
 
 export const rejectTradingAccount = (store, userId, number) =>

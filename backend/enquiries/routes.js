@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { ENQUIRY_TOPICS, enquirySchema } from '#rules/schemas/order';
-import { optionalKeyHeader, time } from '../core/http/fields.js';
-import { createEnquiry } from './enquiries.js';
+import { listOf, optionalKeyHeader, pageParam, paging, time } from '../core/http/fields.js';
+import { createEnquiry, listEnquiries } from './enquiries.js';
 import { withinEnquiryLimit } from './limit.js';
 
 const enquiryReply = z.object({
@@ -12,9 +12,19 @@ const enquiryReply = z.object({
   message: z.string(),
   status: z.enum(['open', 'closed']),
   createdAt: time,
+  replies: z.array(z.object({ id: z.string(), message: z.string(), createdAt: time })),
 });
 
 export default async function enquiryRoutes(app, { store }) {
+  app.get('/enquiries', {
+    schema: {
+      summary: "The buyer's messages, newest first, with the supplier's replies",
+      querystring: z.object({ page: pageParam }),
+      response: { 200: listOf(enquiryReply, paging) },
+    },
+    handler: ({ session, query }) => listEnquiries(store, session.userId, query),
+  });
+
   app.post('/enquiries', {
     schema: {
       summary: 'Send the supplier a message',

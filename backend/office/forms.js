@@ -9,7 +9,8 @@ const tidy = (text) => text?.replace(/\r\n?/g, '\n').trim();
 /** What the page showed as `name` when it was drawn. A form sends it back as `was.NAME`. */
 const shownAs = (body, name) => tidy(body[`was.${name}`]);
 
-const isUntouched = (body, name) => body[name] === undefined || tidy(body[name]) === shownAs(body, name);
+export const isUntouched = (body, name) =>
+  body[name] === undefined || tidy(body[name]) === shownAs(body, name);
 
 const pageOutOfDate = (fields) =>
   conflict(
@@ -52,7 +53,7 @@ export class Form {
 
   /**
    * `blanks` has the value of each column that may be left empty. With `isNew`, the rest must be there.
-   * `stored` is the record being edited, as it is now.
+   * `stored` is the record being edited, as `saveEdit` has locked it.
    */
   read(columns, { blanks = {}, prefix = '', isNew = false, stored } = {}) {
     const fields = {};

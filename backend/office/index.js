@@ -20,6 +20,7 @@ import files from './pages/files.js';
 import orderQueue from './pages/orderQueue.js';
 import orders from './pages/orders.js';
 import products from './pages/products.js';
+import refunds from './pages/refunds.js';
 import signIn from './pages/signIn.js';
 import staff from './pages/staff.js';
 import stock from './pages/stock.js';
@@ -31,6 +32,7 @@ const PAGES = [
   signIn,
   orderQueue,
   orders,
+  refunds,
   products,
   categories,
   stock,
@@ -49,6 +51,7 @@ const POLICY = [
   "style-src 'self'",
   "font-src 'self'",
   "img-src 'self'",
+  "connect-src 'self'",
   "form-action 'self'",
   "base-uri 'none'",
   "frame-ancestors 'none'",

@@ -11,9 +11,10 @@ export const logged = (store, request, work) =>
 
 /**
  * Saves an edit, then goes to `page`. `lock(tx)` gives the record and makes its other writers wait, so nothing
- * can come between `save(tx, record)` checking the form against it and writing. `save` returns as for `logged`.
+ * can come between `save(tx, record)` checking the form against it and writing. `save` returns as for `logged`,
+ * and may name another `page`.
  */
 export async function saveEdit(store, reply, { page, lock, save, done = 'Saved.' }) {
   const change = await logged(store, reply.request, async (tx) => save(tx, await lock(tx)));
-  return finish(reply, page, change ? done : 'There was nothing to save.');
+  return finish(reply, change?.page ?? page, change ? done : 'There was nothing to save.');
 }

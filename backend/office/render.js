@@ -50,7 +50,8 @@ export function render(reply, template, data) {
   const path = request.url.split('?')[0];
   return reply.view(template, {
     path,
-    done: takeSaid(reply, DONE_COOKIE),
+    // A refresh must not take a message that is on its way to another tab.
+    done: !request.routeOptions.config.inBackground && takeSaid(reply, DONE_COOKIE),
     staff: request.staff,
     storeName: server.store.settings.storeName,
     csrf: request.cookies && reply.generateCsrf(),

@@ -7,6 +7,7 @@ const SECTIONS = [
   { label: 'Stock', paths: ['stock'], anyStaff: ['stock'] },
   { label: 'Centres', paths: ['centres'] },
   { label: 'Customers', paths: ['customers', 'accounts'] },
+  { label: 'Refunds', paths: ['refunds'] },
   { label: 'Enquiries', paths: ['enquiries'] },
   { label: 'Import and export', paths: ['files', 'export'] },
   { label: 'Staff', paths: ['staff'] },

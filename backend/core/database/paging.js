@@ -1,3 +1,5 @@
+import { LIMITS } from '#rules/limits';
+
 /** A query's rows a page at a time, in the order of the unique column `key`. */
 export async function* inPages(query, key, size = 1000) {
   const first = query.orderBy(key).limit(size);
@@ -5,4 +7,17 @@ export async function* inPages(query, key, size = 1000) {
     yield page;
     page = await first.where(key, '>', page.at(-1)[key]).execute();
   }
+}
+
+/** One of the API's pages of a query's `rows`, newest first, with the figures that go in its reply. */
+export async function newestPage(query, page) {
+  const { pageSize } = LIMITS;
+  const { total } = await query.select((eb) => eb.fn.countAll().as('total')).executeTakeFirstOrThrow();
+  const rows = await query
+    .selectAll()
+    .orderBy('id', 'desc')
+    .limit(pageSize)
+    .offset((page - 1) * pageSize)
+    .execute();
+  return { rows, total, page, pageSize };
 }

@@ -1,6 +1,7 @@
 import {
   CategoryTree,
   countProducts,
+  lockCategories,
   removeCategory,
   saveCategory,
 } from '../../catalogue/categoryEditing.js';
@@ -8,18 +9,9 @@ import { recentChanges } from '../../core/changeLog.js';
 import { notFound } from '../../core/errors.js';
 import * as cells from '../../values/index.js';
 import { describeEdit } from '../editSummary.js';
-import {
-  choiceOfId,
-  formHandler,
-  idOf,
-  isEmpty,
-  NO_CHANGES,
-  readForm,
-  requireAsShown,
-  rowOf,
-} from '../forms.js';
+import { choiceOfId, formHandler, idOf, isEmpty, readForm, requireAsShown, rowOf } from '../forms.js';
 import { filtered, paged } from '../lists.js';
-import { logged } from '../logged.js';
+import { logged, saveEdit } from '../logged.js';
 import { PICTURE_UPLOAD, savePictures } from '../pictures.js';
 import { finish, render } from '../render.js';
 
@@ -35,6 +27,11 @@ const FORM = {
   sortOrder: { read: cells.wholeNumber },
 };
 const blanks = { parentId: null, sortOrder: null };
+
+async function change(tx, { id, name }, fields, summary) {
+  await saveCategory(tx, id, fields);
+  return { subject: `category:${id}`, summary: `${name}: ${summary}` };
+}
 
 export default function categories(app, store) {
   app.get('/categories', async (request, reply) => {
@@ -65,66 +62,70 @@ export default function categories(app, store) {
   app.get('/categories/new', show);
   app.get('/categories/:id', show);
 
-  async function save(request, reply, id, fields, summary) {
-    const change = await logged(store, request, async (tx) => {
-      const saved = await saveCategory(tx, id, fields);
-      return { id: saved, subject: `category:${saved}`, summary };
-    });
-    return finish(reply, `/categories/${change.id}`, 'Saved.');
-  }
-
   app.post(
     '/categories/new',
-    formHandler(show, (request, reply) => {
+    formHandler(show, async (request, reply) => {
       const fields = readForm(request.body, FORM, { blanks, isNew: true });
-      return save(request, reply, null, fields, `Created category ${fields.name}`);
+      const { id } = await logged(store, request, async (tx) => {
+        const id = await saveCategory(tx, null, fields);
+        return { id, subject: `category:${id}`, summary: `Created category ${fields.name}` };
+      });
+      return finish(reply, `/categories/${id}`, 'Saved.');
     }),
   );
 
-  const editForm = (path, work, options = {}) =>
+  /** `prepare(request)` does any slow work, and gives the `save` and other options of `saveEdit`. */
+  const editForm = (path, prepare, options = {}) =>
     app.post(
       `/categories/:id${path}`,
       options,
-      formHandler(show, async (request, reply) =>
-        work(request, reply, await rowOf(store, request, 'categories', 'category')),
-      ),
+      formHandler(show, async (request, reply) => {
+        const read = (from) => rowOf(from, request, 'categories', 'category');
+        return saveEdit(store, reply, {
+          page: `/categories/${(await read(store)).id}`,
+          lock: (tx) => lockCategories(tx).then(() => read(tx)),
+          ...(await prepare(request)),
+        });
+      }),
     );
 
-  editForm('', async (request, reply, category) => {
-    const tree = await CategoryTree.read(store);
-    const columns = { ...FORM, parentId: { ...FORM.parentId, show: (id) => tree.get(id) && tree.path(id) } };
-    const fields = readForm(request.body, columns, { blanks: { ...blanks, sortOrder: 0 }, stored: category });
-    if (isEmpty(fields)) return finish(reply, `/categories/${category.id}`, NO_CHANGES);
-    return save(
-      request,
-      reply,
-      category.id,
-      fields,
-      `${category.name}: ${describeEdit(category, fields, columns)}`,
-    );
+  editForm('', ({ body }) => ({
+    async save(tx, category) {
+      const tree = await CategoryTree.read(tx);
+      const columns = {
+        ...FORM,
+        parentId: { ...FORM.parentId, show: (id) => tree.get(id) && tree.path(id) },
+      };
+      const fields = readForm(body, columns, { blanks: { ...blanks, sortOrder: 0 }, stored: category });
+      return !isEmpty(fields) && change(tx, category, fields, describeEdit(category, fields, columns));
+    },
+  }));
+
+  const pictureEdit = ({ body }, pictureId, summary) => ({
+    save(tx, category) {
+      requireAsShown(body, { pictureId: category.pictureId });
+      return change(tx, category, { pictureId }, summary);
+    },
   });
 
   editForm(
     '/picture',
-    async (request, reply, { id, name, pictureId: current }) => {
-      requireAsShown(request.body, { pictureId: current });
+    async (request) => {
       const [pictureId] = await savePictures(store, request, 'picture');
-      return save(request, reply, id, { pictureId }, `${name}: changed the picture`);
+      return pictureEdit(request, pictureId, 'changed the picture');
     },
     PICTURE_UPLOAD,
   );
 
-  editForm('/picture/remove', (request, reply, { id, name, pictureId }) => {
-    requireAsShown(request.body, { pictureId });
-    return save(request, reply, id, { pictureId: null }, `${name}: removed the picture`);
-  });
+  editForm('/picture/remove', (request) => pictureEdit(request, null, 'removed the picture'));
 
-  editForm('/remove', async (request, reply, { id, name, parentId }) => {
-    requireAsShown(request.body, { name, parentId });
-    await logged(store, request, async (tx) => {
+  editForm('/remove', ({ body }) => ({
+    page: '/categories',
+    done: 'Category removed.',
+    async save(tx, { id, name, parentId }) {
+      requireAsShown(body, { name, parentId });
       await removeCategory(tx, id);
       return { subject: 'categories', summary: `Removed category ${name}` };
-    });
-    return finish(reply, '/categories', 'Category removed.');
-  });
+    },
+  }));
 }

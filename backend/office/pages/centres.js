@@ -1,14 +1,15 @@
 import { formatDate, formatWeekday } from '#rules/nzTime';
 import { cautionsFor } from '../../centres/cautions.js';
+import { centresChanged } from '../../centres/changes.js';
 import { CENTRE_DEFAULTS, readCentres, saveCentres } from '../../centres/editing.js';
 import { holidaysAhead } from '../../centres/openPeriods.js';
 import { recentChanges } from '../../core/changeLog.js';
 import { notFound } from '../../core/errors.js';
 import { columns } from '../../files/kinds/centres.js';
 import { describeEdit } from '../editSummary.js';
-import { formHandler, idOf, isEmpty, NO_CHANGES, readForm } from '../forms.js';
+import { formHandler, idOf, isEmpty, readForm } from '../forms.js';
 import { filtered, paged } from '../lists.js';
-import { logged } from '../logged.js';
+import { logged, saveEdit } from '../logged.js';
 import { finish, render } from '../render.js';
 
 const blanks = Object.fromEntries(
@@ -16,6 +17,13 @@ const blanks = Object.fromEntries(
     .map(([name, { field = name }]) => [name, CENTRE_DEFAULTS[field]])
     .filter(([, blank]) => blank !== undefined),
 );
+
+async function centreOf(store, request) {
+  const id = idOf(request, 'centre');
+  const centre = (await readCentres(store)).find((centre) => centre.id === id);
+  if (!centre) throw notFound('centre');
+  return centre;
+}
 
 export default function centres(app, store) {
   app.get('/centres', async (request, reply) => {
@@ -29,18 +37,24 @@ export default function centres(app, store) {
     return render(reply, 'centres/list', { title: 'Trade centres', list, cautions });
   });
 
-  /** The centre that the address names, or null on the page for a new one. */
-  async function centreOf(request) {
-    if (request.params.id === undefined) return null;
-    const id = idOf(request, 'centre');
-    const centre = (await readCentres(store)).find((centre) => centre.id === id);
-    if (!centre) throw notFound('centre');
-    return centre;
-  }
+  const showNew = (_request, reply) =>
+    render(reply, 'centres/edit', { title: 'New trade centre', cautions: [] });
+  app.get('/centres/new', showNew);
+
+  app.post(
+    '/centres/new',
+    formHandler(showNew, async (request, reply) => {
+      const fields = readForm(request.body, columns, { blanks, isNew: true });
+      const { id } = await logged(store, request, async (tx) => {
+        const [id] = await saveCentres(tx, [{ fields }]);
+        return { id, subject: `centre:${id}`, summary: `Created centre ${fields.name}` };
+      });
+      return finish(reply, `/centres/${id}`, 'Saved.');
+    }),
+  );
 
   async function show(request, reply) {
-    const centre = await centreOf(request);
-    if (!centre) return render(reply, 'centres/edit', { title: 'New trade centre', cautions: [] });
+    const centre = await centreOf(store, request);
     return render(reply, 'centres/edit', {
       title: centre.name,
       centre,
@@ -52,23 +66,24 @@ export default function centres(app, store) {
       changes: await recentChanges(store, `centre:${centre.id}`),
     });
   }
+  app.get('/centres/:id', show);
 
-  const save = formHandler(show, async (request, reply) => {
-    const centre = await centreOf(request);
-    const fields = readForm(request.body, columns, { blanks, isNew: !centre, stored: centre });
-    if (isEmpty(fields)) return finish(reply, `/centres/${centre.id}`, NO_CHANGES);
-    const { id } = await logged(store, request, async (tx) => {
-      const [id] = await saveCentres(tx, [{ id: centre?.id, fields }]);
-      const summary = centre
-        ? `${centre.name}: ${describeEdit(centre, fields, columns)}`
-        : `Created centre ${fields.name}`;
-      return { id, subject: `centre:${id}`, summary };
-    });
-    return finish(reply, `/centres/${id}`, 'Saved.');
-  });
-
-  for (const path of ['/centres/new', '/centres/:id']) {
-    app.get(path, show);
-    app.post(path, save);
-  }
+  app.post(
+    '/centres/:id',
+    formHandler(show, (request, reply) =>
+      saveEdit(store, reply, {
+        page: `/centres/${idOf(request, 'centre')}`,
+        lock: (tx) => centresChanged(tx).then(() => centreOf(tx, request)),
+        async save(tx, centre) {
+          const fields = readForm(request.body, columns, { blanks, stored: centre });
+          if (isEmpty(fields)) return null;
+          await saveCentres(tx, [{ id: centre.id, fields }]);
+          return {
+            subject: `centre:${centre.id}`,
+            summary: `${centre.name}: ${describeEdit(centre, fields, columns)}`,
+          };
+        },
+      }),
+    ),
+  );
 }

@@ -1,12 +1,17 @@
-import { closeEnquiry } from '../../enquiries/enquiries.js';
-import { formHandler, requireAsShown, rowOf } from '../forms.js';
+import { LIMITS } from '#rules/limits';
+import { closeEnquiry, lockEnquiry, repliesTo, replyToEnquiry } from '../../enquiries/enquiries.js';
+import { paragraphs } from '../../values/index.js';
+import { formHandler, idOf, readForm, requireAsShown, rowOf } from '../forms.js';
 import { asked, chosen, paged, searched } from '../lists.js';
-import { logged } from '../logged.js';
-import { finish, render } from '../render.js';
+import { saveEdit } from '../logged.js';
+import { render } from '../render.js';
 
 const FILTERS = { open: 'Open', closed: 'Closed', all: 'All' };
 const SEARCHED = ['name', 'company', 'email', 'orderNumber', 'message'];
 const TOPICS = { order: 'An order', product: 'A product', account: 'Their account', other: 'Something else' };
+const REPLY_FORM = { message: { read: paragraphs(LIMITS.messageMax) } };
+
+const stateOf = ({ status }, replies) => ({ status, replies: replies.length });
 
 export default function enquiries(app, store) {
   const withSender = store.db
@@ -33,20 +38,42 @@ export default function enquiries(app, store) {
   async function show(request, reply) {
     const { id } = await rowOf(store, request, 'enquiries', 'enquiry');
     const enquiry = await withSender.where('enquiries.id', '=', id).executeTakeFirstOrThrow();
-    return render(reply, 'enquiries/detail', { title: `Enquiry from ${enquiry.name}`, enquiry, TOPICS });
+    const replies = await repliesTo(store, [id]);
+    return render(reply, 'enquiries/detail', {
+      title: `Enquiry from ${enquiry.name}`,
+      enquiry,
+      replies,
+      was: stateOf(enquiry, replies),
+      TOPICS,
+      LIMITS,
+    });
   }
   app.get('/enquiries/:id', show);
 
-  app.post(
-    '/enquiries/:id/close',
-    formHandler(show, async (request, reply) => {
-      const { id, status } = await rowOf(store, request, 'enquiries', 'enquiry');
-      requireAsShown(request.body, { status });
-      await logged(store, request, async (tx) => {
-        await closeEnquiry(tx, id, request.staff.email);
-        return { subject: `enquiry:${id}`, summary: `Closed enquiry ${id}` };
-      });
-      return finish(reply, '/enquiries', 'Enquiry closed.');
-    }),
-  );
+  /** `work(tx, id, request)` makes the change, and says what it did. */
+  const action = (path, done, work) =>
+    app.post(
+      `/enquiries/:id/${path}`,
+      formHandler(show, (request, reply) =>
+        saveEdit(store, reply, {
+          page: '/enquiries',
+          done,
+          lock: (tx) => lockEnquiry(tx, idOf(request, 'enquiry')),
+          async save(tx, enquiry) {
+            requireAsShown(request.body, stateOf(enquiry, await repliesTo(tx, [enquiry.id])));
+            return { subject: `enquiry:${enquiry.id}`, summary: await work(tx, enquiry.id, request) };
+          },
+        }),
+      ),
+    );
+
+  action('reply', 'Reply sent.', async (tx, id, { body, staff }) => {
+    await replyToEnquiry(tx, id, readForm(body, REPLY_FORM, { isNew: true }).message, staff.email);
+    return `Replied to enquiry ${id}`;
+  });
+
+  action('close', 'Enquiry closed.', async (tx, id, { staff }) => {
+    await closeEnquiry(tx, id, staff.email);
+    return `Closed enquiry ${id}`;
+  });
 }

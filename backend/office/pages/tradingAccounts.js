@@ -1,14 +1,19 @@
 import { accountKey, availableCredit } from '#rules/credit';
-import { owingOn, readTradingAccount } from '../../accounts/trading.js';
+import {
+  lockTradingAccount,
+  openTradingAccount,
+  owingOn,
+  readTradingAccount,
+} from '../../accounts/trading.js';
 import { recentChanges } from '../../core/changeLog.js';
 import { saveTradingAccount } from '../../customers/tradingAccounts.js';
 import { columns, newNumberFault, settledThroughFault } from '../../files/kinds/accounts.js';
 import { withFlags } from '../../orders/flags.js';
 import { describeEdit } from '../editSummary.js';
-import { Form, formHandler, isEmpty, NO_CHANGES } from '../forms.js';
+import { Form, formHandler, isEmpty } from '../forms.js';
 import { asked, paged, searched } from '../lists.js';
-import { logged } from '../logged.js';
-import { finish, render } from '../render.js';
+import { saveEdit } from '../logged.js';
+import { render } from '../render.js';
 
 const { trading_account_no, name, phone, ...figures } = columns;
 const blanks = { name: null, phone: null, credit_limit: 0, other_balance: 0, settled_through: null };
@@ -24,6 +29,37 @@ export async function readAccount(store, number) {
 }
 
 // An account number is free text, so it travels in the query and not in the path.
+const pageOf = (number) => `/accounts/edit?${new URLSearchParams({ number })}`;
+
+/** A new account has no row to lock, so making the row is what stops a colleague making it too. */
+async function claimNumber(tx, form) {
+  const { number } = form.read({ trading_account_no }, { isNew: true });
+  if (!number) return null;
+  let fault = await newNumberFault(tx, number);
+  if (!fault && !(await openTradingAccount(tx, number))) fault = await newNumberFault(tx, number);
+  if (fault) form.errors.trading_account_no = fault;
+  return number;
+}
+
+async function saveAccount(tx, form, account) {
+  const number = account?.number ?? (await claimNumber(tx, form));
+  const fields = form.read({ name, phone, ...figures }, { blanks, isNew: !account, stored: account });
+  const fault = settledThroughFault(tx, fields.settledThrough);
+  if (fault) form.errors.settled_through = fault;
+  form.refuseIfFaulty();
+  if (isEmpty(fields)) return null;
+
+  await saveTradingAccount(tx, number, fields);
+  // The contact may be a buyer too, so the log says only that it changed.
+  const contact = (fields.name ?? fields.phone) !== undefined && 'contact changed';
+  const details = [describeEdit(account ?? {}, fields, figures), contact].filter(Boolean).join('; ');
+  return {
+    page: pageOf(number),
+    subject: `account:${accountKey(number)}`,
+    summary: `${account ? '' : 'Created '}${number}: ${details}`,
+  };
+}
+
 export default function tradingAccounts(app, store) {
   app.get('/accounts', async (request, reply) => {
     const query = store.db.selectFrom('tradingAccounts').selectAll().orderBy('accountKey');
@@ -67,30 +103,13 @@ export default function tradingAccounts(app, store) {
 
   app.post(
     '/accounts/edit',
-    formHandler(show, async (request, reply) => {
-      const account = await readAccount(store, asked(request, 'number'));
-      const form = new Form(request.body);
-      const { number } = account ?? form.read({ trading_account_no }, { isNew: true });
-      const taken = !account && number && (await newNumberFault(store, number));
-      if (taken) form.errors.trading_account_no = taken;
-      const fields = form.read({ name, phone, ...figures }, { blanks, isNew: !account, stored: account });
-      const fault = settledThroughFault(store, fields.settledThrough);
-      if (fault) form.errors.settled_through = fault;
-      form.refuseIfFaulty();
-
-      const page = `/accounts/edit?${new URLSearchParams({ number })}`;
-      if (isEmpty(fields)) return finish(reply, page, NO_CHANGES);
-      await logged(store, request, async (tx) => {
-        await saveTradingAccount(tx, number, fields);
-        // The contact may be a buyer too, so the log says only that it changed.
-        const contact = (fields.name ?? fields.phone) !== undefined && 'contact changed';
-        const details = [describeEdit(account ?? {}, fields, figures), contact].filter(Boolean).join('; ');
-        return {
-          subject: `account:${accountKey(number)}`,
-          summary: `${account ? '' : 'Created '}${number}: ${details}`,
-        };
+    formHandler(show, (request, reply) => {
+      const number = asked(request, 'number');
+      return saveEdit(store, reply, {
+        page: pageOf(number),
+        lock: (tx) => lockTradingAccount(tx, accountKey(number)),
+        save: (tx, account) => saveAccount(tx, new Form(request.body), account),
       });
-      return finish(reply, page, 'Saved.');
     }),
   );
 }

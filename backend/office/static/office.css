@@ -207,6 +207,10 @@ main.narrow {
 .row > .grow {
   flex: 1 1 220px;
 }
+.afloat {
+  position: sticky;
+  bottom: 16px;
+}
 .columns {
   display: grid;
   grid-template-columns: minmax(0, 2fr) minmax(0, 1fr);
