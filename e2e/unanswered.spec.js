@@ -73,7 +73,7 @@ test.describe('while the processor is down', () => {
     await app.payByCard(TEST_CARDS.declined);
     await app.see('Nothing has been charged');
     const down = () => Promise.reject(new Error('The processor is down'));
-    Object.assign(shop.store.processor, { charge: down, outcome: down });
+    Object.assign(shop.store.processor, { simulate: down, outcome: down });
     await app.tap('Retry payment');
     await app.payByCard();
     await app.see('still finding out whether your card was charged');

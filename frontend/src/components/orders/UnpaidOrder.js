@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { formatMoney } from '#rules/money';
 import { onServer } from '../../constants/server';
@@ -16,20 +16,45 @@ import { Failure, Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { CardPage } from './CardPage';
 
-/** Open until the order says that a card was declined. Once it is paid or cancelled, this is not rendered. */
-function CardSheet({ order, refetch }) {
-  const open = useStore(cardSheet, (state) => state.open);
-  const focused = useIsFocused();
-  if (!focused || open?.orderId !== order.id || order.declinedAttempts > open.declinedBefore) return null;
+const UNRESOLVED = {
+  charge: 'We are still finding out whether your card was charged. If you pay twice, one payment goes back.',
+  refund: 'Your card was charged the wrong amount, which is on its way back. The order is not paid yet.',
+};
+
+/**
+ * A decline closes the sheet, unless the buyer is still on the provider's page, where they can try another card.
+ * Once the order is paid or cancelled, this is not rendered.
+ */
+function CardSheet({ order, sheet, refetch }) {
+  const [withProvider, setWithProvider] = useState(false);
+  if (order.declinedAttempts > sheet.declinedBefore && !withProvider) return null;
   const close = () => {
     closeCardSheet();
     refetch();
   };
+  async function onMoved({ ours }) {
+    // Read first, in case a second card has paid since the decline.
+    if (ours) await refetch();
+    setWithProvider(!ours);
+  }
   return (
     <Sheet title={`Pay ${formatMoney(order.totalCents)}`} tall onClose={close}>
-      <CardPage url={onServer(open.url)} onMoved={() => refetch()} />
+      <CardPage url={onServer(sheet.url)} onMoved={onMoved} />
     </Sheet>
   );
+}
+
+/** What has become of the cards tried so far. */
+function LastAttempt({ order: { unresolved, refundedCents, declinedAttempts } }) {
+  if (unresolved) return <Notice message={UNRESOLVED[unresolved]} announce />;
+  if (refundedCents > 0) {
+    const refunded = formatMoney(refundedCents);
+    return (
+      <Notice message={`A wrong amount was charged, and ${refunded} has gone back to your card.`} announce />
+    );
+  }
+  if (declinedAttempts === 0) return null;
+  return <Notice tone="bad" message="Your card was declined. Nothing has been charged." announce />;
 }
 
 /** Counts down from the server's figure, so the phone's own clock need not be right. */
@@ -49,21 +74,15 @@ function TimeLeft({ seconds, readAt }) {
 export function UnpaidOrder({ query }) {
   const navigation = useNavigation();
   const online = useOnline();
+  const focused = useIsFocused();
+  const sheet = useStore(cardSheet, (state) => state.open);
   const order = query.data;
   const retry = useAction(() => retryPayment(order));
   const cancel = useAction(() => cancelIntoCart(order).then(() => showTab(navigation, 'Cart')));
   useEffect(() => closeCardSheet, []);
   return (
     <Card>
-      {order.unresolved && (
-        <Notice
-          message="We are still finding out whether your card was charged. You will not pay twice."
-          announce
-        />
-      )}
-      {order.declinedAttempts > 0 && !order.unresolved && (
-        <Notice tone="bad" message="Your card was declined. Nothing has been charged." announce />
-      )}
+      <LastAttempt order={order} />
       <TimeLeft seconds={order.paymentSecondsLeft} readAt={query.dataUpdatedAt} />
       <Failure error={retry.error ?? cancel.error} />
       {!online && <OfflineReason action="pay" />}
@@ -82,7 +101,9 @@ export function UnpaidOrder({ query }) {
         disabled={!online}
         onPress={cancel.run}
       />
-      <CardSheet order={order} refetch={query.refetch} />
+      {focused && sheet?.orderId === order.id && (
+        <CardSheet key={sheet.url} order={order} sheet={sheet} refetch={query.refetch} />
+      )}
     </Card>
   );
 }
