@@ -92,7 +92,6 @@ test('a buyer who comes back declined is offered Retry, and can pay in a tab of 
 
 test('a wrong amount whose refund keeps failing is explained to the buyer and listed for staff', async ({
   app,
-  shop,
   gateway,
   staff,
 }) => {

@@ -8,8 +8,6 @@
 //   wrong_amount     paid, but not the amount asked, so it goes back
 import { randomBytes } from 'node:crypto';
 
-export { oweRefund as markRefundDue } from './refunds.js';
-
 export const PAYABLE_STATES = ['open', 'declined'];
 
 /** Sixteen letters and digits, the first a letter so that no spreadsheet takes it for a number. */
