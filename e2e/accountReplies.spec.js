@@ -188,7 +188,7 @@ for (const [title, typed, book] of [
     const before = await labelsOf(otherPhone);
     await app.addToCart('SAF-20010-L');
     await app.goToCheckout();
-    await app.radio(/^Another address/).click();
+    await app.chooseAddress(/^Another address/);
     await app.checkbox('Save to my addresses').click();
     await app.fill(FARM);
     await loseSignalAfter(page, 'POST', '/me/addresses');

@@ -75,6 +75,7 @@ test('a typed address is checked like a saved one, and is saved only when asked'
   await app.signIn(FOREMAN);
   await app.addToCart(GLOVE);
   await app.goToCheckout();
+  await app.tap('Change address');
   await expect(
     app.page.getByRole('radiogroup', { name: 'Delivery address' }).getByRole('radio').first(),
   ).toHaveAccessibleName(/^Yard \(default\)/);
@@ -90,6 +91,7 @@ test('a typed address is checked like a saved one, and is saved only when asked'
 
   await app.addToCart(GLOVE);
   await app.goToCheckout();
+  await app.tap('Change address');
   await app.tap('Edit the address for this order');
   await expect(app.field('Street address')).toHaveValue('40 Example Street');
   await app.checkbox('Save to my addresses').click();
@@ -103,14 +105,14 @@ test('when the chosen address is deleted, the buyer must choose another', async 
   await app.signIn(FOREMAN);
   await app.addToCart(GLOVE);
   await app.goToCheckout();
-  await app.radio(/^School site/).click();
+  await app.chooseAddress(/^School site/);
   const phone = await shop.as(FOREMAN);
   const { id } = (await phone.get('/me')).body.addresses.find(({ label }) => label === 'School site');
   await phone.delete(`/me/addresses/${id}`);
   await app.goToCheckout();
   await app.see('The address you chose has been deleted');
   await expect(app.button(/^Place order/)).toBeDisabled();
-  await app.radio(/^Yard/).click();
+  await app.radio(/^Yard \(default\)/).click();
   await expect(app.button(/^Place order/)).toBeEnabled();
 });
 
@@ -158,7 +160,7 @@ test('a new buyer registers from the cart and carries on to Checkout', async ({ 
   await app.fill({ Email: 'new@example.com' });
   await app.tap('Create account');
   await expect(app.heading('Checkout')).toBeVisible();
-  await expect(app.field('Phone')).toHaveValue('021 000 0999');
+  await app.see('Test Buyer · 021 000 0999');
   await expect(app.field('Street address')).toBeVisible();
 });
 

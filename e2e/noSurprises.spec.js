@@ -17,9 +17,10 @@ async function checkOutForJob(app) {
   await app.signIn(FOREMAN);
   await app.addToCart(GLOVE);
   await app.goToCheckout();
-  await expect(app.text('Delivering to Yard, 40 Example Street')).toBeInViewport();
+  await expect(app.fact('Deliver to Yard').getByText('40 Example Street')).toBeInViewport();
+  await app.tap('Edit your details');
   await expect(app.field('Company (optional)')).toHaveValue('Example Builders Ltd');
-  await app.radio(/^Another address/).click();
+  await app.chooseAddress(/^Another address/);
   await app.fill(JOB);
 }
 
@@ -58,7 +59,9 @@ test('Cancel and return to cart keeps the site, the contact and the job', async 
   await app.tap('Cancel and return to cart');
   await app.see('its items were put back in your cart');
   await app.goToCheckout();
-  await expect(app.text('Delivering to 3 Quarry Road, Timaru. Reference: Quarry job.')).toBeInViewport();
+  await expect(app.text('3 Quarry Road, RD 4, Timaru 7974')).toBeInViewport();
+  await expect(app.field(REFERENCE)).toHaveValue('Quarry job');
+  await expect(app.field(REFERENCE)).toBeInViewport();
   await app.radio(/^Trading account/).click();
   await app.tap(/^Place order/);
   await expect(app.fact('Address')).toContainText('3 Quarry Road, RD 4, Timaru 7974');
@@ -77,14 +80,14 @@ test('an abandoned Checkout is announced on its own cart, and dropped for anothe
   await app.tap('Clear them');
   await expect(app.field(REFERENCE)).toHaveValue('');
 
-  await app.radio(/^School site/).click();
+  await app.chooseAddress(/^School site/);
   await app.fill({ [REFERENCE]: 'School job' });
   await app.tap('Back');
   await app.tap('Remove Rigger Glove L');
   await app.addToCart('BOLT');
   await app.goToCheckout();
   await expect(app.field(REFERENCE)).toHaveValue('');
-  await expect(app.radio(/^Yard/)).toBeChecked();
+  await app.see('Deliver to Yard');
 });
 
 test('signing in at Checkout says what the saved cart added', async ({ app, other, shop, books }) => {

@@ -74,7 +74,7 @@ test('a damaged or full cache never costs the cart', async ({ app, page }) => {
   await page.evaluate(() => {
     for (let size = 1 << 20, n = 0; size >= 1; n++) {
       try {
-        localStorage.setItem(`cache/v1/${n}`, 'x'.repeat(size));
+        localStorage.setItem(`cache/v2/${n}`, 'x'.repeat(size));
       } catch {
         size >>= 1;
       }

@@ -83,6 +83,12 @@ export function buyerOn(page, shop) {
       await expect(app.heading('Checkout')).toBeVisible();
     },
 
+    /** At Checkout, while the address is folded. */
+    async chooseAddress(name) {
+      await app.tap('Change address');
+      await app.radio(name).click();
+    },
+
     /** Fills in the open card sheet. */
     async payByCard(number = TEST_CARDS.pays) {
       const card = page.frameLocator('iframe[title="Card payment"]');

@@ -47,6 +47,10 @@ export async function tour(app, look) {
   await app.tap('Add to cart');
   await visit('/search', 'search', 'Recent searches');
 
+  await app.open('/quick-order');
+  await app.fill({ 'SKUs and quantities': 'SAF-20100-SMK 6\n2 x SAF-20160-WHT\nearplugs' });
+  await at('quick-order', 'Add 2 items to cart');
+
   await app.addToCart('WOR-10010-S-NVY', 2);
   await app.addToCart('SAF-20160-WHT');
   await visit('/cart', 'cart', 'Totals');

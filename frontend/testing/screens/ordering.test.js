@@ -134,6 +134,30 @@ test('a half-filled Checkout keeps its typing but follows the profile', async ()
   await fill({ 'Order reference (optional)': 'Job 99' });
   await standIn.onAnotherPhone(FOREMAN, 'updateMe', { phone: '0800 123 456' });
   await restart('checkout');
+  await tap('Edit your details');
   expect(await screen.findByDisplayValue('0800 123 456')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Job 99')).toBeOnTheScreen();
+});
+
+test('a pasted list goes to the cart, and the part that Hornby has is ordered before the rest', async () => {
+  await launchAs(FOREMAN, 'cart');
+  await tap('Quick order');
+  await fill({ 'SKUs and quantities': 'glove-l 12\n3 x GLOVE-M\nTROMBONE' });
+  await see('“TROMBONE”');
+  await tap('Add 2 items to cart');
+  await tap('View cart');
+  await tap('Pickup', 'radio');
+  await fill({ 'Centre or region': 'hornby' });
+  await tap(/^Hornby, /);
+  await tap('Pick up here');
+  await tap('Order the 1 that Hornby has');
+  await fill({ 'Order reference (optional)': 'Job 99' });
+  await tap(/^Place order/);
+  await tap('Send the rest by courier');
+  await tap(/^Place order/);
+  expect(standIn.callsOf('placeOrder').map(([body]) => body)).toMatchObject([
+    { deliveryType: 'pickup', reference: 'Job 99', lines: [{ variantId: VARIANT['GLOVE-L'], qty: 12 }] },
+    { deliveryType: 'courier', reference: 'Job 99', lines: [{ variantId: VARIANT['GLOVE-M'], qty: 3 }] },
+  ]);
+  expect(await orderCount()).toBe(5);
 });

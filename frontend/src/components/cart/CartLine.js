@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { omit } from 'es-toolkit/object/omit';
 import { memo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { shortfallText } from '#rules/centres';
+import { formatMoney } from '#rules/money';
 import { capMessage, roomFor, stepTo } from '#rules/stock';
+import { SPACE } from '../../constants/theme';
 import { useFulfilment, useRemoveLine } from '../../hooks/cart/useCart';
 import { setQty } from '../../services/cart/cart';
 import { sameData } from '../../utils/changes';
-import { Button } from '../ui/Button';
+import { Button, IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Stack';
 import { Stepper } from '../ui/Stepper';
 import { Tap } from '../ui/Tap';
+import { Text } from '../ui/Text';
 import { LineSummary } from './LineSummary';
 
 function Problem({ line, where, onChooseCentre }) {
@@ -64,24 +68,34 @@ export const CartLine = memo(function CartLine({ line, where, onChooseCentre }) 
   }
   return (
     <Card role="group" aria-label={line.title}>
-      <Tap
-        role="link"
-        disabled={!productId || !line.active}
-        onPress={() => navigation.navigate('Product', { productId, variantId })}
-      >
-        <LineSummary line={line} />
-      </Tap>
-      <Row spread wrap>
-        <Stepper label={`Quantity of ${line.title}`} qty={line.qty} onAsk={ask} disabled={!line.active} />
-        <Button
-          kind="link"
-          tone="bad"
+      <Row gap={null} top>
+        <Tap
+          role="link"
+          disabled={!productId || !line.active}
+          onPress={() => navigation.navigate('Product', { productId, variantId })}
+          style={styles.summary}
+        >
+          <LineSummary line={line} brief />
+        </Tap>
+        <IconButton
           icon="trash-outline"
-          label="Remove"
-          spoken={`Remove ${line.title}`}
+          tone="bad"
+          label={`Remove ${line.title}`}
           wary
           onPress={() => remove(line)}
+          style={styles.remove}
         />
+      </Row>
+      <Row spread wrap>
+        <Stepper label={`Quantity of ${line.title}`} qty={line.qty} onAsk={ask} disabled={!line.active} />
+        {line.unitCents !== undefined && (
+          <Text kind="section" style={styles.total}>
+            {formatMoney(line.qty * line.unitCents)}
+            <Text kind="note" tone="muted">
+              {'\nexcl. GST'}
+            </Text>
+          </Text>
+        )}
       </Row>
       {line.problem ? (
         <Problem line={line} where={where} onChooseCentre={onChooseCentre} />
@@ -91,3 +105,9 @@ export const CartLine = memo(function CartLine({ line, where, onChooseCentre }) 
     </Card>
   );
 }, sameLine);
+
+const styles = StyleSheet.create({
+  summary: { flex: 1 },
+  remove: { marginTop: -SPACE.sm, marginRight: -SPACE.sm },
+  total: { flexGrow: 1, textAlign: 'right' },
+});

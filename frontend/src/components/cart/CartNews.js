@@ -7,7 +7,7 @@ const NAMED_CHANGES = 3;
 
 function describe({ variantId, from, to, title }, lines) {
   const line = lines.find((other) => other.variantId === variantId);
-  const name = (line?.sku && line.title) ?? title ?? 'an item';
+  const name = (line?.sku && line.shortTitle) ?? title ?? 'an item';
   if (to === 0) return `Ordered or removed: ${name}.`;
   return from === 0 ? `Added: ${to} × ${name}.` : `Now ${to}, was ${from}: ${name}.`;
 }

@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { paymentMethodsFor } from '#rules/credit';
+import { capsFor, partOfferText } from '#rules/partOfCart';
+import { textWidth } from '../../constants/fonts';
 import { useMe, useSignedIn, useSupplier } from '../../hooks/account/useAccount';
+import { useNamedFulfilment } from '../../hooks/cart/useCart';
 import { useOnline } from '../../hooks/reads/useOnline';
-import { listed } from '../../utils/format';
+import { setCaps } from '../../services/cart/partOfCart';
 import { OfflineReason } from '../forms/FormPage';
 import { PinnedBar } from '../layout/Screen';
 import { Button } from '../ui/Button';
+import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
-
-const NAMED_LINES = 2;
+import { namedLines } from './namedLines';
 
 /** Whether the shop takes no cards and this buyer, as far as we know, has no verified account. */
 export function useNoWayToPay() {
@@ -20,21 +24,30 @@ export function useNoWayToPay() {
 }
 
 function blockedBy(lines) {
-  const titles = lines.filter((line) => line.problem).map((line) => line.title);
-  if (titles.length === 0) return null;
-  const more = titles.length > NAMED_LINES ? [`${titles.length - NAMED_LINES} more`] : [];
-  return `Sort out ${listed([...titles.slice(0, NAMED_LINES), ...more])} to check out.`;
+  const blocking = lines.filter((line) => line.problem);
+  return blocking.length > 0 ? `Sort out ${namedLines(blocking)} to check out.` : null;
 }
 
-/** Checkout, or the reason it is off. An `unanswered` order must always be reachable, whatever the cart holds. */
+/**
+ * Checkout, or the reason it is off and an offer to order what is here. An `unanswered` order must always be
+ * reachable, whatever the cart holds.
+ */
 export function CheckoutBar({ lines, complete, total, unanswered }) {
   const navigation = useNavigation();
+  const { deliveryType, centre } = useNamedFulfilment();
   const online = useOnline();
   const signedIn = useSignedIn();
   const noWayToPay = useNoWayToPay() && signedIn;
   const reason = unanswered
     ? null
     : (blockedBy(lines) ?? (noWayToPay ? 'You have no way to pay yet.' : null));
+  const place = deliveryType === 'pickup' ? (centre?.name ?? 'your centre') : 'the warehouse';
+  const partOffer = !unanswered && !noWayToPay && partOfferText(lines, place);
+  function checkOut(caps) {
+    if (!unanswered) setCaps(caps);
+    if (signedIn) navigation.navigate('Checkout');
+    else navigation.navigate('SignIn', { then: 'Checkout' });
+  }
   return (
     <PinnedBar>
       {!online && <OfflineReason action="check out" />}
@@ -43,13 +56,27 @@ export function CheckoutBar({ lines, complete, total, unanswered }) {
           {reason}
         </Text>
       )}
-      <Button
-        label={total ? `Checkout · ${total}` : 'Checkout'}
-        disabled={!online || Boolean(reason) || !(complete || unanswered)}
-        onPress={() =>
-          signedIn ? navigation.navigate('Checkout') : navigation.navigate('SignIn', { then: 'Checkout' })
-        }
-      />
+      <Row wrap>
+        <Button
+          label={total && !partOffer ? `Checkout · ${total}` : 'Checkout'}
+          disabled={!online || Boolean(reason) || !(complete || unanswered)}
+          onPress={() => checkOut(null)}
+          style={styles.checkout}
+        />
+        {partOffer && (
+          <Button
+            label={partOffer}
+            disabled={!online || !complete}
+            onPress={() => checkOut(capsFor(lines))}
+            style={styles.part}
+          />
+        )}
+      </Row>
     </PinnedBar>
   );
 }
+
+const styles = StyleSheet.create({
+  checkout: { flexGrow: 1 },
+  part: { flexGrow: 100, flexBasis: textWidth(170) },
+});

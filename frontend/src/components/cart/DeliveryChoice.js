@@ -5,6 +5,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ChipGroup } from '../ui/Chip';
 import { Row } from '../ui/Stack';
+import { FreightProgress } from './FreightProgress';
 
 const TYPES = [
   { value: 'pickup', label: 'Pickup', icon: 'storefront-outline' },
@@ -12,7 +13,7 @@ const TYPES = [
 ];
 
 /** Pickup or Courier. Pickup asks for a centre, and nothing changes until one is chosen. */
-export function DeliveryChoice({ onChooseCentre }) {
+export function DeliveryChoice({ totals, onChooseCentre }) {
   const { deliveryType } = useFulfilment();
   return (
     <Card>
@@ -29,6 +30,7 @@ export function DeliveryChoice({ onChooseCentre }) {
           <Button kind="link" label="Change" spoken="Change centre" onPress={onChooseCentre} />
         </Row>
       )}
+      {deliveryType === 'courier' && totals && <FreightProgress subtotalCents={totals.subtotalCents} />}
     </Card>
   );
 }

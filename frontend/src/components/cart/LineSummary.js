@@ -6,21 +6,29 @@ import { Picture } from '../ui/Picture';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-/** A cart or order line: picture, name, options and unit price, with the quantity if `withQty`. */
-export function LineSummary({ line, withQty }) {
+const BRIEF_NAME_LINES = 3;
+
+/**
+ * A cart or order line: picture, name, options, SKU and unit price, with the quantity if `withQty`.
+ * `brief` cuts a long name short; the options and SKU still tell one line from another.
+ */
+export function LineSummary({ line, withQty, brief, children }) {
   const price = line.unitCents === undefined ? 'Price not read yet' : `${formatPrice(line.unitCents)} each`;
   return (
     <Row gap="between" top accessible>
       <Picture url={line.imageUrl} style={styles.picture} iconSize={22} />
       <Column gap={null} grow>
-        <Text kind="strong">{line.name}</Text>
+        <Text kind="strong" numberOfLines={brief ? BRIEF_NAME_LINES : undefined}>
+          {line.name}
+        </Text>
         <Text kind="note" tone="muted">
-          {describeOptions(line.options) || line.sku}
+          {[describeOptions(line.options), line.sku].filter(Boolean).join('\n')}
         </Text>
         <Text kind="strong" tone="brand">
           {withQty && `${line.qty} × `}
           {price}
         </Text>
+        {children}
       </Column>
     </Row>
   );

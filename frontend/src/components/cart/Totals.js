@@ -1,12 +1,11 @@
 import { View } from 'react-native';
-import { formatMoney, FREE_FREIGHT_FROM_CENTS } from '#rules/money';
+import { formatMoney } from '#rules/money';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../context/theme';
 import { Card, Fact } from '../ui/Card';
-import { Text } from '../ui/Text';
 
-/** The sums of a cart or an order, which add up exactly. A cart (`estimate`) says how far off free freight it is. */
-export function Totals({ totals, estimate, children }) {
+/** The sums of a cart or an order, which add up exactly. */
+export function Totals({ totals, children }) {
   const styles = useStyles();
   return (
     <Card title="Totals">
@@ -16,11 +15,6 @@ export function Totals({ totals, estimate, children }) {
       <View style={styles.total}>
         <Fact name="Total incl. GST" value={formatMoney(totals.totalCents)} kind="title" tone="brand" />
       </View>
-      {estimate && totals.freightCents > 0 && (
-        <Text kind="note" tone="muted">
-          Add {formatMoney(FREE_FREIGHT_FROM_CENTS - totals.subtotalCents)} excl. GST for free courier.
-        </Text>
-      )}
       {children}
     </Card>
   );

@@ -1,4 +1,5 @@
 import { addressText } from '#rules/address';
+import { addressSchema, deliveryAddressSchema } from '#rules/schemas/account';
 import { rememberAddress } from '../../services/cart/cart';
 import { TYPED_ADDRESS } from '../../services/orders/checkoutDraft';
 import { addressValues } from '../../utils/address';
@@ -8,11 +9,30 @@ import { Card, Section } from '../ui/Card';
 import { Checkbox, ChoiceCard } from '../ui/Choice';
 import { Notice } from '../ui/Notice';
 import { Column } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { FoldedRow, useUnfolded } from './FoldedRow';
 
-/** The saved addresses, default first, or one typed for this order. */
+/** Where the order is going. It opens into the saved addresses, default first, or one typed for this order. */
 export function AddressChoice({ form, addresses, gone }) {
-  const { addressId, keepAddress } = form.values;
+  const { addressId, address: typed, keepAddress } = form.values;
   const chosen = addresses.find((address) => address.id === addressId);
+  const typedSchema = keepAddress ? addressSchema : deliveryAddressSchema;
+  const destination = addressId === TYPED_ADDRESS ? typedSchema.safeParse(typed).data : chosen;
+  const [unfolded, setUnfolded] = useUnfolded(!destination);
+  if (destination && !unfolded) {
+    const change = { label: 'Change', spoken: 'Change address', onPress: () => setUnfolded(true) };
+    return (
+      <FoldedRow icon="car-outline" action={change}>
+        <Column gap={null} grow accessible>
+          <Text kind="strong">{`Deliver to ${destination.label ?? 'this address'}`}</Text>
+          <Text kind="note" tone="muted">
+            {addressText(destination)}
+          </Text>
+        </Column>
+      </FoldedRow>
+    );
+  }
+
   function choose(id) {
     form.setValue('addressId', id);
     rememberAddress(id === TYPED_ADDRESS ? null : id);

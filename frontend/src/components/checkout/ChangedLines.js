@@ -2,6 +2,7 @@ import { formatPrice } from '#rules/money';
 import { capMessage } from '#rules/stock';
 import { useNamedFulfilment, useRemoveLine } from '../../hooks/cart/useCart';
 import { setQty } from '../../services/cart/cart';
+import { lowerCap } from '../../services/cart/partOfCart';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Stack';
@@ -19,15 +20,19 @@ function changeText(line, where) {
 
 export const changedLines = (lines) => lines.filter((line) => line.problem || line.wasCents !== undefined);
 
-/** Each line whose stock or price has changed, by name, with what can be done about it. */
-export function ChangedLines({ lines }) {
+/**
+ * Each line whose stock or price has changed, by name, with what can be done about it.
+ * When the order `isPart` of the cart, what comes off it stays in the cart with the rest.
+ */
+export function ChangedLines({ lines, isPart }) {
   const { where } = useNamedFulfilment();
   const remove = useRemoveLine();
+  const takeOff = isPart ? 'Leave out' : 'Remove';
   return changedLines(lines).map((line) => (
     <Notice
       key={line.variantId}
       tone={line.problem ? 'bad' : 'caution'}
-      title={line.title}
+      title={line.shortTitle}
       message={changeText(line, where)}
       announce
     >
@@ -38,16 +43,16 @@ export function ChangedLines({ lines }) {
             compact
             wary
             label={`Reduce to ${line.available}`}
-            onPress={() => setQty(line.variantId, line.available)}
+            onPress={() => (isPart ? lowerCap : setQty)(line.variantId, line.available)}
           />
         )}
         <Button
           kind="outline"
           compact
-          label="Remove"
-          spoken={`Remove ${line.title}`}
+          label={takeOff}
+          spoken={`${takeOff} ${line.title}`}
           wary
-          onPress={() => remove(line)}
+          onPress={() => (isPart ? lowerCap(line.variantId, 0) : remove(line))}
         />
       </Row>
     </Notice>

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { LIMITS } from '#rules/limits';
 import { formatMoney } from '#rules/money';
 import { useCartNews } from '../../hooks/cart/useCart';
 import { useCheckout } from '../../hooks/orders/useCheckout';
@@ -9,22 +8,30 @@ import { showTab } from '../../navigation/moves';
 import { CartNews } from '../cart/CartNews';
 import { LeftOut } from '../cart/CartNotices';
 import { LineSummary } from '../cart/LineSummary';
+import { namedLines } from '../cart/namedLines';
 import { Totals } from '../cart/Totals';
 import { CentreSummary } from '../centres/CentreSummary';
-import { Field } from '../forms/Field';
 import { OfflineReason } from '../forms/FormPage';
 import { PinnedBar } from '../layout/Screen';
 import { Scroller } from '../layout/Scroller';
 import { EmptyState, Skeleton } from '../layout/States';
 import { Button } from '../ui/Button';
-import { Card, Section } from '../ui/Card';
+import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { AddressChoice } from './AddressChoice';
 import { ChangedLines, changedLines } from './ChangedLines';
-import { ChosenForYou } from './ChosenForYou';
+import { ContactDetails } from './ContactDetails';
+import { FoldedRow } from './FoldedRow';
+import { JobDetails } from './JobDetails';
 import { PaymentChoice } from './PaymentChoice';
 
 const ACCOUNT_REFUSALS = ['credit_exceeded', 'account_not_verified'];
+const EMPTY = { title: 'Your cart is empty', message: 'Add something to order.', action: 'Shop' };
+const ALL_LEFT_OUT = {
+  title: 'Nothing to order here',
+  message: 'It is all still in your cart.',
+  action: 'View cart',
+};
 
 function Refusal({ error, checkout }) {
   const aboutAccount = ACCOUNT_REFUSALS.includes(error?.code);
@@ -60,18 +67,16 @@ export function CheckoutForm({ me, supplier, sender, earlierError, onStartAfresh
   const online = useOnline();
   const checkout = useCheckout(me, supplier, sender);
   const news = useCartNews();
-  const { form, lines, totals } = checkout;
+  const { form, lines, rest, totals } = checkout;
+  if (sender.placed) return <Skeleton />;
   if (lines.length === 0) {
-    if (sender.sending) return <Skeleton />;
     return (
       <Scroller>
         <CartNews lines={lines} />
         <EmptyState
           icon="cart-outline"
-          title="Your cart is empty"
-          message="Add something to order."
-          action="Shop"
-          onPress={() => showTab(navigation, 'ShopTab')}
+          {...(rest.length > 0 ? ALL_LEFT_OUT : EMPTY)}
+          onPress={() => showTab(navigation, rest.length > 0 ? 'Cart' : 'ShopTab')}
         />
       </Scroller>
     );
@@ -87,55 +92,37 @@ export function CheckoutForm({ me, supplier, sender, earlierError, onStartAfresh
       <Scroller toTopOn={unseen.length > 0 && JSON.stringify(unseen)}>
         <CartNews lines={lines} />
         <LeftOut />
-        <ChangedLines lines={lines} />
-        <ChosenForYou checkout={checkout} addresses={me.addresses} onStartAfresh={onStartAfresh} />
-        <Section title="Your details">
-          <Card>
-            <Field form={form} name="contact.name" kind="name" label="Name" next="contact.company" />
-            <Field
-              form={form}
-              name="contact.company"
-              kind="company"
-              label="Company"
-              optional
-              next="contact.phone"
-            />
-            <Field form={form} name="contact.phone" kind="phone" label="Phone" next="contact.email" />
-            <Field form={form} name="contact.email" kind="email" label="Email" />
-          </Card>
-        </Section>
+        <ChangedLines lines={lines} isPart={checkout.isPart} />
+        {rest.length > 0 && (
+          <Notice
+            tone="plain"
+            icon="cart-outline"
+            message={`Staying in your cart: ${namedLines(rest, { withQty: true })}`}
+          />
+        )}
+        {checkout.kept && (
+          <Notice tone="progress" title="We kept the details you entered earlier" announce>
+            <Button kind="outline" compact wary label="Clear them" onPress={onStartAfresh} />
+          </Notice>
+        )}
         {checkout.byCourier ? (
           <AddressChoice form={form} addresses={me.addresses} gone={checkout.addressGone} />
         ) : (
-          <Section title="Collect from">
-            <Card>
-              <CentreSummary />
-            </Card>
-          </Section>
+          <FoldedRow icon="storefront-outline">
+            <CentreSummary />
+          </FoldedRow>
         )}
-        <Section title="Job details">
-          <Card>
-            <Field
-              form={form}
-              name="reference"
-              kind="reference"
-              label="Order reference"
-              optional
-              hint={`A job or purchase order number, up to ${LIMITS.reference} characters.`}
-              next="instructions"
-            />
-            <Field form={form} name="instructions" kind="paragraph" label="Instructions" optional />
-          </Card>
-        </Section>
+        <ContactDetails form={form} />
         <PaymentChoice
           me={me}
           methods={checkout.methods}
           method={checkout.method}
           onChoose={(method) => form.setValue('paymentMethod', method)}
         />
+        <JobDetails form={form} byCourier={checkout.byCourier} />
         <Card title="Items">
           {lines.map((line) => (
-            <LineSummary key={line.variantId} line={line} withQty />
+            <LineSummary key={line.variantId} line={line} withQty brief />
           ))}
         </Card>
         {totals && <Totals totals={totals} />}

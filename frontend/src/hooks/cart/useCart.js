@@ -7,13 +7,24 @@ import { fulfilmentOf, lineProblem, qtyInCart } from '#rules/cart';
 import { LIMITS } from '#rules/limits';
 import { variantTitle } from '#rules/options';
 import { qtyFor } from '#rules/stock';
+import { counted, shortened } from '#rules/text';
 import { useToast } from '../../context/toast';
 import { keys } from '../../services/cache/queries';
-import { cartStore, readVariants, removeLine, UNREAD_DETAILS } from '../../services/cart/cart';
+import {
+  cartStore,
+  currentCart,
+  emptyCart,
+  readVariants,
+  removeLine,
+  UNREAD_DETAILS,
+} from '../../services/cart/cart';
 import { mirrorCart } from '../../services/cart/cartMirror';
 import { server } from '../../services/network/server';
 import { useCentres, useLevels, useStockRead } from '../centres/useStock';
 import { refetchAll, useRefetchOnFocus } from '../reads/useRefetchOnFocus';
+
+/** In characters: as much of a name as a toast or a one-line note has room for. */
+const SHORT_NAME = 36;
 
 export const useCartCount = () => useStore(cartStore, ({ cart }) => cart.lines.length);
 
@@ -41,7 +52,14 @@ export const useCartReadOnFocus = () => useFocusEffect(pullCart);
 /** Removes a line, and offers to undo it. */
 export function useRemoveLine() {
   const toast = useToast();
-  return (line) => toast(`Removed ${line.title}`, { label: 'Undo', onPress: removeLine(line.variantId) });
+  return (line) =>
+    toast(`Removed ${line.shortTitle}`, { label: 'Undo', onPress: removeLine(line.variantId) });
+}
+
+export function useEmptyCart() {
+  const toast = useToast();
+  return () =>
+    toast(`Removed ${counted(currentCart().lines.length, 'item')}`, { label: 'Undo', onPress: emptyCart() });
 }
 
 /** The remembered `{ deliveryType, centreId }`. */
@@ -101,7 +119,14 @@ export function useCartLines({ live = true } = {}) {
         const known = details[stored.variantId] ?? UNREAD_DETAILS;
         const line = { ...stored, ...known, unitCents: known.priceCents, levels: allLevels[at] };
         const available = qtyFor(line.levels, cart);
-        return { ...line, title: variantTitle(line), available, problem: lineProblem(line, available) };
+        const shortTitle = variantTitle({ ...known, name: shortened(known.name, SHORT_NAME) });
+        return {
+          ...line,
+          title: variantTitle(line),
+          shortTitle,
+          available,
+          problem: lineProblem(line, available),
+        };
       }),
     [cart, details, allLevels],
   );

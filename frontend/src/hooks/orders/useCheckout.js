@@ -11,14 +11,15 @@ import { useToast } from '../../context/toast';
 import { showConfirmation, showTab } from '../../navigation/moves';
 import { addAddress } from '../../services/account/account';
 import { rereadStock, rereadWaysToPay } from '../../services/cache/queries';
-import { currentCart } from '../../services/cart/cart';
+import { cartStore, currentCart } from '../../services/cart/cart';
 import { attempts, forgetAttempt } from '../../services/device/attempts';
 import { Unconfirmed } from '../../services/network/ApiError';
 import { CHECKOUT_FORM, contactValues, TYPED_ADDRESS } from '../../services/orders/checkoutDraft';
 import { placeOrder, resendOrder, withdrawOrder } from '../../services/orders/orders';
 import { addressValues } from '../../utils/address';
 import { sameData } from '../../utils/changes';
-import { useCartLines, useFulfilment } from '../cart/useCart';
+import { useFulfilment } from '../cart/useCart';
+import { useLinesToOrder } from '../cart/usePartOfCart';
 import { useDraftForm } from '../forms/useDraftForm';
 
 const ADDRESS_ATTEMPT = 'checkoutAddress';
@@ -33,28 +34,33 @@ function startingValues(me) {
     address: pick(addressValues(), [...ADDRESS_FIELDS, 'label']),
     keepAddress: false,
     reference: '',
+    collectedBy: '',
     instructions: '',
     paymentMethod: me.tradingStatus === 'verified' ? 'account' : 'card',
   };
 }
 
-/** Sends an order, or settles the unanswered one. After a success `sending` stays on while the screen slides away. */
+/**
+ * Sends an order, or settles the unanswered one. After a success `sending` stays on while the screen slides away,
+ * and `placed` says that the order's lines have left the cart.
+ */
 export function useOrderSender() {
   const navigation = useNavigation();
   const [changes, setChanges] = useState([]);
-  const [sending, setSending] = useState(false);
+  const [sending, setSending] = useState(null);
+  const lastOrderKey = useStore(cartStore, (state) => state.lastOrderKey);
   const toast = useToast();
   const unanswered = useUnansweredOrder();
-  async function run(request, body) {
-    setSending(true);
+  async function run(request, body, rest) {
+    setSending({ lastOrderKey });
     try {
-      const order = await request(body);
+      const order = await request(body, rest);
       forgetAttempt(ADDRESS_ATTEMPT);
       if (!order || order.status === 'cancelled') return showTab(navigation, 'Cart');
       if (request === withdrawOrder) toast('That order had already gone through');
       showConfirmation(navigation, order.id);
     } catch (error) {
-      setSending(false);
+      setSending(null);
       if (error.code === 'payment_pending')
         return navigation.navigate('Order', { orderId: error.body.orderId, unpaidFirst: true });
       if (error.code === 'lines_changed') {
@@ -75,10 +81,11 @@ export function useOrderSender() {
     }
   }
   return {
-    send: (body) => run(placeOrder, body),
+    send: (body, rest) => run(placeOrder, body, rest),
     resend: () => run(resendOrder, unanswered),
     withdraw: () => run(withdrawOrder),
-    sending,
+    sending: Boolean(sending),
+    placed: Boolean(sending) && sending.lastOrderKey !== lastOrderKey,
     changes,
   };
 }
@@ -89,7 +96,7 @@ export function useOrderSender() {
  */
 export function useCheckout(me, supplier, sender) {
   const fulfilment = useFulfilment();
-  const cart = useCartLines();
+  const cart = useLinesToOrder();
   const [seen] = useState(() => new Map(cart.lines.map((line) => [line.variantId, line.unitCents])));
   const [saved] = useState(() => ({ values: startingValues(me) }));
   const lines = cart.lines.map((line) => {
@@ -103,8 +110,9 @@ export function useCheckout(me, supplier, sender) {
 
   function schema({ addressId, keepAddress }) {
     if (!byCourier) return checkoutSchema;
-    if (addressId !== TYPED_ADDRESS) return checkoutSchema.extend({ addressId: id });
-    return checkoutSchema.extend({ address: keepAddress ? addressSchema : deliveryAddressSchema });
+    const courier = checkoutSchema.omit({ collectedBy: true });
+    if (addressId !== TYPED_ADDRESS) return courier.extend({ addressId: id });
+    return courier.extend({ address: keepAddress ? addressSchema : deliveryAddressSchema });
   }
 
   async function addressFor({ addressId, address }, setValue) {
@@ -122,13 +130,15 @@ export function useCheckout(me, supplier, sender) {
 
   async function onSubmit(parsed, { setValue }) {
     const address = byCourier ? pick(await addressFor(parsed, setValue), ADDRESS_FIELDS) : undefined;
-    await sender.send({
+    const body = {
       lines: lines.map((line) => pick(line, ['variantId', 'qty', 'unitCents'])),
       ...fulfilment,
       address,
       ...pick(parsed, ['contact', 'reference', 'instructions']),
+      collectedBy: byCourier ? undefined : parsed.collectedBy,
       paymentMethod: methodOf(parsed),
-    });
+    };
+    await sender.send(body, cart.rest);
   }
   const form = useDraftForm({ name: CHECKOUT_FORM, schema, saved, onSubmit });
   const [kept] = useState(form.restored);
@@ -149,6 +159,8 @@ export function useCheckout(me, supplier, sender) {
     form,
     kept,
     lines,
+    rest: cart.rest,
+    isPart: cart.isPart,
     byCourier,
     methods,
     method: methodOf(form.values),

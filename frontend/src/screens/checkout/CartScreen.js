@@ -1,4 +1,4 @@
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { formatMoney, orderTotals } from '#rules/money';
 import { CartLine } from '../../components/cart/CartLine';
 import { CartNews } from '../../components/cart/CartNews';
@@ -11,9 +11,11 @@ import { Screen } from '../../components/layout/Screen';
 import { pageStyles, Scroller } from '../../components/layout/Scroller';
 import { EmptyState } from '../../components/layout/States';
 import { fulfilmentSheet, useSheet } from '../../components/sheet';
+import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
-import { Column } from '../../components/ui/Stack';
-import { useCartLines, useCartReadOnFocus, useNamedFulfilment } from '../../hooks/cart/useCart';
+import { Column, Row } from '../../components/ui/Stack';
+import { SPACE } from '../../constants/theme';
+import { useCartLines, useCartReadOnFocus, useEmptyCart, useNamedFulfilment } from '../../hooks/cart/useCart';
 import { useUnansweredOrder } from '../../hooks/orders/useCheckout';
 import { usePullToRefresh } from '../../hooks/reads/usePullToRefresh';
 import { mirrorCart } from '../../services/cart/cartMirror';
@@ -25,6 +27,12 @@ export function CartScreen({ navigation }) {
   const sheet = useSheet(fulfilmentSheet);
   const pull = () => Promise.all([refresh(), mirrorCart({ pull: true })]);
   const refreshControl = usePullToRefresh(pull);
+  const emptyCart = useEmptyCart();
+  const quickOrder = {
+    icon: 'flash-outline',
+    label: 'Quick order',
+    onPress: () => navigation.navigate('QuickOrder'),
+  };
   useCartReadOnFocus();
   const totals = complete && lines.length > 0 ? orderTotals(lines, deliveryType) : undefined;
 
@@ -39,6 +47,7 @@ export function CartScreen({ navigation }) {
             message="Browse the shop, or search for what you need."
             action="Shop"
             onPress={() => navigation.navigate('ShopTab')}
+            otherwise={quickOrder}
           />
         </Scroller>
       </Screen>
@@ -66,10 +75,16 @@ export function CartScreen({ navigation }) {
             <CartNews lines={lines} />
             <LeftOut />
             <NoWayToPay />
-            <DeliveryChoice onChooseCentre={sheet.open} />
+            <DeliveryChoice totals={totals} onChooseCentre={sheet.open} />
+            {!unanswered && (
+              <Row spread wrap style={styles.actions}>
+                <Button kind="link" {...quickOrder} />
+                <Button kind="link" tone="bad" label="Empty cart" wary onPress={emptyCart} />
+              </Row>
+            )}
           </Column>
         }
-        ListFooterComponent={totals && <Totals totals={totals} estimate />}
+        ListFooterComponent={totals && <Totals totals={totals} />}
       />
       <CheckoutBar
         lines={lines}
@@ -80,3 +95,5 @@ export function CartScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ actions: { marginVertical: -SPACE.sm, paddingHorizontal: SPACE.xs } });

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { addressText } from '#rules/address';
 import { formatMoney } from '#rules/money';
 import { isAwaitingPayment, statusLabel } from '#rules/orderStatus';
+import { RestOffer } from '../../components/checkout/RestOffer';
 import { Scroller } from '../../components/layout/Scroller';
 import { SignedInOnly } from '../../components/layout/SignedInOnly';
 import { Loaded } from '../../components/layout/States';
@@ -13,6 +14,7 @@ import { IconTile } from '../../components/ui/Icon';
 import { Column } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { SPACE } from '../../constants/theme';
+import { useLeftRest } from '../../hooks/cart/usePartOfCart';
 import { useOrder } from '../../hooks/orders/useOrders';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { showTab } from '../../navigation/moves';
@@ -33,7 +35,7 @@ function outcomeOf(order) {
       next: 'You can order the same items again from the order’s page.',
     };
   const next = order.centre
-    ? `Collect it from ${order.centre.name} once it shows Ready for pickup.`
+    ? 'Collect it once it shows Ready for pickup.'
     : 'Follow its progress in My Orders.';
   return { icon: 'checkmark', tone: 'good', title: 'Order placed', next };
 }
@@ -55,23 +57,25 @@ function Outcome({ order }) {
 
 function Confirmation({ navigation, orderId }) {
   const query = useOrder(orderId);
+  const leftRest = useLeftRest(orderId) && query.data?.status !== 'cancelled';
   return (
     <Loaded query={query}>
       {(order) => (
         <Scroller onRefresh={query.refetch}>
           <Outcome order={order} />
-          {isAwaitingPayment(order) && <UnpaidOrder query={query} />}
+          {isAwaitingPayment(order) ? <UnpaidOrder query={query} /> : leftRest && <RestOffer order={order} />}
           <Card>
             <Fact name="Order number" value={order.number} kind="section" />
             <Fact name="Status" value={statusLabel(order)} />
             <Fact name="Delivery" value={deliveryText(order)} />
             {order.address && <Fact name="Address" value={addressText(order.address)} />}
             {order.reference && <Fact name="Reference" value={order.reference} />}
+            {order.collectedBy && <Fact name="Collected by" value={order.collectedBy} />}
             <PaymentFacts order={order} />
             <Fact name="Total incl. GST" value={formatMoney(order.totalCents)} kind="section" tone="brand" />
           </Card>
           <Button
-            kind={isAwaitingPayment(order) ? 'outline' : 'main'}
+            kind={isAwaitingPayment(order) || leftRest ? 'outline' : 'main'}
             label="View order"
             onPress={() => navigation.replace('Order', { orderId })}
           />

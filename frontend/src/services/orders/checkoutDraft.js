@@ -53,10 +53,18 @@ export function draftCheckoutFrom(order) {
     contact: contactValues(order.contact),
     ...addressChoiceOf(order),
     reference: order.reference ?? '',
+    collectedBy: order.collectedBy ?? '',
     instructions: order.instructions ?? '',
     ...(since && pick(since.values, changedKeys(since.base.values, since.values))),
   };
   keepDraft(CHECKOUT_FORM, { base: { values: {} }, values });
   const returning = order.lines.map((line) => ({ ...line, addedAt: order.createdAt }));
   cartStore.setState({ checkoutFor: marksOf([...currentCart().lines, ...returning]) });
+}
+
+/** Fills in Checkout for what an order left in the cart. Its instructions were for another fulfilment. */
+export function draftCheckoutForRest({ contact, reference, paymentMethod }) {
+  openCheckoutDraft();
+  const values = { contact: contactValues(contact), reference: reference ?? '', paymentMethod };
+  keepDraft(CHECKOUT_FORM, { base: { values: {} }, values });
 }

@@ -1,0 +1,55 @@
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { ScrollView } from 'react-native';
+import { useOrders } from '../../hooks/orders/useOrders';
+import { Field } from '../forms/Field';
+import { Card } from '../ui/Card';
+import { ChipGroup } from '../ui/Chip';
+
+const MOST_REFERENCES = 5;
+
+function RecentReferences({ form }) {
+  const orders = useOrders({}).data?.pages[0].items ?? [];
+  const used = orders.map(({ reference }) => reference).filter(Boolean);
+  const recent = uniqBy(used, (reference) => reference.toLowerCase()).slice(0, MOST_REFERENCES);
+  if (recent.length === 0) return null;
+  return (
+    <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
+      <ChipGroup
+        label="Recent references"
+        wrap={false}
+        options={recent.map((reference) => ({ value: reference, label: reference }))}
+        value={form.values.reference}
+        onChange={(reference) =>
+          form.locked || form.setValue('reference', reference, { shouldValidate: true })
+        }
+      />
+    </ScrollView>
+  );
+}
+
+export function JobDetails({ form, byCourier }) {
+  return (
+    <Card>
+      <Field
+        form={form}
+        name="reference"
+        kind="reference"
+        label="Order reference"
+        optional
+        next={byCourier ? 'instructions' : 'collectedBy'}
+      />
+      <RecentReferences form={form} />
+      {!byCourier && (
+        <Field
+          form={form}
+          name="collectedBy"
+          kind="words"
+          label="Collected by"
+          optional
+          next="instructions"
+        />
+      )}
+      <Field form={form} name="instructions" kind="paragraph" label="Instructions" optional />
+    </Card>
+  );
+}
