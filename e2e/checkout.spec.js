@@ -160,7 +160,7 @@ test('a new buyer registers from the cart and carries on to Checkout', async ({ 
   await app.fill({ Email: 'new@example.com' });
   await app.tap('Create account');
   await expect(app.heading('Checkout')).toBeVisible();
-  await app.see('Test Buyer · 021 000 0999');
+  await app.see('021 000 0999 · new@example.com');
   await expect(app.field('Street address')).toBeVisible();
 });
 

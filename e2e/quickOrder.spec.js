@@ -34,8 +34,8 @@ test('a line that reads two ways is added only as the buyer chooses', async ({ a
   await app.fill({ [LIST]: '417 12' });
   await app.see('Which did you mean by “417 12”?');
   await expect(app.button('Add to cart')).toBeDisabled();
-  await app.radio(/^12 × Test 417/).click();
-  await app.radio(/^417 × Test 12/).click();
+  await app.radio(/^12 × SKU 417, Test 417/).click();
+  await app.radio(/^417 × SKU 12, Test 12/).click();
   await app.tap('Add 1 item to cart');
   await expect(app.field('Quantity of Test 12')).toHaveValue('417');
   await expect(app.tab('Cart, 1 item')).toBeVisible();

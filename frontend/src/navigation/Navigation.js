@@ -24,6 +24,7 @@ import { SignInScreen } from '../screens/auth/SignInScreen';
 import { CartScreen } from '../screens/checkout/CartScreen';
 import { CheckoutScreen } from '../screens/checkout/CheckoutScreen';
 import { ConfirmationScreen } from '../screens/checkout/ConfirmationScreen';
+import { QuickOrderScreen } from '../screens/checkout/QuickOrderScreen';
 import { JobScreen } from '../screens/orders/JobScreen';
 import { OrderScreen } from '../screens/orders/OrderScreen';
 import { OrdersScreen } from '../screens/orders/OrdersScreen';
@@ -43,6 +44,7 @@ const Tab = createBottomTabNavigator();
 
 const ABOVE_TABS = {
   Product: ProductScreen,
+  QuickOrder: QuickOrderScreen,
   Checkout: CheckoutScreen,
   Confirmation: ConfirmationScreen,
   Orders: OrdersScreen,

@@ -61,6 +61,7 @@ export const CartLine = memo(function CartLine({ line, where, onChooseCentre }) 
   const remove = useRemoveLine();
   const [cappedAt, setCappedAt] = useState(null);
   const { variantId, productId, available } = line;
+  const priced = line.unitCents !== undefined;
   function ask(wanted) {
     const { qty, capped } = stepTo(wanted, line.qty, roomFor(available));
     setCappedAt(capped ? where : null);
@@ -75,7 +76,7 @@ export const CartLine = memo(function CartLine({ line, where, onChooseCentre }) 
           onPress={() => navigation.navigate('Product', { productId, variantId })}
           style={styles.summary}
         >
-          <LineSummary line={line} brief />
+          <LineSummary line={line} brief priceNote={priced && 'incl. GST'} />
         </Tap>
         <IconButton
           icon="trash-outline"
@@ -88,7 +89,7 @@ export const CartLine = memo(function CartLine({ line, where, onChooseCentre }) 
       </Row>
       <Row spread wrap>
         <Stepper label={`Quantity of ${line.title}`} qty={line.qty} onAsk={ask} disabled={!line.active} />
-        {line.unitCents !== undefined && (
+        {priced && (
           <Text kind="section" style={styles.total}>
             {formatMoney(line.qty * line.unitCents)}
             <Text kind="note" tone="muted">

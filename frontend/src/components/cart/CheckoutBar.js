@@ -58,6 +58,7 @@ export function CheckoutBar({ lines, complete, total, unanswered }) {
       )}
       <Row wrap>
         <Button
+          compact={Boolean(partOffer)}
           label={total && !partOffer ? `Checkout · ${total}` : 'Checkout'}
           disabled={!online || Boolean(reason) || !(complete || unanswered)}
           onPress={() => checkOut(null)}
@@ -65,6 +66,7 @@ export function CheckoutBar({ lines, complete, total, unanswered }) {
         />
         {partOffer && (
           <Button
+            compact
             label={partOffer}
             disabled={!online || !complete}
             onPress={() => checkOut(capsFor(lines))}

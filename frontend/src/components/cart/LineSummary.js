@@ -12,7 +12,7 @@ const BRIEF_NAME_LINES = 3;
  * A cart or order line: picture, name, options, SKU and unit price, with the quantity if `withQty`.
  * `brief` cuts a long name short; the options and SKU still tell one line from another.
  */
-export function LineSummary({ line, withQty, brief, children }) {
+export function LineSummary({ line, withQty, brief, priceNote, children }) {
   const price = line.unitCents === undefined ? 'Price not read yet' : `${formatPrice(line.unitCents)} each`;
   return (
     <Row gap="between" top accessible>
@@ -22,11 +22,12 @@ export function LineSummary({ line, withQty, brief, children }) {
           {line.name}
         </Text>
         <Text kind="note" tone="muted">
-          {[describeOptions(line.options), line.sku].filter(Boolean).join('\n')}
+          {[describeOptions(line.options), line.sku && `SKU ${line.sku}`].filter(Boolean).join('\n')}
         </Text>
         <Text kind="strong" tone="brand">
           {withQty && `${line.qty} × `}
           {price}
+          {priceNote && <Text kind="note" tone="muted">{` ${priceNote}`}</Text>}
         </Text>
         {children}
       </Column>

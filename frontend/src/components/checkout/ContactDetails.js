@@ -14,9 +14,11 @@ export function ContactDetails({ form }) {
     return (
       <FoldedRow icon="person-outline" action={edit}>
         <Column gap={null} grow accessible>
-          <Text kind="strong">{`${contact.name} · ${contact.phone}`}</Text>
+          <Text kind="strong" numberOfLines={1}>
+            {[contact.name, contact.company].filter(Boolean).join(', ')}
+          </Text>
           <Text kind="note" tone="muted" numberOfLines={1}>
-            {[contact.email, contact.company].filter(Boolean).join(' · ')}
+            {`${contact.phone} · ${contact.email}`}
           </Text>
         </Column>
       </FoldedRow>

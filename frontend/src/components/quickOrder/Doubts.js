@@ -11,7 +11,10 @@ const TITLES = {
   quantity: `Needs a whole quantity from 1 to ${groupThousands(LIMITS.qty)}`,
 };
 
-const quoted = ({ text }) => `“${shortened(text.trim(), 60)}”`;
+/** In characters, for a line as typed or a product's name. */
+const ROOM = 60;
+
+const quoted = ({ text }) => `“${shortened(text.trim(), ROOM)}”`;
 
 /** The lines that could not be placed, by cause, and a choice for each that reads two ways. */
 export const Doubts = memo(function Doubts({ doubts, variants, chosen, onChoose }) {
@@ -37,8 +40,8 @@ export const Doubts = memo(function Doubts({ doubts, variants, chosen, onChoose 
               <ChoiceCard
                 key={at}
                 icon="cube-outline"
-                title={`${groupThousands(qty)} × ${variantTitle(variants[variantId])}`}
-                note={`SKU ${variants[variantId].sku}`}
+                title={`${groupThousands(qty)} × SKU ${variants[variantId].sku}`}
+                note={shortened(variantTitle(variants[variantId]), ROOM)}
                 checked={chosen.get(line.text) === at}
                 onPress={() => onChoose(line.text, at)}
               />
