@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { OWNED_STORES, restoreSession, session } from './account/session';
+import { OWNED_STORES, restoreSession, resumeSession, session } from './account/session';
 import { keepCacheSaved, restoreCache } from './cache/offlineCache';
 import { rereadEverything } from './cache/queries';
 import { keepCartMirrored, mirrorCart } from './cart/cartMirror';
@@ -18,6 +18,7 @@ export async function loadDevice() {
 /** Starts what runs for as long as the app does. Returns the function that stops it. */
 export function startBackgroundWork() {
   const catchUp = () => {
+    resumeSession();
     mirrorCart({ pull: true });
     refreshPosition();
   };

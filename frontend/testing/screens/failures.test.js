@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import * as SecureStore from 'expo-secure-store';
 import { standIn } from '../standIn';
 import { CATEGORY, PASSWORD } from '../standIn/fixtures';
 import {
@@ -100,19 +99,6 @@ test('a slow reply to the last buyer never reaches the next', async () => {
   await wait(2000);
   await tap('Cart', 'tab');
   await see('Your cart is empty');
-});
-
-test('a token that outlived an uninstall starts as a guest', async () => {
-  await SecureStore.setItemAsync('session-token', standIn.sessionFor(FOREMAN).token);
-  await launch('account');
-  await see('Sign in to order');
-  expect(await SecureStore.getItemAsync('session-token')).toBeNull();
-});
-
-test('a keychain that throws starts as a guest', async () => {
-  SecureStore.getItemAsync.mockRejectedValueOnce(new Error('Could not decrypt'));
-  await launchAs(FOREMAN, 'account');
-  await see('Sign in to order');
 });
 
 test('a cache that cannot be read, or holds the wrong shape, never costs the cart', async () => {

@@ -1,9 +1,17 @@
 // Runs the whole app over the stand-in. Each test file mocks services/api with it, then calls `setUpPhone()`.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  isHiddenFromAccessibility,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import * as SecureStore from 'expo-secure-store';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, RefreshControl } from 'react-native';
 import App from '../../App';
 import { standIn } from '../standIn';
 import { PRODUCT, VARIANT } from '../standIn/fixtures';
@@ -55,6 +63,20 @@ export async function comeBackToApp() {
   const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
   for (const state of ['background', 'active'])
     await act(async () => listeners.forEach(([, listener]) => listener(state)));
+  await wait(100);
+}
+
+/** The one view of a type on the screen or sheet in front. */
+export function viewOfType(type) {
+  const inReach = screen
+    .UNSAFE_getAllByType(type)
+    .filter((view) => !isHiddenFromAccessibility(view) && !view.props.horizontal);
+  expect(inReach.length).toBe(1);
+  return inReach[0];
+}
+
+export async function pullToRefresh() {
+  await act(async () => void viewOfType(RefreshControl).props.onRefresh());
   await wait(100);
 }
 

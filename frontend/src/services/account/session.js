@@ -13,20 +13,27 @@ import { eraseToken, readToken, writeToken } from '../device/tokenVault';
 import { authorise, server } from '../network/server';
 import { farewell } from './farewell';
 
-export const session = deviceStore('session');
+/**
+ * On disk, `signedIn` says that the keychain's token is the owner's. `tokenKept` holds that in memory, where it
+ * differs from `signedIn` only while the keychain is failing.
+ */
+export const session = deviceStore('session', ({ tokenKept, ...state }) => ({
+  ...state,
+  signedIn: tokenKept ?? state.signedIn,
+}));
 
 /** True from a 401 until the next sign-in. */
 export const lapse = createStore(() => ({ lapsed: false }));
 
 export const OWNED_STORES = [cartStore, drafts, attempts, searches];
 
-function becomeGuest() {
+function becomeGuest({ tokenKept = false } = {}) {
   authorise(null);
-  session.setState({ signedIn: false });
+  session.setState({ signedIn: false, tokenKept });
   cartStore.setState(({ guestQty }) => ({ guestQty: guestQty ?? {} }));
   forgetPersonalCache();
   // A token that cannot be erased is never used again, because `signedIn` is false.
-  eraseToken().catch(() => {});
+  if (!tokenKept) eraseToken().catch(() => {});
 }
 
 function onUnauthorised(error) {
@@ -35,12 +42,33 @@ function onUnauthorised(error) {
   lapse.setState({ lapsed: true });
 }
 
-/** The keychain can outlive an iOS uninstall and can throw after an Android restore. Both start as a guest. */
+function becomeMember(token, state) {
+  authorise(token, onUnauthorised);
+  cartStore.setState({ guestQty: null });
+  session.setState({ ...state, signedIn: true });
+}
+
+/**
+ * A token that outlived an iOS uninstall is erased. One that cannot be read just now, as on a locked phone,
+ * is left for `resumeSession`.
+ */
 export async function restoreSession() {
   lapse.setState({ lapsed: false });
-  const token = await readToken().catch(() => null);
-  if (token && session.getState().signedIn) authorise(token, onUnauthorised);
-  else becomeGuest();
+  if (!session.getState().signedIn) return becomeGuest();
+  await readToken()
+    .catch(readToken)
+    .then(
+      (token) => (token ? authorise(token, onUnauthorised) : becomeGuest()),
+      () => becomeGuest({ tokenKept: true }),
+    );
+}
+
+const awaitsKeychain = ({ tokenKept, signedIn } = session.getState()) => tokenKept && !signedIn;
+
+/** Signs the buyer back in, if only an unreadable keychain made them a guest. */
+export async function resumeSession() {
+  const token = awaitsKeychain() && (await readToken().catch(() => null));
+  if (token && awaitsKeychain()) becomeMember(token);
 }
 
 /** Drops all that the last buyer left, but not what the next has put in the cart. Tells whether there was any. */
@@ -48,6 +76,7 @@ function changeOwner() {
   const own = guestsOwnCart();
   const mixed = own.cart.lines.length > 0 && lineChanges(currentCart(), own.cart).length > 0;
   OWNED_STORES.forEach((store) => store.reset());
+  forgetPersonalCache();
   cartStore.setState(own);
   if (mixed) noteOnCart('Items left by the last person to sign in here were taken out. Yours are kept.');
   return own.cart.lines.length > 0;
@@ -58,12 +87,13 @@ export async function startSession({ token, user }) {
   const { ownerId } = session.getState();
   const cartKept = !ownerId || ownerId === user.id || changeOwner();
   // Without the keychain the session still works, until the app closes.
-  await writeToken(token).catch(() => {});
-  authorise(token, onUnauthorised);
+  const tokenKept = await writeToken(token).then(
+    () => true,
+    () => false,
+  );
   showMe(user);
   lapse.setState({ lapsed: false });
-  cartStore.setState({ guestQty: null });
-  session.setState({ ownerId: user.id, signedIn: true });
+  becomeMember(token, { ownerId: user.id, tokenKept });
   return { cartKept };
 }
 
