@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { standIn } from '../standIn';
 import { comeBackToApp, gloveLink, launch, REFUSED, see, setUpPhone, tap, wait } from './phone';
 
@@ -8,6 +8,7 @@ jest.mock('../../src/services/api', () => require('../standIn'));
 setUpPhone();
 
 const GRANTED = { granted: true, canAskAgain: true };
+const BLOCKED = { granted: false, canAskAgain: false };
 const at = (latitude, longitude) => ({ coords: { latitude, longitude, accuracy: 20 } });
 const WELLINGTON = at(-41.28664, 174.77557);
 const DUNEDIN = at(-45.87416, 170.50361);
@@ -53,17 +54,39 @@ test('after a refusal nothing prompts again unasked', async () => {
 });
 
 test('when the system will no longer ask, Settings is offered, and allowing there takes effect', async () => {
-  allow({ granted: false, canAskAgain: false });
+  allow(BLOCKED);
+  Location.requestForegroundPermissionsAsync.mockResolvedValue(BLOCKED);
   await launch('centres');
   await tap('Sort by distance');
   await tap('Open Settings');
   expect(Linking.openSettings).toHaveBeenCalled();
-  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
   allow();
   Location.getCurrentPositionAsync.mockResolvedValue(DUNEDIN);
   await comeBackToApp();
   expect(firstCentre()).toBe('Dunedin');
   expect(screen.queryByText('Open Settings')).toBeNull();
+});
+
+test('Android, which reports a dismissed prompt as blocked, asks again on a tap and only then', async () => {
+  allow(BLOCKED);
+  Location.requestForegroundPermissionsAsync.mockResolvedValue(GRANTED);
+  Location.getCurrentPositionAsync.mockResolvedValue(WELLINGTON);
+  await launch('centres');
+  await comeBackToApp();
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  await tap('Sort by distance');
+  expect(firstCentre()).toBe(Platform.select({ android: 'Wellington', ios: 'Albany' }));
+});
+
+test('a prompt that is never answered, as when the phone is locked over it, can be asked again', async () => {
+  Location.requestForegroundPermissionsAsync.mockReturnValue(new Promise(() => {}));
+  await launch('centres');
+  await tap('Sort by distance');
+  await wait(61_000);
+  Location.requestForegroundPermissionsAsync.mockResolvedValue(GRANTED);
+  Location.getCurrentPositionAsync.mockResolvedValue(DUNEDIN);
+  await tap('Sort by distance');
+  expect(firstCentre()).toBe('Dunedin');
 });
 
 test('location services off is explained', async () => {

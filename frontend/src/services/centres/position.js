@@ -1,5 +1,6 @@
 // The buyer's position, for sorting centres. It lives in memory only and is never sent anywhere.
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 import { createStore } from 'zustand';
 
 const FIX_LIMIT_MS = 8000;
@@ -24,7 +25,9 @@ function within(ms, promise) {
 async function findPermission(ask) {
   if (!(await within(FIX_LIMIT_MS, Location.hasServicesEnabledAsync()))) return { problem: 'servicesOff' };
   let permission = await within(FIX_LIMIT_MS, Location.getForegroundPermissionsAsync());
-  if (ask && !permission.granted && permission.canAskAgain) {
+  // Android reports a prompt that was only dismissed as blocked. Asking when it truly is shows nothing.
+  const mayAsk = permission.canAskAgain || Platform.OS === 'android';
+  if (ask && !permission.granted && mayAsk) {
     permission = await within(PROMPT_LIMIT_MS, Location.requestForegroundPermissionsAsync());
   }
   if (!permission.granted) return { problem: permission.canAskAgain ? 'denied' : 'blocked' };
