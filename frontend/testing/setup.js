@@ -30,7 +30,9 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: jest.fn(),
 }));
 
-// React Native's mock of a view lacks this method of the real one.
-require('react-native').View.prototype.getBoundingClientRect = () => ({ x: 0, y: 0, width: 0, height: 0 });
+// React Native's mocks lack these methods of the real views.
+const { TextInput, View } = require('react-native');
+View.prototype.getBoundingClientRect = () => ({ x: 0, y: 0, width: 0, height: 0 });
+TextInput.prototype.setSelection = jest.fn();
 
 process.env.EXPO_PUBLIC_SERVER_URL ??= 'http://127.0.0.1';

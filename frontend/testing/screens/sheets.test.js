@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, Platform, StyleSheet } from 'react-native';
 import { standIn } from '../standIn';
 import { CENTRE, VARIANT } from '../standIn/fixtures';
 import { button, fill, gloveLink, launch, see, setUpPhone, tap, wait } from './phone';
@@ -37,6 +37,20 @@ test('the centre list is drawn before its tap, out of reach, and the tap alone s
   const drawn = unseenRows();
   fireEvent.press(button('Check trade centre stock'));
   expect(drawn.includes(button(ALBANY))).toBe(true);
+});
+
+test('a list drawn ahead is hidden in the way that keeps an attached keyboard out', async () => {
+  const unseen = Platform.select({
+    android: ({ display }) => display === 'none',
+    ios: ({ opacity }) => opacity === 0,
+  });
+  const isHidden = (view) =>
+    Boolean(view) && (unseen(StyleSheet.flatten(view.props.style) ?? {}) || isHidden(view.parent));
+  await launch(gloveLink('L'));
+  await rest();
+  expect(new Set(unseenRows().map(isHidden))).toEqual(new Set([true]));
+  await tap('Check trade centre stock');
+  expect(isHidden(button(ALBANY))).toBe(false);
 });
 
 test('a list drawn ahead follows the size and quantity chosen since', async () => {

@@ -2,7 +2,7 @@ import { useId, useLayoutEffect, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
-import { useRevealOnFocus } from '../layout/Scroller';
+import { useRevealOnFocus } from '../layout/RevealingScrollView';
 import { IconButton } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Input } from '../ui/Input';
@@ -11,6 +11,10 @@ import { Text } from '../ui/Text';
 
 const exact = { autoCapitalize: 'none', autoCorrect: false };
 const words = (autoComplete) => ({ autoComplete, autoCapitalize: 'words', autoCorrect: false });
+const wordsByPlatform = ({ web, android, ios }) => ({
+  ...words(Platform.select({ web, android })),
+  textContentType: ios,
+});
 
 /** The keyboard and autofill hint for each kind of field. */
 const KINDS = {
@@ -18,14 +22,16 @@ const KINDS = {
   paragraph: { autoComplete: 'off', multiline: true },
   words: words('off'),
   name: words('name'),
-  company: words('organization'),
-  line1: words('address-line1'),
-  line2: words('address-line2'),
-  suburb: { ...words('off'), textContentType: 'sublocality' },
-  city: {
-    ...words(Platform.OS === 'web' ? 'address-level2' : 'postal-address-locality'),
-    textContentType: 'addressCity',
-  },
+  company: wordsByPlatform({ web: 'organization', android: 'off', ios: 'organizationName' }),
+  // React Native would give Android the web's two address lines as a region and a town.
+  line1: wordsByPlatform({ web: 'address-line1', android: 'street-address', ios: 'streetAddressLine1' }),
+  line2: wordsByPlatform({
+    web: 'address-line2',
+    android: 'postal-address-extended',
+    ios: 'streetAddressLine2',
+  }),
+  suburb: wordsByPlatform({ web: 'off', android: 'postal-address-dependent-locality', ios: 'sublocality' }),
+  city: wordsByPlatform({ web: 'address-level2', android: 'postal-address-locality', ios: 'addressCity' }),
   postcode: { autoComplete: 'postal-code', inputMode: 'numeric' },
   phone: { autoComplete: 'tel', inputMode: 'tel' },
   // A browser's email box rewrites māori.nz as xn--mori-qsa.nz.

@@ -4,6 +4,7 @@ import { formatAge } from '#rules/nzTime';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { useColours } from '../../context/theme';
 import { useOldestRead } from '../../hooks/reads/useReadAt';
+import { useSpokenStatus } from '../../hooks/ui/useAnnouncement';
 import { useNow } from '../../hooks/ui/useNow';
 import { connection } from '../../services/network/connection';
 import { Icon } from '../ui/Icon';
@@ -19,8 +20,9 @@ function Banner({ trouble }) {
   const backgroundColor = useColours().tones.caution.fill;
   const readAt = useOldestRead();
   const now = useNow();
+  useSpokenStatus(trouble);
   return (
-    <Row role="status" aria-live="polite" accessible style={[styles.banner, { backgroundColor }]}>
+    <Row role="status" accessible style={[styles.banner, { backgroundColor }]}>
       <Icon name="cloud-offline-outline" tone="caution" size={18} />
       <Text kind="label" tone="caution" frame grow>
         {trouble}

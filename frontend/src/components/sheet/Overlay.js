@@ -2,6 +2,7 @@
 import { omit } from 'es-toolkit/object/omit';
 import { createContext, startTransition, useContext, useId, useLayoutEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { InFront } from '../../context/inView';
 
 const SetLayers = createContext(null);
 
@@ -11,7 +12,7 @@ export function SheetProvider({ children }) {
   return (
     <SetLayers value={setLayers}>
       <View aria-hidden={covered} inert={covered} collapsable={false} style={styles.screens}>
-        {children}
+        <InFront value={!covered}>{children}</InFront>
       </View>
       {Object.entries(layers).map(([id, { shown, content }]) => (
         <View
@@ -21,7 +22,7 @@ export function SheetProvider({ children }) {
           collapsable={false}
           style={[StyleSheet.absoluteFill, styles.layer, !shown && styles.unseen]}
         >
-          {content}
+          <InFront value={shown}>{content}</InFront>
         </View>
       ))}
     </SetLayers>
@@ -30,7 +31,7 @@ export function SheetProvider({ children }) {
 
 /**
  * Draws `children` over the whole window, where they have the app's contexts but not their screen's.
- * Until `shown` they are laid out unseen and out of reach, and their updates give way to everything else.
+ * Until `shown` they are drawn unseen and out of reach, and their updates give way to everything else.
  * `covering` takes the screens out of reach. That restyles all of them, so it should follow the first frames.
  */
 export function Overlay({ shown, covering, children }) {
@@ -50,6 +51,8 @@ const styles = StyleSheet.create({
   layer: { overflow: 'hidden' },
   unseen: Platform.select({
     web: { visibility: 'hidden' },
-    default: { opacity: 0, pointerEvents: 'none' },
+    // Android gives an attached keyboard's focus to a view that is merely transparent.
+    android: { display: 'none' },
+    ios: { opacity: 0, pointerEvents: 'none' },
   }),
 });

@@ -5,7 +5,6 @@ import {
   PanResponder,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -15,6 +14,7 @@ import { InView } from '../../context/inView';
 import { TapSurface, useSingleTap } from '../../context/taps';
 import { themedStyles, useReducedMotion } from '../../context/theme';
 import { useSettled } from '../../hooks/ui/useSettled';
+import { RevealingScrollView } from '../layout/RevealingScrollView';
 import { IconButton } from '../ui/Button';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -76,7 +76,11 @@ function Panel({ open, settled, title, onClose, tall, footer, children }) {
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
         </View>
-        {tall ? children : <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>}
+        {tall ? (
+          children
+        ) : (
+          <RevealingScrollView contentContainerStyle={styles.content}>{children}</RevealingScrollView>
+        )}
         {footer && <View style={styles.content}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>

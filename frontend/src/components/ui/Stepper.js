@@ -1,9 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { LIMITS } from '#rules/limits';
 import { typeStyle } from '../../constants/fonts';
 import { RADIUS } from '../../constants/theme';
 import { themedStyles } from '../../context/theme';
-import { useRevealOnFocus } from '../layout/Scroller';
+import { useRevealOnFocus } from '../layout/RevealingScrollView';
 import { IconButton } from './Button';
 import { Input } from './Input';
 import { Row } from './Stack';
@@ -18,6 +19,7 @@ const SETTLE_MS = 700;
 export function Stepper({ qty, onAsk, label = 'Quantity', least = 1, disabled, takesZero, onDiffer }) {
   const styles = useStyles();
   const reveal = useRevealOnFocus();
+  const input = useRef(null);
   // Digits stay as typed for a moment, or a cap of 3 would turn "120" into "30" half way through.
   const [typed, setTyped] = useState(null);
   useEffect(() => {
@@ -26,6 +28,9 @@ export function Stepper({ qty, onAsk, label = 'Quantity', least = 1, disabled, t
   }, [typed]);
   const differs = Number(typed) > 0 && Number(typed) !== qty;
   useEffect(() => void onDiffer?.(differs), [differs, onDiffer]);
+  const digits = typed ?? String(qty);
+  // iOS obeys `selectTextOnFocus` only when code gives the focus, not a finger.
+  const selectAll = () => Platform.OS === 'ios' && input.current.setSelection(0, digits.length);
 
   function type(text) {
     // A pasted "2.5" or "-3" is not a quantity, and must not become 25 or 3.
@@ -56,10 +61,12 @@ export function Stepper({ qty, onAsk, label = 'Quantity', least = 1, disabled, t
     <Row gap="xs" {...reveal}>
       {step('remove', 'Decrease', qty - 1)}
       <Input
+        ref={input}
         aria-label={label}
-        value={typed ?? String(qty)}
+        value={digits}
         placeholder={String(qty)}
         onChangeText={type}
+        onFocus={selectAll}
         onBlur={() => setTyped(null)}
         readOnly={disabled}
         inputMode="numeric"

@@ -1,16 +1,33 @@
+import { Children } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { typeStyle } from '../../constants/fonts';
 import { TYPE } from '../../constants/theme';
 import { themedStyles } from '../../context/theme';
+import { useAnnouncement, useSpokenStatus } from '../../hooks/ui/useAnnouncement';
 
 /** How far text that is part of the frame (tabs, badges on icons) may grow. */
 const FRAME_SCALE = 1.2;
 
+const wordsIn = (children) =>
+  Children.toArray(children)
+    .map((child) => (child.props ? wordsIn(child.props.children) : child))
+    .join('');
+
+/** On a phone React Native's Text ignores `aria-live`, so its words are announced here. */
+function LiveText(props) {
+  const words = wordsIn(props.children);
+  const urgent = props.role === 'alert';
+  useAnnouncement(urgent && words);
+  useSpokenStatus(!urgent && words);
+  return <NativeText {...props} />;
+}
+
 /** `kind` is a key of TYPE; `tone` is 'text', 'muted', 'onBrand', 'onHighlight' or a status tone. */
 export function Text({ kind = 'body', tone = 'text', centred, grow, frame, heading, style, ...props }) {
   const tones = useTones();
+  const Words = props['aria-live'] ? LiveText : NativeText;
   return (
-    <NativeText
+    <Words
       {...props}
       role={heading ? 'heading' : props.role}
       aria-level={heading}
