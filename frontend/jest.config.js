@@ -6,7 +6,7 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
   testPathIgnorePatterns: ['/node_modules/', '/dist/'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(.*react-native|@?expo|@react-navigation|standard-navigation))',
+    '/node_modules/(?!(.*react-native|@?expo|@react-navigation|standard-navigation|stemmer))',
   ],
 });
 

@@ -28,6 +28,7 @@ export const getCategories = publicRead(() => http.get('/categories'));
 export const getProducts = publicRead((params) => http.get('/products', { params }));
 export const getProduct = publicRead((id) => http.get(`/products/${segment(id)}`));
 export const getVariants = publicRead((ids) => http.get('/variants', { params: { ids: ids.join(',') } }));
+export const findVariants = publicRead((skus) => http.post('/variants/find', { skus }));
 export const getCentres = publicRead(({ variantIds, productId } = {}) =>
   http.get('/centres', { params: { variantIds: variantIds?.join(','), productId } }),
 );
@@ -52,3 +53,4 @@ export const returnToCart = buyerWrite((id) => http.post(`/orders/${segment(id)}
 export const requestCancellation = buyerWrite((id) => http.post(`/orders/${segment(id)}/cancel-request`, {}));
 
 export const sendEnquiry = buyerWrite((enquiry, key) => http.post('/enquiries', enquiry, once(key)));
+export const getEnquiries = buyerRead((params) => http.get('/enquiries', { params }));

@@ -173,6 +173,8 @@ export const FIXTURES = {
     name: 'Test Supplies',
     phone: '0800 000 000',
     gstNumber: '000-000-000',
+    privacyUrl: null,
+    termsUrl: null,
     cardPayments: true,
     demo: false,
   },

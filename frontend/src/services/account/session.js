@@ -6,11 +6,13 @@ import { showMe } from '../cache/queries';
 import { cartStore, currentCart, guestsOwnCart } from '../cart/cart';
 import { noteOnCart } from '../cart/cartNews';
 import { searches } from '../catalogue/recentSearches';
+import { viewed } from '../catalogue/viewed';
 import { attempts } from '../device/attempts';
 import { deviceStore } from '../device/deviceStorage';
 import { drafts } from '../device/drafts';
 import { eraseToken, readToken, writeToken } from '../device/tokenVault';
 import { authorise, server } from '../network/server';
+import { followed } from '../orders/followedOrders';
 import { farewell } from './farewell';
 
 /**
@@ -25,7 +27,7 @@ export const session = deviceStore('session', ({ tokenKept, ...state }) => ({
 /** True from a 401 until the next sign-in. */
 export const lapse = createStore(() => ({ lapsed: false }));
 
-export const OWNED_STORES = [cartStore, drafts, attempts, searches];
+export const OWNED_STORES = [cartStore, drafts, attempts, searches, viewed, followed];
 
 function becomeGuest({ tokenKept = false } = {}) {
   authorise(null);
