@@ -5,6 +5,7 @@ import { ensureChromium } from './support/chromium.js';
 import { ensureWebBuild } from './support/expo.js';
 import { ensurePackages } from './support/install.js';
 import { checkTarball } from './support/installedPackage.js';
+import { checkNativeProjects } from './support/nativeProjects.js';
 import { ensurePostgres, startPostgres } from './support/postgres.js';
 import { checkReleaseBundles } from './support/releaseBundles.js';
 import { filesUnder, FRONTEND, main, node, npm, ROOT, tool } from './support/run.js';
@@ -65,6 +66,8 @@ const STAGES = {
     }),
 
   bundles: checkReleaseBundles,
+
+  native: checkNativeProjects,
 
   async browser() {
     await ensureChromium();

@@ -11,15 +11,19 @@ const STAMP = join(WEB_BUILD, '.built-from');
 const NOT_SOURCE = /^(\..*|node_modules|dist|android|ios|testing|.*\.test\.js)$/;
 const COMPRESSIBLE = /\.(js|css|html|json|ttf)$/;
 
-export const expoExport = (args) =>
-  tool(['expo', 'export', ...args], {
+/** Runs Expo's command line with no network, and without the developer's own frontend/.env. */
+export const expo = (args, { env, ...options } = {}) =>
+  tool(['expo', ...args], {
     cwd: FRONTEND,
     stdio: TO_STDERR,
+    ...options,
     env: {
       EXPO_OFFLINE: '1',
+      EXPO_NO_DOTENV: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       NODE_ENV: 'production',
+      ...env,
     },
   });
 
@@ -52,7 +56,7 @@ export async function ensureWebBuild() {
   const sources = await hashOfSources();
   if (existsSync(STAMP) && (await readFile(STAMP, 'utf8')) === sources) return;
   console.error('Building the web app.');
-  await expoExport(['--platform', 'web', '--output-dir', WEB_BUILD]);
+  await expo(['export', '--platform', 'web', '--output-dir', WEB_BUILD]);
   await Promise.all((await filesUnder(WEB_BUILD)).filter((file) => COMPRESSIBLE.test(file)).map(precompress));
   await writeFile(STAMP, sources);
 }

@@ -109,7 +109,7 @@ test('a cache that cannot be read, or holds the wrong shape, never costs the car
   await find('tab', 'Cart, 1 item');
 
   screen.unmount();
-  await AsyncStorage.setItem('cache/v1/["categories"]', JSON.stringify({ data: 7, updatedAt: Date.now() }));
+  await AsyncStorage.setItem('cache/v2/["categories"]', JSON.stringify({ data: 7, updatedAt: Date.now() }));
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
   await launch();
   await tap('Start again');

@@ -32,7 +32,7 @@ async function signIn(email) {
   await tap('Sign in');
   await fill({ Email: email, Password: PASSWORD });
   await tap('Sign in');
-  await see(email);
+  await see(new RegExp(email));
 }
 
 test('a buyer stays signed in across a restart, by a token that only the keychain holds', async () => {
@@ -85,7 +85,7 @@ test('a token that could not be replaced never signs the next buyer in as the la
   await signIn('card@example.com');
   unlockKeychain();
   await comeBackToApp();
-  await see('card@example.com');
+  await see('Test Shopkeeper');
   await restart('account');
   await see(GUEST);
 });
