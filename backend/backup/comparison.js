@@ -1,4 +1,6 @@
 // What a restore undoes. Each function takes the replaced store's connection, with the backup attached.
+import { mapValues } from 'es-toolkit';
+
 // A creation time is part of a row's identity, since two stores can use one id for different things.
 const SAME_ROW = 'earlier.id = latest.id and earlier.createdAt = latest.createdAt';
 
@@ -6,6 +8,7 @@ const IDENTITIES = {
   orders: SAME_ROW,
   users: SAME_ROW,
   enquiries: SAME_ROW,
+  enquiryReplies: SAME_ROW,
   products: 'earlier.code = latest.code',
   staff: 'earlier.email = latest.email',
 };
@@ -19,9 +22,6 @@ const fromBackup = (table) =>
   `from backup.${table} earlier left join main.${table} latest on ${IDENTITIES[table]}
     where earlier.id <= (select seq from main.sqlite_sequence where name = '${table}')`;
 
-const mapValues = (object, change) =>
-  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value, key)]));
-
 /** How many rows of each table the backup lacks. */
 export const countDropped = (database) =>
   mapValues(IDENTITIES, (_identity, table) =>
@@ -34,6 +34,7 @@ export const countDropped = (database) =>
 const REVIVALS = {
   removedStaff: ['staff', 'latest.id is null'],
   staffPasswords: ['staff', 'latest.passwordHash != earlier.passwordHash'],
+  staffRoles: ['staff', 'latest.locationId is not null and latest.locationId is not earlier.locationId'],
   buyerSignIns: [
     'users',
     'latest.passwordHash != earlier.passwordHash or latest.emailKey != earlier.emailKey',
@@ -57,13 +58,22 @@ export const listRevived = (database) =>
       .all(),
   );
 
+const differs = (column) => `earlier.id is not null and latest.${column} is not earlier.${column}`;
+
+const hasMore = (table) =>
+  `earlier.id is not null and (select count(*) from main.${table} where orderId = latest.id)
+    > (select count(*) from backup.${table} where orderId = latest.id)`;
+
 const ORDER_CHANGES = {
   placed: 'earlier.id is null',
-  moved: 'latest.status != earlier.status',
+  // An order that was unpacked and made ready again has the same status.
+  moved: `latest.status != earlier.status or ${hasMore('orderEvents')}`,
+  'supplied short': hasMore('shortSupplies'),
   paid: `latest.paymentStatus = 'paid' and earlier.paymentStatus != 'paid'`,
-  refunded: 'earlier.id is not null and latest.refundedAt is not earlier.refundedAt',
-  settled: 'earlier.id is not null and latest.settledAt is not earlier.settledAt',
-  'asked to cancel': 'earlier.id is not null and latest.cancelRequestedAt is not earlier.cancelRequestedAt',
+  refunded: differs('refundedCents'),
+  settled: differs('settledAt'),
+  'asked to cancel': differs('cancelRequestedAt'),
+  'cancellation declined': differs('cancelDeclinedAt'),
 };
 
 /** The orders that the backup lacks or has in an earlier state, each with what has happened `since`. */
@@ -75,9 +85,13 @@ export function* changedOrders(database) {
     `select latest.*, concat_ws(', ', ${since.join(', ')}) as since ${fromReplaced('orders')}
       where since != '' order by latest.id`,
   );
-  const linesOf = database.prepare('select * from main.orderLines where orderId = ? order by position');
-  const chargesOf = database.prepare('select * from main.charges where orderId = ? order by startedAt');
-  for (const order of orders.iterate()) {
-    yield { ...order, lines: linesOf.all(order.id), charges: chargesOf.all(order.id) };
-  }
+  const partsIn = (table, sequence) =>
+    database.prepare(`select * from main.${table} where orderId = ? order by ${sequence}`);
+  const parts = {
+    lines: partsIn('orderLines', 'position'),
+    events: partsIn('orderEvents', 'position'),
+    shortSupplies: partsIn('shortSupplies', 'id'),
+    charges: partsIn('charges', 'startedAt'),
+  };
+  for (const order of orders.iterate()) yield { ...order, ...mapValues(parts, (part) => part.all(order.id)) };
 }

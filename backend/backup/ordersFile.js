@@ -1,16 +1,17 @@
 import { appendFileSync } from 'node:fs';
+import { compact, omit } from 'es-toolkit';
 import { csvText } from '../files/exporter.js';
+import { LINE_COLUMNS } from '../files/kinds/orderLines.js';
 import { COLUMNS as ORDER_COLUMNS } from '../files/kinds/orders.js';
 
 const COLUMNS = {
   since_backup: (order) => order.since,
-  ...ORDER_COLUMNS,
+  // Every charge and note follows, not only the one that an export gives.
+  ...omit(ORDER_COLUMNS, ['card_reference', 'cancel_note']),
   card_charges: (order) => order.charges.map(({ reference, state }) => `${state}: ${reference}`).join(', '),
-  sku: (_order, line) => line.sku,
-  name: (_order, line) => line.name,
-  options: (_order, line) => Object.values(JSON.parse(line.options)).join(', '),
-  qty: (_order, line) => line.qty,
-  unit_price: (_order, line) => ({ cents: line.unitCents }),
+  notes: ({ events, shortSupplies, cancelDeclinedNote }) =>
+    compact([cancelDeclinedNote, ...[...events, ...shortSupplies].map(({ note }) => note)]).join(' | '),
+  ...LINE_COLUMNS,
 };
 
 /** Writes orders to a new CSV file, a row for each line, and gives how many orders there were. */

@@ -7,7 +7,16 @@ import { issueResetCode } from '../accounts/resetCodes.js';
 import { rejectTradingAccount } from '../accounts/trading.js';
 import { sqliteFile } from '../core/database/index.js';
 import { blockBuyer } from '../customers/blocking.js';
-import { addStaff, removeStaff, resetStaff, staffOfSession, startSession } from '../office/staff.js';
+import {
+  addStaff,
+  moveStaff,
+  removeStaff,
+  resetStaff,
+  staffOfSession,
+  startSession,
+} from '../office/staff.js';
+import { moveOrder } from '../orders/status.js';
+import { supplyFewer } from '../orders/supply.js';
 import { addBuyer, orderRequest, PASSWORD, submitCard } from '../testing/buyers.js';
 import { succeeds } from '../testing/commands.js';
 import { releasedBackup, releasedEnvironment } from '../testing/released.js';
@@ -134,6 +143,45 @@ test('the orders placed, moved, paid or refunded since the backup are written to
   }
 });
 
+test('so are a short supply with its refund, an unpacking and a tracking number', async (t) => {
+  const shop = await restorableShop(t);
+  const short = await shop.place(5, { ...BY_CARD, centre: shop.centre });
+  await submitCard(shop.url, short.paymentSession);
+  const [repacked, sent] = [await shop.place(1, { centre: shop.centre }), await shop.place()];
+  for (const { order } of [short, repacked, sent]) await shop.move(order, 'processing');
+  await shop.move(repacked.order, 'ready_for_pickup');
+  await shop.backUp();
+
+  const by = 'staff@example.com';
+  await supplyFewer(
+    shop.store,
+    Number(short.order.id),
+    { variantId: shop.item.id, qty: 3, note: 'Two torn' },
+    by,
+  );
+  await moveOrder(shop.store, Number(repacked.order.id), 'processing', by, { note: 'Not collected' });
+  await shop.move(repacked.order, 'ready_for_pickup');
+  await moveOrder(shop.store, Number(sent.order.id), 'dispatched', by, { trackingNumber: 'AB123' });
+
+  const { output } = await shop.restore();
+  const rows = parse(await readFile(output.match(/listed in (.+)/)[1]), { columns: true, bom: true });
+  assert.deepEqual(
+    rows.map((row) => [
+      row.since_backup,
+      row.ordered_qty,
+      row.qty,
+      row.refunded,
+      row.notes,
+      row.tracking_number,
+    ]),
+    [
+      ['supplied short, refunded', '5', '3', '23.00', 'Two torn', ''],
+      ['moved', '1', '1', '0.00', 'Not collected', ''],
+      ['moved', '1', '1', '0.00', '', 'AB123'],
+    ],
+  );
+});
+
 test('the sign-ins, verifications and deleted accounts that come back are named', async (t) => {
   const shop = await restorableShop(t);
   const { store } = shop;
@@ -144,6 +192,7 @@ test('the sign-ins, verifications and deleted accounts that come back are named'
 
   await removeStaff(store, 'left@example.com');
   await resetStaff(store, 'reset@example.com');
+  await moveStaff(store, 'stays@example.com', shop.centre);
   await deleted.delete('/me', { password: PASSWORD });
   await changed.put('/me/password', { currentPassword: PASSWORD, newPassword: 'a new password' });
   await rejectTradingAccount(store, rejected.id, 'TA-7');
@@ -155,6 +204,8 @@ test('the sign-ins, verifications and deleted accounts that come back are named'
     '  left@example.com',
     'Staff whose earlier password works again (use "staff reset"):',
     '  reset@example.com',
+    'Staff who have their earlier role again (use the Staff page):',
+    '  stays@example.com',
     'Buyers whose earlier email or password works again:',
     `  ${changed.email}`,
     'Verifications that had ended, and are back:',

@@ -4,6 +4,7 @@ const DROPPED = {
   orders: ['order'],
   users: ['buyer'],
   enquiries: ['enquiry', 'enquiries'],
+  enquiryReplies: ['reply to an enquiry', 'replies to enquiries'],
   products: ['product'],
   staff: ['staff sign-in'],
 };
@@ -11,6 +12,7 @@ const DROPPED = {
 const REVIVED = {
   removedStaff: 'Staff sign-ins that were removed, and are back (use "staff remove"):',
   staffPasswords: 'Staff whose earlier password works again (use "staff reset"):',
+  staffRoles: 'Staff who have their earlier role again (use the Staff page):',
   buyerSignIns: 'Buyers whose earlier email or password works again:',
   verifications: 'Verifications that had ended, and are back:',
   blockedBuyers: 'Buyers who were blocked, and can order again:',

@@ -1,7 +1,8 @@
 import { pipeline } from 'node:stream/promises';
 import { Argument } from 'commander';
+import { mapValues } from 'es-toolkit';
 import { storePlace } from '../core/settings.js';
-import { EXPORT_KINDS, IMPORT_KINDS } from '../files/limits.js';
+import { DATED_KINDS, EXPORT_KINDS, IMPORT_KINDS } from '../files/limits.js';
 import { withStore } from './withStore.js';
 
 // A new store begins with one of these.
@@ -42,9 +43,15 @@ async function runImport(store, kind, file, { dryRun, countedAt }) {
   );
 }
 
-async function runExport(store, kind) {
-  const { exportCsv } = await import('../files/exporter.js');
-  await pipeline(exportCsv(store, kind), process.stdout, { end: false }).catch((error) => {
+async function runExport(store, kind, options) {
+  const { datesFault, exportCsv } = await import('../files/exporter.js');
+  const { day } = await import('../values/index.js');
+  if (Object.keys(options).length > 0 && !DATED_KINDS.includes(kind))
+    throw new Error(`--from and --to are only for ${DATED_KINDS.join(' and ')}.`);
+  const dates = mapValues(options, day);
+  if (datesFault(dates)) throw new Error(datesFault(dates));
+
+  await pipeline(exportCsv(store, kind, dates), process.stdout, { end: false }).catch((error) => {
     // The reader, such as `head`, has all that it wants.
     if (error.code !== 'EPIPE') throw error;
   });
@@ -69,5 +76,7 @@ export function addCommands(program) {
     .command('export')
     .description('write records as CSV to standard output')
     .addArgument(new Argument('<kind>').choices(EXPORT_KINDS))
-    .action((kind) => withStore((store) => runExport(store, kind)));
+    .option('--from <date>', 'only orders placed on or after this NZ date: 1/2/2027 or 2027-02-01')
+    .option('--to <date>', 'only orders placed on or before this NZ date')
+    .action((kind, options) => withStore((store) => runExport(store, kind, options)));
 }

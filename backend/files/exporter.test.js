@@ -127,6 +127,12 @@ test('orders are exported with contact, address, reference and totals, and test 
     fulfilled_at: '',
     settled_at: '',
     refunded_at: '',
+    card_reference: '',
+    refunded: '0.00',
+    collected_by: '',
+    carrier: '',
+    tracking_number: '',
+    cancel_note: '',
   });
   assert.deepEqual([byCard.payment_status, byCard.test_payment], ['paid', 'yes']);
 });

@@ -1,5 +1,7 @@
 export const IMPORT_KINDS = ['centres', 'catalogue', 'stock', 'accounts'];
-export const EXPORT_KINDS = [...IMPORT_KINDS, 'orders'];
+/** The exports that can be limited to some dates. */
+export const DATED_KINDS = ['orders', 'order-lines'];
+export const EXPORT_KINDS = [...IMPORT_KINDS, ...DATED_KINDS];
 
 export const MOST_FILE_BYTES = 100 * 1024 * 1024;
 export const TOO_LARGE = 'The file is over 100 MB. Split it into smaller files.';

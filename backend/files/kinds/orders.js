@@ -3,6 +3,7 @@ import { nzStamp } from '#rules/nzTime';
 import { formatPhone } from '#rules/phone';
 import { inPages } from '../../core/database/paging.js';
 import { expireUnpaidOrders } from '../../orders/expiry.js';
+import { placedBetween } from '../../orders/jobs.js';
 import { asCell } from '../records.js';
 
 export const COLUMNS = {
@@ -29,13 +30,36 @@ export const COLUMNS = {
   settled_at: (order) => nzStamp(order.settledAt),
   refunded_at: (order) => nzStamp(order.refundedAt),
   contact_company: (order) => order.contactCompany,
+  card_reference: (order) => order.cardReference,
+  refunded: (order) => ({ cents: order.refundedCents }),
+  collected_by: (order) => order.collectedBy,
+  carrier: (order) => order.carrier,
+  tracking_number: (order) => order.trackingNumber,
+  cancel_note: (order) => order.cancelNote,
 };
 
-export async function* exportRows(store) {
+/** The orders placed within these dates, a page at a time. `more` adds to the query. */
+export async function* orderPages(store, dates, more = (query) => query) {
   await expireUnpaidOrders(store);
+  yield* inPages(more(placedBetween(store.db.selectFrom('orders').selectAll(), dates)), 'id', 250);
+}
+
+const withCardAndNote = (orders) =>
+  orders.select((eb) => {
+    const own = (table) => eb.selectFrom(table).whereRef('orderId', '=', 'orders.id');
+    return [
+      // With the state in a `where`, SQLite may use its index, and read every paid charge for each order.
+      own('charges')
+        .select(({ fn }) => fn.max('reference').filterWhere('state', '=', 'paid').as('paid'))
+        .as('cardReference'),
+      own('orderEvents').select('note').where('status', '=', 'cancelled').as('cancelNote'),
+    ];
+  });
+
+export async function* exportRows(store, dates) {
   yield [Object.keys(COLUMNS)];
   const writers = Object.values(COLUMNS);
-  for await (const page of inPages(store.db.selectFrom('orders').selectAll(), 'id', 250)) {
+  for await (const page of orderPages(store, dates, withCardAndNote)) {
     yield page.map((order) => writers.map((cellOf) => cellOf(order)));
   }
 }

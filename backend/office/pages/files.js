@@ -3,15 +3,15 @@ import { nzDay } from '#rules/nzTime';
 import { recordChange } from '../../core/changeLog.js';
 import { conflict, notFound } from '../../core/errors.js';
 import { applyUpload, discardUpload, previewUpload, stopWorkers } from '../../files/background.js';
-import { exportCsv } from '../../files/exporter.js';
-import { EXPORT_KINDS, IMPORT_KINDS, MOST_FILE_BYTES, TOO_LARGE } from '../../files/limits.js';
+import { datesFault, exportCsv } from '../../files/exporter.js';
+import { DATED_KINDS, EXPORT_KINDS, IMPORT_KINDS, MOST_FILE_BYTES, TOO_LARGE } from '../../files/limits.js';
 import { describeTiming, listsOf, summarise } from '../../files/report.js';
 import { asRun, unfinishedRun } from '../../files/runs.js';
 import { countTime } from '../../files/typedCountTime.js';
 import { hasUpload } from '../../files/uploads.js';
-import { BadValue } from '../../values/index.js';
+import { BadValue, day } from '../../values/index.js';
 import { Form, formHandler, rowOf } from '../forms.js';
-import { paged, searched } from '../lists.js';
+import { asked, paged, searched } from '../lists.js';
 import { finish, render } from '../render.js';
 
 const UPLOAD = {
@@ -49,6 +49,16 @@ function readUpload(store, { body, uploads }) {
   return { ...fields, file, pictures: uploads.filter(({ field }) => field === 'pictures') };
 }
 
+function readDates(request) {
+  // This form is sent in the address, so that it can be bookmarked.
+  request.body = { from: asked(request, 'from'), to: asked(request, 'to') };
+  const form = new Form(request.body);
+  const dates = form.read({ from: { read: day }, to: { read: day } }, { blanks: { from: null, to: null } });
+  if (datesFault(dates)) form.errors.to = datesFault(dates);
+  form.refuseIfFaulty();
+  return dates;
+}
+
 export default function files(app, store) {
   app.addHook('onClose', () => stopWorkers(store));
 
@@ -61,7 +71,10 @@ export default function files(app, store) {
       list,
       runs: list.rows.map(asRun),
       unfinished: unfinished.filter(Boolean),
-      EXPORT_KINDS,
+      // A refused export is drawn here too.
+      path: '/office/files',
+      IMPORT_KINDS,
+      DATED_KINDS,
     });
   }
   app.get('/files', showList);
@@ -109,12 +122,19 @@ export default function files(app, store) {
   });
   action('discard', (run) => discardUpload(store, run));
 
-  app.get('/export/:kind', (request, reply) => {
-    const { kind } = request.params;
-    if (!EXPORT_KINDS.includes(kind)) throw notFound('export');
-    return reply
-      .type('text/csv; charset=utf-8')
-      .header('content-disposition', `attachment; filename="${kind}-${nzDay(store.clock.now())}.csv"`)
-      .send(Readable.from(exportCsv(store, kind), { objectMode: false }));
-  });
+  app.get(
+    '/export/:kind',
+    formHandler(showList, (request, reply) => {
+      const { kind } = request.params;
+      if (!EXPORT_KINDS.includes(kind)) throw notFound('export');
+      const { from, to } = DATED_KINDS.includes(kind) ? readDates(request) : {};
+      const name = [kind, from, (from || to) && 'to', to ?? nzDay(store.clock.now())]
+        .filter(Boolean)
+        .join('-');
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', `attachment; filename="${name}.csv"`)
+        .send(Readable.from(exportCsv(store, kind, { from, to }), { objectMode: false }));
+    }),
+  );
 }
