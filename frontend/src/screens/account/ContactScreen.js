@@ -1,8 +1,10 @@
+import { capitalize } from 'es-toolkit/string/capitalize';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '#rules/limits';
 import { ENQUIRY_TOPICS, enquirySchema } from '#rules/schemas/order';
 import { groupThousands } from '#rules/text';
+import { Enquiries } from '../../components/account/Enquiries';
 import { CentreDirectory } from '../../components/centres/CentreDirectory';
 import { Field } from '../../components/forms/Field';
 import { FormPage } from '../../components/forms/FormPage';
@@ -10,17 +12,17 @@ import { SignedInOnly } from '../../components/layout/SignedInOnly';
 import { Card } from '../../components/ui/Card';
 import { ChipGroup } from '../../components/ui/Chip';
 import { SPACE } from '../../constants/theme';
+import { useEnquiries } from '../../hooks/account/useEnquiries';
 import { useEditForm } from '../../hooks/forms/useEditForm';
 import { sendEnquiry } from '../../services/account/account';
+import { rereadEnquiries } from '../../services/cache/queries';
 
-const VIEWS = [
-  { value: 'message', label: 'Write to us', icon: 'chatbubble-outline' },
-  { value: 'centres', label: 'Centres and hours', icon: 'storefront-outline' },
+const viewsWith = (replies) => [
+  { value: 'message', label: 'Write to us' },
+  { value: 'replies', label: replies > 0 ? `Replies (${replies})` : 'Replies' },
+  { value: 'centres', label: 'Centres' },
 ];
-const TOPICS = ENQUIRY_TOPICS.map((value) => ({
-  value,
-  label: value.replace(/^./, (first) => first.toUpperCase()),
-}));
+const TOPICS = ENQUIRY_TOPICS.map((value) => ({ value, label: capitalize(value) }));
 
 function Contact({ orderNumber = '' }) {
   // Each order has its own draft, so words about one are never sent against another.
@@ -33,6 +35,11 @@ function Contact({ orderNumber = '' }) {
     done: 'Message sent. We will be in touch.',
   });
   const [view, setView] = useState('message');
+  const { query, replyCount } = useEnquiries();
+  function open(next) {
+    setView(next);
+    if (next === 'replies') rereadEnquiries();
+  }
   const message = (
     <FormPage form={form} action="Send message">
       <Card title="Send us a message">
@@ -56,9 +63,17 @@ function Contact({ orderNumber = '' }) {
   return (
     <>
       <View style={styles.views}>
-        <ChipGroup label="How to reach us" fill options={VIEWS} value={view} onChange={setView} />
+        <ChipGroup
+          label="How to reach us"
+          fill
+          options={viewsWith(replyCount)}
+          value={view}
+          onChange={open}
+        />
       </View>
-      {view === 'message' ? message : <CentreDirectory />}
+      {view === 'message' && message}
+      {view === 'replies' && <Enquiries query={query} onWrite={() => open('message')} />}
+      {view === 'centres' && <CentreDirectory />}
     </>
   );
 }
