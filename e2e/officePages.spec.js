@@ -24,6 +24,9 @@ const PAGES = [
   '/enquiries/1',
   '/files',
   '/files/2',
+  '/refunds',
+  '/staff',
+  '/staff/1',
   '/activity',
   '/no-such-page',
 ];

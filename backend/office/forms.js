@@ -97,8 +97,6 @@ export function readForm(body, columns, options) {
 
 export const isEmpty = (fields) => Object.keys(fields).length === 0;
 
-export const NO_CHANGES = 'There was nothing to save.';
-
 export function idOf(request, what) {
   const id = parseId(request.params.id);
   if (id === null) throw notFound(what);

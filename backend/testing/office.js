@@ -115,3 +115,6 @@ export const buttons = ({ html }) =>
 
 /** The order numbers on a page. */
 export const listed = ({ text }) => text.match(/W\d{7}/g) ?? [];
+
+/** The address that a page of the order queue asks for news. */
+export const refreshOf = ({ html }) => decode(/data-refresh="\/office([^"]+)"/.exec(html)[1]);

@@ -37,8 +37,8 @@ test('staff create a category and a product, and buyers can order it', async (t)
   assert.deepEqual(
     body.variants.map(({ sku, priceCents, warehouseQty }) => [sku, priceCents, warehouseQty]),
     [
-      ['HAT-W', 1290, 5],
       ['HAT-R', 1300, 0],
+      ['HAT-W', 1290, 5],
     ],
   );
   assert.match(

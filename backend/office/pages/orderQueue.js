@@ -113,7 +113,7 @@ export default function orderQueue(app, store) {
   app.get('/orders', ANY_STAFF, async (request, reply) => {
     const { staff, query } = request;
     const seen = await glance(store, request);
-    if ('centre' in query && seen.locationId !== staff.queueLocationId)
+    if (isAdministrator(staff) && 'centre' in query && seen.locationId !== staff.queueLocationId)
       await rememberQueue(store, staff, seen.locationId);
     return show(request, reply, seen);
   });

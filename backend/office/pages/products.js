@@ -1,14 +1,15 @@
 import { counted } from '#rules/text';
-import { CategoryTree } from '../../catalogue/categoryEditing.js';
+import { CategoryTree, lockCategories } from '../../catalogue/categoryEditing.js';
 import { changePictures, readProduct, readProducts, saveProducts } from '../../catalogue/editing.js';
 import { unpricedVariants } from '../../catalogue/unpriced.js';
 import { recentChanges } from '../../core/changeLog.js';
 import { parseId } from '../../core/ids.js';
-import { formHandler, idOf, isEmpty, NO_CHANGES, requireAsShown } from '../forms.js';
+import { formHandler, idOf, isEmpty, requireAsShown, rowOf } from '../forms.js';
 import { asked, countOf, matching, paged } from '../lists.js';
-import { logged } from '../logged.js';
+import { logged, saveEdit } from '../logged.js';
 import { PICTURE_UPLOAD, savePictures } from '../pictures.js';
 import { finish, render } from '../render.js';
+import { ANY_STAFF, isAdministrator } from '../roles.js';
 import { colourChoices, readColours } from './productColours.js';
 import { describeProductEdit, newRows, readProductEdit } from './productForms.js';
 
@@ -35,7 +36,7 @@ async function listProducts(store, request, tree) {
 }
 
 export default function products(app, store) {
-  app.get('/products', async (request, reply) => {
+  app.get('/products', ANY_STAFF, async (request, reply) => {
     const tree = await CategoryTree.read(store);
     const found = await listProducts(store, request, tree);
     return render(reply, 'products/list', {
@@ -69,7 +70,7 @@ export default function products(app, store) {
 
   async function show(request, reply) {
     const product = await readProduct(store, idOf(request, 'product'));
-    return render(reply, 'products/edit', {
+    return render(reply, isAdministrator(request.staff) ? 'products/edit' : 'productFacts', {
       title: product.name,
       product,
       colours: colourChoices(product),
@@ -78,74 +79,65 @@ export default function products(app, store) {
       changes: await recentChanges(store, `product:${product.id}`),
     });
   }
-  app.get('/products/:id', show);
+  app.get('/products/:id', ANY_STAFF, show);
 
-  /** `prepare` reads the form, and gives a `save(tx)` that returns its summary, or nothing if nothing changed. */
+  /** `prepare(request)` does any slow work, and gives a `save(tx, product)` that says what it changed, if anything. */
   const editForm = (path, prepare, options = {}) =>
     app.post(
       `/products/:id${path}`,
       options,
       formHandler(show, async (request, reply) => {
-        const product = await readProduct(store, idOf(request, 'product'));
-        const save = await prepare(request, product);
-        if (!save) return finish(reply, `/products/${product.id}`, NO_CHANGES);
-        await logged(store, request, async (tx) => ({
-          subject: `product:${product.id}`,
-          summary: `${product.code}: ${await save(tx)}`,
-        }));
-        return finish(reply, `/products/${product.id}`, 'Saved.');
+        const { id } = await rowOf(store, request, 'products', 'product');
+        const save = await prepare(request);
+        return saveEdit(store, reply, {
+          page: `/products/${id}`,
+          lock: (tx) => lockCategories(tx).then(() => readProduct(tx, id)),
+          async save(tx, product) {
+            const summary = await save(tx, product);
+            return summary && { subject: `product:${id}`, summary: `${product.code}: ${summary}` };
+          },
+        });
       }),
     );
 
-  async function prepareEdit({ body }, product) {
-    const edit = await readProductEdit(store, body, product);
+  const detailsEdit = (request) => async (tx, product) => {
+    const edit = await readProductEdit(tx, request.body, product);
     if (isEmpty(edit.fields) && edit.variants.length === 0) return null;
-    return async (tx) => {
-      await saveProducts(tx, [edit]);
-      return describeProductEdit(product, edit, await CategoryTree.read(tx));
-    };
-  }
-  editForm('', prepareEdit);
-  editForm('/variants', prepareEdit);
+    await saveProducts(tx, [edit]);
+    return describeProductEdit(product, edit, await CategoryTree.read(tx));
+  };
+  editForm('', detailsEdit);
+  editForm('/variants', detailsEdit);
 
-  const picturesEdit =
-    ({ body }, product, summary, change, colours) =>
-    async (tx) => {
-      function changeAsShown(ids) {
-        requireAsShown(body, { pictures: ids.join() });
-        return change(ids);
-      }
-      await changePictures(tx, product.id, changeAsShown, colours);
-      return summary;
-    };
+  const picturesEdit = (body, summary, change, colours) => async (tx, product) => {
+    requireAsShown(body, { pictures: product.pictureIds.join() });
+    await changePictures(tx, product.id, change, colours);
+    return summary;
+  };
 
   editForm(
     '/pictures',
-    async (request, product) => {
+    async (request) => {
       const added = await savePictures(store, request, 'pictures');
-      return picturesEdit(request, product, `added ${counted(added.length, 'picture')}`, (ids) => [
-        ...ids,
-        ...added,
-      ]);
+      const summary = `added ${counted(added.length, 'picture')}`;
+      return picturesEdit(request.body, summary, (ids) => [...ids, ...added]);
     },
     PICTURE_UPLOAD,
   );
 
-  editForm('/pictures/remove', (request, product) =>
-    picturesEdit(request, product, 'removed a picture', (ids) =>
-      ids.filter((id) => id !== request.body.picture),
-    ),
+  editForm('/pictures/remove', ({ body }) =>
+    picturesEdit(body, 'removed a picture', (ids) => ids.filter((id) => id !== body.picture)),
   );
 
-  editForm('/pictures/colours', (request, product) => {
-    const colours = readColours(request.body, product);
+  editForm('/pictures/colours', ({ body }) => (tx, product) => {
+    const colours = readColours(body, product);
     if (isEmpty(colours)) return null;
-    return picturesEdit(request, product, "changed the pictures' colours", (ids) => ids, colours);
+    return picturesEdit(body, "changed the pictures' colours", (ids) => ids, colours)(tx, product);
   });
 
-  editForm('/pictures/first', (request, product) =>
-    picturesEdit(request, product, 'changed the first picture', (ids) => [
-      ...ids.filter((id) => id === request.body.picture),
+  editForm('/pictures/first', ({ body }) =>
+    picturesEdit(body, 'changed the first picture', (ids) => [
+      ...ids.filter((id) => id === body.picture),
       ...ids,
     ]),
   );

@@ -3,9 +3,8 @@ import { availableQty } from '#rules/stock';
 import { readProduct } from '../../catalogue/editing.js';
 import { readLocations } from '../../centres/editing.js';
 import { recentChanges } from '../../core/changeLog.js';
-import { readLevels, recordCounts } from '../../stock/counts.js';
-import { lockCountTimes, readCountTimes } from '../../stock/countTimes.js';
-import { lockStock } from '../../stock/holds.js';
+import { lockForCount, readLevels, recordCounts } from '../../stock/counts.js';
+import { readCountTimes } from '../../stock/countTimes.js';
 import { COUNT_DUE_DAYS, withLastCounts } from '../../stock/locationCounts.js';
 import { WAREHOUSE } from '../../stock/locations.js';
 import { quantity } from '../../values/index.js';
@@ -36,9 +35,8 @@ async function levelsOf(store, variantId) {
 
 /** As `levelsOf`, once no count or order can move the figures that the form changes. */
 async function lockLevels(tx, variantId, body) {
-  await lockCountTimes(tx, [variantId]);
   const edited = (await readLocations(tx)).filter(({ id }) => !isUntouched(body, `at${id}`));
-  for (const { id } of edited.sort((a, b) => a.id - b.id)) await lockStock(tx, id, [variantId]);
+  for (const { id } of edited.sort((a, b) => a.id - b.id)) await lockForCount(tx, id, variantId);
   return levelsOf(tx, variantId);
 }
 

@@ -9,6 +9,7 @@ import { recentChanges } from '../../core/changeLog.js';
 import { saveTradingAccount } from '../../customers/tradingAccounts.js';
 import { columns, newNumberFault, settledThroughFault } from '../../files/kinds/accounts.js';
 import { withFlags } from '../../orders/flags.js';
+import { unsettledOn } from '../../orders/unsettled.js';
 import { describeEdit } from '../editSummary.js';
 import { Form, formHandler, isEmpty } from '../forms.js';
 import { asked, paged, searched } from '../lists.js';
@@ -75,13 +76,7 @@ export default function tradingAccounts(app, store) {
     const number = asked(request, 'number');
     const key = accountKey(number);
     const account = await readAccount(store, number);
-    const unsettled = store.db
-      .selectFrom('orders')
-      .selectAll()
-      .where('accountKey', '=', key)
-      .where('settledAt', 'is', null)
-      .where('status', '!=', 'cancelled')
-      .orderBy('id');
+    const unsettled = unsettledOn(store, key).selectAll().orderBy('id');
     const list = await paged(request, unsettled, ['number']);
     return render(reply, 'accounts/edit', {
       title: account ? `Trading account ${account.number}` : 'New trading account',
