@@ -12,6 +12,7 @@ export function readSettings(env = process.env) {
     throw new Error(`${name} must be one of ${choices.join(', ')}, not "${value}".`);
   };
   const isOn = (name, fallback) => choice(name, ['on', 'off'], fallback) === 'on';
+  const link = (name) => text(name) && readLink(name, text(name));
 
   return {
     host: text('HOST') ?? '127.0.0.1',
@@ -23,6 +24,8 @@ export function readSettings(env = process.env) {
     storeName: text('STORE_NAME'),
     storePhone: text('STORE_PHONE'),
     storeGstNumber: text('STORE_GST_NUMBER'),
+    storePrivacyUrl: link('STORE_PRIVACY_URL'),
+    storeTermsUrl: link('STORE_TERMS_URL'),
     webApp: isOn('WEB_APP', 'off'),
     trustProxy: readTrustedProxy(text('TRUST_PROXY') ?? 'on'),
     rateLimits: isOn('RATE_LIMITS', 'on'),
@@ -48,6 +51,12 @@ function readPort(value) {
 function readDatabaseUrl(value) {
   if (value === null || /^postgres(ql)?:\/\//.test(value)) return value;
   throw new Error('DATABASE_URL must start with postgres:// or postgresql://.');
+}
+
+function readLink(name, value) {
+  const url = URL.parse(value);
+  if (/^https?:$/.test(url?.protocol)) return url.href;
+  throw new Error(`${name} must be a web address, like https://example.co.nz/legal, not "${value}".`);
 }
 
 function readPublicUrl(value) {

@@ -9,6 +9,7 @@ import { sendFailure } from '../core/http/failures.js';
 import { pageHeaders } from '../core/http/headers.js';
 import { addLimits } from '../core/http/limits.js';
 import { MINUTE, SECOND } from '../core/time.js';
+import deletionPage from '../customers/deletionPage.js';
 import mediaRoutes from '../media/routes.js';
 import office from '../office/index.js';
 import { reconcilePayments } from '../orders/card/reconcile.js';
@@ -64,6 +65,7 @@ export async function buildServer(store, { logStream, webRoot, beforeRoutes } = 
   await app.register(api, { prefix: '/api', store });
   await app.register(mediaRoutes, { prefix: '/media', store });
   await app.register(cardPage, { prefix: '/pay', store });
+  await app.register(deletionPage, { store });
   await app.register(async (pages) => {
     await pages.register(helmet, pageHeaders());
     await pages.register(office, { prefix: '/office', store });

@@ -12,7 +12,7 @@ import { findCharge } from '../../payments/charges.js';
 import { usesTestForm } from '../../payments/processor.js';
 import { findOrder, withUnresolved } from '../rows.js';
 import { addFonts } from './page/fonts.js';
-import { renderMessage, renderResult, renderTestForm, STYLE_SOURCE } from './page/render.js';
+import { asPage, renderMessage, renderResult, renderTestForm, STYLE_SOURCE } from './page/render.js';
 import { pageFor } from './pages.js';
 import { payByTestCard } from './pay.js';
 import { followUp, reconcilePayments } from './reconcile.js';
@@ -21,8 +21,6 @@ import { findSession } from './sessions.js';
 const DECLINED = 'That card was declined, and nothing was charged. Try another card.';
 const UNCONFIRMED = 'We could not confirm that payment. Try again: you will not be charged twice.';
 const PATIENCE = 3 * SECOND;
-
-const asPage = (reply) => reply.type('text/html; charset=utf-8').header('cache-control', 'no-store');
 
 /** Waits for the processor only briefly, and tells whether that was enough. The work carries on either way. */
 const briefly = (work) => Promise.race([work.then(() => true), sleep(PATIENCE, false, { ref: false })]);

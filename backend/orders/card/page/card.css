@@ -62,6 +62,13 @@ main {
 h1 {
   font-size: 1.125rem;
 }
+h2 {
+  font-size: 1rem;
+}
+ul {
+  padding-left: 20px;
+}
+a,
 .supplier {
   color: var(--brand-text);
   font-weight: 700;
@@ -75,6 +82,7 @@ form {
   grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
   gap: 12px;
 }
+.whole,
 .cardName,
 .cardNumber,
 button {
@@ -115,6 +123,10 @@ button {
   font: inherit;
   font-size: 0.9375rem;
   font-weight: 700;
+}
+.danger {
+  --brand: #b91c1c;
+  --brand-lip: #7f1d1d;
 }
 button:active {
   translate: 0 3px;

@@ -34,7 +34,13 @@ const FIELDS = [
 const inFours = (number) => number.match(/.{4}/g).join(' ');
 const testCards = { pays: inFours(TEST_CARDS.pays), declined: inFours(TEST_CARDS.declined) };
 
-const render = ({ settings }, page) => eta.render('card', { style, supplier: settings.storeName, ...page });
+export const asPage = (reply) => reply.type('text/html; charset=utf-8').header('cache-control', 'no-store');
+
+/** The frame of every page that the server shows a buyer. `body` is HTML. */
+export const renderPage = ({ settings }, heading, body) =>
+  eta.render('frame', { style, supplier: settings.storeName, heading, body });
+
+const render = (store, page) => renderPage(store, page.heading, eta.render('card', page));
 
 export const renderMessage = (store, heading, message) => render(store, { heading, message });
 
