@@ -2,6 +2,7 @@
 import * as fc from 'fast-check';
 import { qtyInCart } from '#rules/cart';
 import { isAwaitingPayment } from '#rules/orderStatus';
+import { splitLines } from '#rules/partOfCart';
 import { setUpRealServer } from '../realStaff';
 import { FIXTURES, PASSWORD, VARIANT, WAREHOUSE, YARD } from '../standIn/fixtures';
 import { startPhone } from './handset';
@@ -62,12 +63,15 @@ async function signIn({ app }) {
   if (!app.session.getState().signedIn) await app.startSession(await app.direct.login(CREDENTIALS));
 }
 
-function checkOut({ app }, paymentMethod) {
+/** With a low `number`, only a few of the first bolt are ordered, and the rest stay in the cart. */
+function checkOut({ app }, paymentMethod, number) {
   if (app.unansweredAttempt('order')) return app.resendOrder();
   const lines = app
     .currentCart()
     .lines.map(({ variantId, qty }) => ({ variantId, qty, unitCents: variantOf(variantId).priceCents }));
-  return lines.length > 0 && app.placeOrder({ lines, deliveryType: 'courier', address: YARD, paymentMethod });
+  const { now, rest } = splitLines(lines, number < 3 ? { [ADDED[0]]: number } : {});
+  const order = { lines: now, deliveryType: 'courier', address: YARD, paymentMethod };
+  return now.length > 0 && app.placeOrder(order, rest);
 }
 
 const MOVES = {
@@ -81,8 +85,8 @@ const MOVES = {
     app.setQty(STEPPED[at], world.stepped[at]);
   },
   lookAtCart: ({ app }) => app.mirrorCart({ pull: true }),
-  orderOnAccount: (phone) => checkOut(phone, 'account'),
-  orderByCard: (phone) => checkOut(phone, 'card'),
+  orderOnAccount: (phone, _world, number) => checkOut(phone, 'account', number),
+  orderByCard: (phone, _world, number) => checkOut(phone, 'card', number),
   withdraw: ({ app }) => app.unansweredAttempt('order') && app.withdrawOrder(),
   async cancelUnpaid({ app }) {
     const unpaid = (await app.direct.getOrders()).items.find(isAwaitingPayment);
