@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatMoney, orderTotals } from '#rules/money';
 import { CartLine } from '../../components/cart/CartLine';
 import { CartNews } from '../../components/cart/CartNews';
@@ -7,6 +7,7 @@ import { CheckoutBar } from '../../components/cart/CheckoutBar';
 import { DeliveryChoice } from '../../components/cart/DeliveryChoice';
 import { Totals } from '../../components/cart/Totals';
 import { UNANSWERED_TITLE } from '../../components/checkout/UnansweredOrder';
+import { List } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
 import { pageStyles, Scroller } from '../../components/layout/Scroller';
 import { EmptyState } from '../../components/layout/States';
@@ -55,13 +56,12 @@ export function CartScreen({ navigation }) {
   }
   return (
     <Screen title="Cart" root>
-      <FlatList
+      <List
         data={lines}
         keyExtractor={(line) => line.variantId}
         renderItem={({ item }) => <CartLine line={item} where={where} onChooseCentre={sheet.open} />}
         initialNumToRender={4}
         windowSize={5}
-        keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={pageStyles.content}
         ListHeaderComponent={

@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { counted } from '#rules/text';
 import { FulfilmentButton } from '../../components/centres/FulfilmentButton';
+import { List } from '../../components/layout/List';
 import { PinnedBar, Screen } from '../../components/layout/Screen';
 import { pageStyles } from '../../components/layout/Scroller';
 import { Doubts } from '../../components/quickOrder/Doubts';
@@ -75,13 +76,12 @@ export function QuickOrderScreen({ navigation }) {
   }
   return (
     <Screen title="Quick order">
-      <FlatList
+      <List
         data={shortFirst}
         keyExtractor={(row) => row.variant.id}
         renderItem={({ item }) => <PreviewRow row={item} where={where} />}
         initialNumToRender={4}
         windowSize={5}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={pageStyles.content}
         ListHeaderComponent={
           <Column gap="between">
