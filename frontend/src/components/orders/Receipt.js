@@ -20,7 +20,7 @@ export function Receipt({ order }) {
       <Card title={isReceipt ? 'GST receipt' : 'Summary'}>
         {isReceipt && (
           <Text kind="row" selectable>
-            {supplier.name}, GST number {supplier.gstNumber}
+            {`${supplier.name}\nGST number ${supplier.gstNumber}`}
           </Text>
         )}
         <Column gap="xs">
@@ -40,6 +40,9 @@ export function Receipt({ order }) {
               <Fact name="Amount excl. GST" value={formatMoney(line.qty * line.unitCents)} />
             </Column>
           ))}
+        <Text kind="note" tone="muted">
+          The price for each includes GST.
+        </Text>
       </Card>
       <Totals totals={order} />
     </>

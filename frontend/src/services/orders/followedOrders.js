@@ -18,7 +18,7 @@ export const newestFirst = (seen) => Object.keys(seen).sort((a, b) => b - a);
 /** Takes in an order that the server has sent. */
 export function keepOrder(order) {
   showOrder(order);
-  if (isOpen(order) && !seenById()[order.id]) setSeen(order.id, JUST_PLACED);
+  if (isOpen(heldOrder(order.id)) && !seenById()[order.id]) setSeen(order.id, JUST_PLACED);
 }
 
 export const markSeen = (order) =>
