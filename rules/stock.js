@@ -29,6 +29,8 @@ export function stepTo(wanted, current, cap) {
   return { qty: Math.max(1, Math.min(wanted, ceiling)), capped: wanted > ceiling };
 }
 
+export const CART_FULL = `Your cart is full: it holds at most ${LIMITS.cartLines} lines`;
+
 /** Why no more can be added. `where` is "by courier" or "at Hornby". */
 export function capMessage({ available, inCart = 0, where }) {
   if (available === 0) return `Out of stock ${where}`;

@@ -1,9 +1,12 @@
 import { memo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
+import { fits } from '#rules/options';
+import { picturesFor } from '#rules/pictures';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../context/theme';
 import { useSettled } from '../../hooks/ui/useSettled';
+import { sameData } from '../../utils/changes';
 import { Picture } from '../ui/Picture';
 
 /** Lets the page scroll when a swipe over the pictures is mostly vertical. */
@@ -12,21 +15,20 @@ function leaveVerticalSwipes(gesture) {
   gesture.config.touchAction = 'pan-y';
 }
 
-/** The product's pictures. The first shows at once; the carousel, which is slow to mount, follows a moment later. */
-export const Gallery = memo(function Gallery({ product }) {
+/** The first picture shows at once; the carousel, which is slow to mount, follows a moment later. */
+const Slides = memo(function Slides({ name, urls, preview }) {
   const styles = useStyles();
   const settled = useSettled();
   const window = useWindowDimensions();
   const [index, setIndex] = useState(0);
 
-  const urls = product.imageUrls;
   const height = urls.length > 0 ? Math.round(Math.min(window.width * 0.72, window.height * 0.33)) : 140;
   const size = { width: window.width, height };
   const picture = (at) => (
     <Picture
       url={urls[at]}
-      preview={at === 0 ? product.imageUrl : undefined}
-      label={`${product.name}, picture ${at + 1} of ${urls.length}`}
+      preview={at === 0 ? preview : undefined}
+      label={`${name}, picture ${at + 1} of ${urls.length}`}
       fit="contain"
       iconSize={56}
       style={size}
@@ -57,7 +59,16 @@ export const Gallery = memo(function Gallery({ product }) {
       )}
     </View>
   );
-});
+}, sameData);
+
+/** The product's pictures for the chosen colour. */
+export function Gallery({ product, choice }) {
+  const pictures = product.imageUrls.map((url, at) => ({ url, colour: product.imageColours?.[at] }));
+  const urls = picturesFor(pictures, choice).map(({ url }) => url);
+  const pictured =
+    urls[0] === product.imageUrls[0] ? product : product.variants.find((variant) => fits(variant, choice));
+  return <Slides key={urls.join()} name={product.name} urls={urls} preview={pictured?.imageUrl} />;
+}
 
 const useStyles = themedStyles((colours) => ({
   over: { position: 'absolute' },

@@ -72,12 +72,8 @@ function Figures({ buying }) {
 /** Where the chosen variant is, and the way into the full list of centres. */
 export function StockPanel({ buying, onCheckCentres }) {
   return (
-    <Card title="Stock">
-      {buying.variant ? (
-        <Figures buying={buying} />
-      ) : (
-        <Text tone="muted">Choose a {buying.unchosen} to see stock.</Text>
-      )}
+    <Card title={buying.variant && 'Stock'}>
+      {buying.variant && <Figures buying={buying} />}
       <Button
         kind="outline"
         icon="storefront-outline"

@@ -87,7 +87,7 @@ export function CentreList({ needs = NO_NEEDS, forCart, settled = true, intro, o
     </View>
   );
   return (
-    <Loaded query={query}>
+    <Loaded query={query} skeleton="centres">
       {() => (
         <>
           <FlatList

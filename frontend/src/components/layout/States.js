@@ -1,16 +1,16 @@
-import { useEffect, useState } from 'react';
-import { Animated, Platform, View } from 'react-native';
-import { RADIUS, SPACE } from '../../constants/theme';
-import { themedStyles, useReducedMotion } from '../../context/theme';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/theme';
 import { useReadAt } from '../../hooks/reads/useReadAt';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/Icon';
 import { Column } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { Skeleton } from './Skeleton';
+
+export { Skeleton };
 
 /** A centred icon, title, one line and one button. */
 export function EmptyState({ icon, tone, title, message, action, onPress, otherwise }) {
-  const styles = useStyles();
   return (
     <Column gap="between" style={styles.empty}>
       <IconTile name={icon} tone={tone} size={72} round />
@@ -26,37 +26,17 @@ export function EmptyState({ icon, tone, title, message, action, onPress, otherw
   );
 }
 
-/** Pulsing blocks with the given heights, in place of the cards that are coming. */
-export function Skeleton({ heights = [96, 96, 96, 96] }) {
-  const styles = useStyles();
-  const still = useReducedMotion();
-  const [opacity] = useState(() => new Animated.Value(1));
-  useEffect(() => {
-    const fade = (toValue) =>
-      Animated.timing(opacity, { toValue, duration: 700, useNativeDriver: Platform.OS !== 'web' });
-    const pulse = Animated.loop(Animated.sequence([fade(0.45), fade(1)]));
-    if (!still) pulse.start();
-    return () => pulse.stop();
-  }, [opacity, still]);
-  return (
-    <Animated.View role="progressbar" aria-label="Loading" accessible style={[styles.skeleton, { opacity }]}>
-      {heights.map((height, at) => (
-        <View key={at} style={[styles.block, { height }]} />
-      ))}
-    </Animated.View>
-  );
-}
-
 /**
- * Shows a query: `children(data)` as soon as there is any, saved or fresh; otherwise a skeleton or the failure.
+ * Shows a query: `children(data)` as soon as there is any, saved or fresh; otherwise the failure, or
+ * the shape that `skeleton` names.
  * `missing` is the EmptyState for a 404, which outranks saved data. `otherwise` is a second way out of a failure.
  */
-export function Loaded({ query, heights, missing, otherwise, children }) {
+export function Loaded({ query, skeleton, missing, otherwise, children }) {
   const isMissing = missing && query.error?.status === 404;
   useReadAt(isMissing || query.data === undefined ? [] : [query.dataUpdatedAt]);
   if (isMissing) return <EmptyState {...missing} />;
   if (query.data !== undefined) return children(query.data);
-  if (!query.isError) return <Skeleton heights={heights} />;
+  if (!query.isError) return <Skeleton shape={skeleton} />;
   return (
     <EmptyState
       icon="cloud-offline-outline"
@@ -70,9 +50,7 @@ export function Loaded({ query, heights, missing, otherwise, children }) {
   );
 }
 
-const useStyles = themedStyles((colours) => ({
+const styles = StyleSheet.create({
   empty: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.lg },
   action: { minWidth: 180, marginTop: SPACE.xs },
-  skeleton: { flex: 1, overflow: 'hidden', padding: SPACE.md, gap: SPACE.between },
-  block: { borderRadius: RADIUS.card, backgroundColor: colours.inset },
-}));
+});

@@ -14,7 +14,7 @@ export function Badge({ label, tone }) {
   );
 }
 
-const STOCK_TONES = { in: 'good', low: 'caution', out: 'bad', unknown: 'plain' };
+export const STOCK_TONES = { in: 'good', low: 'caution', out: 'bad', unknown: 'plain' };
 
 export function StockBadge({ qty }) {
   const { level, label } = stockBadge(qty);

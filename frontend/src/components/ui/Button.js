@@ -3,10 +3,16 @@ import { RADIUS, SPACE, TOUCH } from '../../constants/theme';
 import { useSingleTap } from '../../context/taps';
 import { themedStyles, useColours } from '../../context/theme';
 import { Icon } from './Icon';
+import { springing } from './springing';
 import { Tap } from './Tap';
 import { colourOfTone, Text } from './Text';
 
 const TONES = { main: 'onBrand', danger: 'onBrand', outline: 'brand', link: 'brand' };
+
+const KEY_HEIGHT = 54;
+const LIP = 4;
+const SINK = ['translateY', 0, LIP - 1];
+const KeyTop = springing(View);
 
 /**
  * `kind` is 'main' or 'danger' (keys that sink), 'outline' or 'link'. `spoken` replaces the label for screen readers.
@@ -30,6 +36,32 @@ export function Button({
   const press = useSingleTap({ onPress, disabled: disabled || busy, wary });
   const isKey = kind === 'main' || kind === 'danger';
   const ink = disabled ? 'muted' : (tone ?? TONES[kind]);
+  const face = [
+    styles.face,
+    styles[kind],
+    compact && styles.compact,
+    disabled && kind !== 'link' && styles.off,
+  ];
+  const content = (
+    <>
+      {busy ? (
+        <ActivityIndicator color={colourOfTone(colours, ink)} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} tone={ink} size={18} />
+      )}
+      <Text kind={compact || kind === 'link' ? 'strong' : 'button'} tone={ink} centred={kind !== 'link'}>
+        {label}
+      </Text>
+    </>
+  );
+  const key = ({ pressed }) => (
+    <View style={[styles.lip, styles[`${kind}Lip`], disabled && styles.offLip]}>
+      <KeyTop pressed={pressed} motion={SINK} style={[face, compact && styles.compactKey]}>
+        {content}
+      </KeyTop>
+    </View>
+  );
+  const flat = ({ pressed }) => <View style={[face, pressed && styles.dimmed]}>{content}</View>;
   return (
     <Pressable
       role="button"
@@ -38,26 +70,7 @@ export function Button({
       {...press}
       style={[styles.slot, style]}
     >
-      {({ pressed }) => (
-        <View
-          style={[
-            styles.face,
-            styles[kind],
-            compact && styles.compact,
-            disabled && kind !== 'link' && styles.off,
-            pressed && (isKey ? [styles.sunk, compact && styles.compactSunk] : styles.dimmed),
-          ]}
-        >
-          {busy ? (
-            <ActivityIndicator color={colourOfTone(colours, ink)} aria-hidden />
-          ) : (
-            icon && <Icon name={icon} tone={ink} size={18} />
-          )}
-          <Text kind={compact || kind === 'link' ? 'strong' : 'button'} tone={ink} centred={kind !== 'link'}>
-            {label}
-          </Text>
-        </View>
-      )}
+      {isKey ? key : flat}
     </Pressable>
   );
 }
@@ -73,15 +86,11 @@ export function IconButton({ icon, label, tone = 'muted', disc, children, style,
   );
 }
 
-const KEY_HEIGHT = 54;
-const SINK = 3;
-
 const useStyles = themedStyles((colours) => {
-  const key = (backgroundColor, borderColor) => ({ backgroundColor, borderColor, borderBottomWidth: 4 });
+  const key = (backgroundColor) => ({ backgroundColor, top: -LIP, minHeight: KEY_HEIGHT - LIP });
   return {
     slot: { maxWidth: '100%' },
     face: {
-      minHeight: KEY_HEIGHT,
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
@@ -90,14 +99,17 @@ const useStyles = themedStyles((colours) => {
       paddingVertical: SPACE.xs,
       borderRadius: RADIUS.button,
     },
-    main: key(colours.brand, colours.brandLip),
-    danger: key(colours.dangerFill, colours.dangerLip),
+    main: key(colours.brand),
+    danger: key(colours.dangerFill),
     outline: { minHeight: 48, borderWidth: 1.5, borderColor: colours.brandText },
     link: { minHeight: TOUCH, minWidth: TOUCH, paddingHorizontal: 0 },
     compact: { minHeight: TOUCH },
     off: { backgroundColor: colours.inset, borderColor: colours.divider },
-    sunk: { marginTop: SINK, minHeight: KEY_HEIGHT - SINK, borderBottomWidth: 1 },
-    compactSunk: { minHeight: TOUCH - SINK },
+    lip: { marginTop: LIP, borderRadius: RADIUS.button },
+    mainLip: { backgroundColor: colours.brandLip },
+    dangerLip: { backgroundColor: colours.dangerLip },
+    offLip: { backgroundColor: colours.divider },
+    compactKey: { minHeight: TOUCH - LIP },
     dimmed: { opacity: 0.7 },
     round: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
     disc: { backgroundColor: colours.scrim },

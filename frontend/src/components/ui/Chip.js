@@ -1,6 +1,7 @@
+import { useId } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SPACE } from '../../constants/theme';
-import { themedStyles } from '../../context/theme';
+import { RADIUS, SPACE, TOUCH } from '../../constants/theme';
+import { themedStyles, useColours } from '../../context/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Stack';
@@ -8,7 +9,7 @@ import { Tap } from './Tap';
 import { Text } from './Text';
 
 /** A pill. As a 'radio' or 'checkbox' it shows `checked` with a fill and tells screen readers. */
-export function Chip({ label, spoken, icon, role = 'button', checked = false, disabled, fill, onPress }) {
+export function Chip({ label, spoken, icon, role = 'button', checked = false, disabled, fill, ...props }) {
   const styles = useStyles();
   const tone = (checked && 'onBrand') || (disabled ? 'muted' : 'text');
   const shownIcon = checked && role === 'checkbox' ? 'checkmark' : icon;
@@ -18,7 +19,7 @@ export function Chip({ label, spoken, icon, role = 'button', checked = false, di
       label={spoken ?? label}
       aria-checked={role === 'button' ? undefined : checked}
       disabled={disabled}
-      onPress={onPress}
+      {...props}
       style={[styles.chip, checked && styles.checked, disabled && styles.disabled, fill && styles.fill]}
     >
       {shownIcon && <Icon name={shownIcon} size={16} tone={checked ? 'onBrand' : 'brand'} />}
@@ -41,22 +42,53 @@ export function RemovableChip({ label, onPress, onRemove }) {
   );
 }
 
-/** One of several `{ value, label, icon?, disabled? }`. With `fill` they share the whole width. */
+/** A chip with room on its lower edge for a `tag` of `{ label, spoken, tone }`, so that one arriving moves nothing. */
+function TaggedChip({ tag, ...chip }) {
+  const styles = useStyles();
+  const { tones } = useColours();
+  const id = useId();
+  return (
+    <View style={styles.tagged}>
+      <Chip {...chip} accessibilityHint={tag?.spoken} aria-describedby={tag ? id : undefined} />
+      {tag && (
+        <Text
+          id={id}
+          aria-hidden
+          aria-label={tag.spoken}
+          kind="label"
+          tone={tag.tone}
+          style={[styles.tag, { backgroundColor: tones[tag.tone].fill }]}
+        >
+          {tag.label}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/**
+ * One of several `{ value, label, icon?, disabled?, tag? }`, where a null `tag` keeps room for one.
+ * With `fill` they share the whole width.
+ */
 export function ChipGroup({ label, options, value, onChange, wrap = true, fill }) {
   return (
     <Row role="radiogroup" aria-label={label} wrap={wrap}>
-      {options.map((option) => (
-        <Chip
-          key={option.value}
-          role="radio"
-          label={option.label}
-          icon={option.icon}
-          fill={fill}
-          disabled={option.disabled}
-          checked={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+      {options.map((option) => {
+        const chip = {
+          role: 'radio',
+          label: option.label,
+          icon: option.icon,
+          fill,
+          disabled: option.disabled,
+          checked: option.value === value,
+          onPress: () => onChange(option.value),
+        };
+        return option.tag === undefined ? (
+          <Chip key={option.value} {...chip} />
+        ) : (
+          <TaggedChip key={option.value} {...chip} tag={option.tag} />
+        );
+      })}
     </Row>
   );
 }
@@ -76,6 +108,15 @@ const useStyles = themedStyles((colours) => ({
   },
   checked: { backgroundColor: colours.brand, borderColor: colours.brand },
   disabled: { backgroundColor: colours.inset, borderColor: colours.inset },
+  tagged: { maxWidth: '100%', minHeight: TOUCH + SPACE.sm },
+  tag: {
+    alignSelf: 'center',
+    marginTop: -9,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: SPACE.sm,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
   fill: { flexGrow: 1 },
   removable: { paddingRight: 0, gap: 0 },
   removableLabel: { flexShrink: 1, justifyContent: 'center' },

@@ -1,22 +1,19 @@
 import { useState } from 'react';
 import { hasRoomForLine } from '#rules/cart';
-import { LIMITS } from '#rules/limits';
 import { canChoose, chosenVariant, unchosenOptions, withLoneValues } from '#rules/options';
-import { capMessage, qtyFor, roomFor, stepTo } from '#rules/stock';
+import { capMessage, CART_FULL, qtyFor, roomFor } from '#rules/stock';
+import { cached, keys } from '../../services/cache/queries';
 import { addToCart, currentCart } from '../../services/cart/cart';
 import { listed } from '../../utils/format';
 import { successTap } from '../../utils/haptics';
 import { useNamedFulfilment, useQtyInCart } from '../cart/useCart';
 import { useLevels } from '../centres/useStock';
+import { useCappedQuantities } from './useCappedQuantities';
 
-/** What was asked for, cut down to the room at `where`. It stays down, even if more stock turns up there. */
-function useCappedQty(room, where) {
-  const [{ asked, cut }, set] = useState({ asked: 1, cut: null });
-  const ceiling = cut?.where === where ? Math.min(room, cut.qty) : room;
-  const qty = asked && stepTo(asked, 0, ceiling).qty;
-  if (qty < asked && (cut?.qty !== qty || cut.where !== where)) set({ asked, cut: { qty, where } });
-  return { asked, qty, ask: (count) => set({ asked: count, cut: null }) };
-}
+// A product may have a thousand variants, so they are looked up and not each watched. Every read of stock
+// renews the directory of centres, which draws the page again.
+const levelsOf = (variant) =>
+  cached(keys.stock(variant.id)) ?? { warehouse: variant.warehouseQty, centres: {} };
 
 /**
  * What the buyer has chosen on a product's page. `wanted` is what they asked for, which the centre list shows,
@@ -34,23 +31,33 @@ export function useProductChoice(product, firstVariantId) {
   const choice = withLoneValues(product, Object.fromEntries(stillSold));
   const variant = chosenVariant(product, choice);
   const [read] = useLevels(variant ? [variant.id] : []);
-  const levels = read ?? (variant && { warehouse: variant.warehouseQty, centres: {} });
+  const levels = read ?? (variant && levelsOf(variant));
   const available = qtyFor(levels, fulfilment);
   const inCart = useQtyInCart(variant?.id);
   const room = roomFor(available, inCart);
-  const { asked, qty, ask } = useCappedQty(room, fulfilment.where);
-  const wanted = Math.max(asked, 1);
+  const {
+    asked,
+    shown: { qty },
+    ask,
+    reset,
+  } = useCappedQuantities({ qty: 1 }, () => Math.max(room, 1), fulfilment.where);
+  const wanted = Math.max(asked.qty, 1);
 
   const unchosen = listed(unchosenOptions(product, choice).map((name) => name.toLowerCase()));
   const cartFull = variant && !hasRoomForLine(currentCart(), variant.id);
   const warning =
-    (cartFull && `Your cart is full: it holds at most ${LIMITS.cartLines} lines`) ||
+    (cartFull && CART_FULL) ||
     (variant && wanted > room && capMessage({ available, inCart, where: fulfilment.where })) ||
     (qty === 0 && 'Enter a quantity of 1 or more');
 
   function want(count) {
     setAdded(null);
-    ask(count);
+    ask('qty', count);
+  }
+  function confirmAdded(count) {
+    successTap();
+    setAdded(count);
+    reset();
   }
   /** Choosing the chosen value again clears it, which frees the values that it had ruled out. */
   const chooserKeeping = (count) => (name, value) => {
@@ -65,6 +72,8 @@ export function useProductChoice(product, firstVariantId) {
     levels,
     needs: levels ? [{ qty: wanted + inCart, levels }] : [],
     available,
+    levelsOf,
+    stockOf: (other) => qtyFor(levelsOf(other), fulfilment),
     fulfilment,
     wanted,
     inCart,
@@ -75,12 +84,12 @@ export function useProductChoice(product, firstVariantId) {
     // Another size starts from the number in sight: the centre list shows `wanted`, and the page `qty`.
     choose: chooserKeeping(wanted),
     chooseKeepingQty: chooserKeeping(qty),
+    setChoice: setPicked,
     want,
+    confirmAdded,
     add() {
       addToCart(product, variant, qty);
-      successTap();
-      setAdded(qty);
-      ask(1);
+      confirmAdded(qty);
     },
   };
 }

@@ -15,7 +15,7 @@ export function CategoryScreen({ navigation, route }) {
   const name = query.data?.find(({ id }) => id === categoryId)?.name;
   return (
     <Screen title={name ?? 'Category'}>
-      <Loaded query={query} heights={[400]}>
+      <Loaded query={query} skeleton="menu">
         {(categories) => (
           <Scroller onRefresh={query.refetch}>
             <RowsCard>

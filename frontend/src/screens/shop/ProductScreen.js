@@ -1,15 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatPrice } from '#rules/money';
+import { sizeOption } from '#rules/sizes';
 import { AddToCartBar } from '../../components/catalogue/AddToCartBar';
 import { Gallery } from '../../components/catalogue/Gallery';
 import { OptionPicker } from '../../components/catalogue/OptionPicker';
 import { DISC_BAND_HEIGHT, DiscBand, Discs } from '../../components/catalogue/ProductDiscs';
 import { ProductFacts } from '../../components/catalogue/ProductFacts';
 import { ProductStockSheet } from '../../components/catalogue/ProductStockSheet';
+import { SeveralSizes } from '../../components/catalogue/SeveralSizes';
 import { StockPanel } from '../../components/catalogue/StockPanel';
 import { Screen } from '../../components/layout/Screen';
 import { pageStyles, Scroller } from '../../components/layout/Scroller';
@@ -24,6 +26,7 @@ import { useProductChoice } from '../../hooks/catalogue/useProductChoice';
 import { useStockRead } from '../../hooks/centres/useStock';
 import { refetchAll } from '../../hooks/reads/useRefetchOnFocus';
 import { useSettled } from '../../hooks/ui/useSettled';
+import { rememberViewed } from '../../services/catalogue/viewed';
 
 function Heading({ product, buying: { variant, available, fulfilment } }) {
   const prices = (variant ? [variant] : product.variants).map(({ priceCents }) => priceCents);
@@ -56,7 +59,30 @@ function Heading({ product, buying: { variant, available, fulfilment } }) {
   );
 }
 
-const BelowFold = ({ product }) => useSettled() && <ProductFacts product={product} />;
+/** What can wait until the tap that opened the page has been answered. */
+function Afterwards({ product }) {
+  const settled = useSettled();
+  useEffect(() => {
+    if (settled) rememberViewed(product.id);
+  }, [settled, product.id]);
+  return settled && <ProductFacts product={product} />;
+}
+
+function Options({ product, buying, onRefresh }) {
+  const sizeName = sizeOption(product);
+  const several = (
+    <SeveralSizes product={product} sizeName={sizeName} buying={buying} onRefresh={onRefresh} />
+  );
+  return (
+    <OptionPicker
+      product={product}
+      choice={buying.choice}
+      stockOf={buying.stockOf}
+      beside={sizeName && { [sizeName]: several }}
+      onChoose={buying.chooseKeepingQty}
+    />
+  );
+}
 
 function Product({ product, variantId, onRefresh }) {
   const sheet = useSheet();
@@ -65,14 +91,14 @@ function Product({ product, variantId, onRefresh }) {
   return (
     <>
       <Scroller bare onRefresh={onRefresh} onScrolledTo={(y) => setScrolled(y > DISC_BAND_HEIGHT)}>
-        <Gallery product={product} />
+        <Gallery product={product} choice={buying.choice} />
         <View style={pageStyles.content}>
           <Card>
             <Heading product={product} buying={buying} />
-            <OptionPicker product={product} choice={buying.choice} onChoose={buying.chooseKeepingQty} />
+            <Options product={product} buying={buying} onRefresh={onRefresh} />
           </Card>
           <StockPanel buying={buying} onCheckCentres={sheet.open} />
-          <BelowFold product={product} />
+          <Afterwards product={product} />
         </View>
       </Scroller>
       {scrolled && <DiscBand title={product.name} />}
@@ -105,7 +131,7 @@ export function ProductScreen({ navigation, route }) {
   return (
     <Screen header={<StatusBarSpace />}>
       <Discs navigation={navigation} />
-      <Loaded query={query} heights={[250, 180, 140]}>
+      <Loaded query={query} skeleton="product">
         {(product) =>
           product.variants.length === 0 ? (
             <EmptyState {...missing} />
