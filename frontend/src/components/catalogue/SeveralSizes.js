@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatPrice } from '#rules/money';
@@ -6,6 +7,7 @@ import { groupThousands } from '#rules/text';
 import { SPACE } from '../../constants/theme';
 import { useSizeSet } from '../../hooks/catalogue/useSizeSet';
 import { useReadAt } from '../../hooks/reads/useReadAt';
+import { showTab } from '../../navigation/moves';
 import { CentreSheet } from '../centres/CentreSheet';
 import { OfflineBanner } from '../layout/OfflineBanner';
 import { Scroller } from '../layout/Scroller';
@@ -13,45 +15,41 @@ import { Sheet, SheetSlot, useSheet, useSheetSettled } from '../sheet';
 import { Button } from '../ui/Button';
 import { RowsCard } from '../ui/Card';
 import { Notice } from '../ui/Notice';
-import { Column } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { OptionPicker } from './OptionPicker';
 import { SizeRow } from './SizeRow';
 
 const FIRST_ROWS = 8;
 
-function SizesSheet({ product, sizeName, buying, set, onCheckCentres, onClose }) {
+function SizesSheet({ product, sizeName, buying, set, onCheckCentres, onViewCart, onClose }) {
   const [differs, setDiffers] = useState(false);
   const rows = useSheetSettled() ? set.rows : set.rows.slice(0, FIRST_ROWS);
   useReadAt(rows.map(({ levels }) => levels.readAt));
   const action = set.count > 0 ? `Add ${groupThousands(set.count)} to cart` : 'Enter your quantities';
-  function add() {
+  const blocked = set.count === 0 || differs || Boolean(set.warning);
+  const addThen = (next) => () => {
     set.add();
     onClose();
-  }
+    next?.();
+  };
   const footer = (
-    <Column gap="xs">
+    <Column gap="xs" style={styles.footer}>
       {set.warning && <Notice message={set.warning} announce />}
-      <Button
-        kind="link"
-        icon="storefront-outline"
-        label="Find a centre with all of these"
-        disabled={set.needs.length === 0}
-        onPress={onCheckCentres}
-      />
       <Button
         label={set.count > 0 ? `${action} · ${formatPrice(set.priceCents)}` : action}
         spoken={action}
-        disabled={set.count === 0 || differs || Boolean(set.warning)}
-        onPress={add}
+        disabled={blocked}
+        onPress={addThen()}
       />
+      <Button kind="link" label="Add and view cart" disabled={blocked} onPress={addThen(onViewCart)} />
     </Column>
   );
   return (
     <Sheet title="Several sizes" tall footer={footer} onClose={onClose}>
       <OfflineBanner />
       <Scroller bare>
-        <Column style={styles.content}>
+        <Column gap={null} style={styles.content}>
           <OptionPicker
             inline
             product={product}
@@ -60,9 +58,18 @@ function SizesSheet({ product, sizeName, buying, set, onCheckCentres, onClose })
             stockOf={buying.stockOf}
             onChoose={set.choose}
           />
-          <Text kind="note" tone="muted">
-            Stock {buying.fulfilment.where}. Prices include GST.
-          </Text>
+          <Row spread wrap>
+            <Text kind="label" tone="muted">
+              Stock {buying.fulfilment.where}
+            </Text>
+            <Button
+              kind="link"
+              icon="storefront-outline"
+              label="Who has these?"
+              disabled={set.needs.length === 0}
+              onPress={onCheckCentres}
+            />
+          </Row>
           <RowsCard>
             {rows.map(({ variant, levels: _, ...row }) => (
               <SizeRow
@@ -96,6 +103,7 @@ function Wanted({ product, set }) {
 
 /** The link to a row for each size, and to the centres that have the whole set. Closing either loses no typing. */
 export function SeveralSizes({ product, sizeName, buying, onRefresh }) {
+  const navigation = useNavigation();
   const set = useSizeSet(product, sizeName, buying);
   const [sizes, centres] = [useSheet(), useSheet()];
   const swap = (from, to) => () => {
@@ -112,6 +120,7 @@ export function SeveralSizes({ product, sizeName, buying, onRefresh }) {
           buying={buying}
           set={set}
           onCheckCentres={swap(sizes, centres)}
+          onViewCart={() => showTab(navigation, 'Cart')}
           onClose={sizes.close}
         />
       </SheetSlot>
@@ -129,4 +138,7 @@ export function SeveralSizes({ product, sizeName, buying, onRefresh }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md } });
+const styles = StyleSheet.create({
+  footer: { marginBottom: -SPACE.between },
+  content: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
+});
