@@ -63,7 +63,7 @@ test('a guest sees what they viewed lately, and nothing of the buyer before them
   await view('SAF-20030-9');
   await app.open('/account');
   await app.tap('Sign out');
-  await app.sheet().getByRole('button', { name: 'Sign out' }).click();
+  await app.tap('Yes, sign out');
   await app.tab('Shop').click();
   await expect(app.heading('Kia ora')).toBeVisible();
   await expect(app.heading(/Buy again|Viewed lately/)).toHaveCount(0);

@@ -3,6 +3,7 @@ import { FulfilmentButton } from '../../components/centres/FulfilmentButton';
 import { Band, Screen } from '../../components/layout/Screen';
 import { Scroller } from '../../components/layout/Scroller';
 import { EmptyState, Loaded } from '../../components/layout/States';
+import { OrderCards } from '../../components/orders/OrderCards';
 import { fulfilmentSheet, useSheet } from '../../components/sheet';
 import { BuyAgain } from '../../components/shop/BuyAgain';
 import { CategoryTiles } from '../../components/shop/CategoryTiles';
@@ -57,6 +58,7 @@ export function ShopScreen({ navigation }) {
   return (
     <Screen header={<Greeting onSearch={() => navigation.navigate('Search')} />}>
       <Scroller onRefresh={rereadEverything}>
+        <OrderCards />
         <QuickOrderBanner onPress={() => navigation.navigate('QuickOrder')} />
         <BuyAgain />
         <Loaded query={query} skeleton="tiles">
