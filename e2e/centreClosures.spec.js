@@ -63,7 +63,7 @@ test('a buyer whose centre has closed for good is told, keeps the cart and order
   await app.tab('Shop').click();
   await app.tap('Safety');
   await app.tap('All Safety');
-  await expect(app.button(/, from \$/).first()).toContainText('Out of stock');
+  await expect(app.button(/, (from )?\$/).first()).toContainText('Out of stock');
   await app.tap(new RegExp(`^${CLOSED}`));
   await typePlace(app, 'canterbury');
   await expect.poll(() => names(app)).toEqual(['Christchurch', 'Timaru']);

@@ -5,8 +5,8 @@ const HOUR = 3_600_000;
 const banner = (app) =>
   app.page.getByRole('status').filter({ hasText: /offline|our end|Slow/, visible: true });
 const labels = (rows) => rows.evaluateAll((all) => all.map((row) => row.ariaLabel));
-const expectRows = (app, ...rows) => expect.poll(() => labels(app.button(/, from \$/))).toEqual(rows);
-const row = (name, price) => (stock) => `${name}, Testbrand, from ${price}, ${stock}`;
+const expectRows = (app, ...rows) => expect.poll(() => labels(app.button(/, (from )?\$/))).toEqual(rows);
+const row = (name, price) => (stock) => `${name}, Testbrand, ${price}, ${stock}`;
 const [rope, axe, mask] = [row('Rope', '$23.00'), row('Axe', '$34.50'), row('Mask', '$11.50')];
 
 const withdraw = (shop, sku) => shop.load('catalogue', [{ sku, active: 'no' }]);

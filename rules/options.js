@@ -6,7 +6,7 @@ export function optionValues(product, name) {
   return product.optionValues?.[name].filter((value) => onSale.has(value)) ?? [...onSale];
 }
 
-const fits = (variant, choice) =>
+export const fits = (variant, choice) =>
   Object.entries(choice).every(([name, value]) => !value || variant.options[name] === value);
 
 /** Whether choosing `value`, with the other choices kept, still leads to a variant. */
