@@ -68,7 +68,7 @@ test('the centre list matches the whole set, and picking one fills it', async ({
 test('the gallery and the cart line follow the colour', async ({ app, shop, page }) => {
   const { variantId } = await shop.find(`${SHIRT}-S-KHA`);
   const { imageUrl } = (await shop.api.get(`/variants?ids=${variantId}`)).body.items[0];
-  const khaki = shop.url + imageUrl.replace('list', 'detail');
+  const khaki = imageUrl.replace('list', 'detail');
   const first = page.getByRole('img', { name: /picture 1 of/ }).first();
   await expect(first).not.toHaveAttribute('src', khaki);
   await app.radio('Khaki').click();
