@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { matchesPlace } from '#rules/centres';
 import { openingStatus } from '#rules/hours';
 import { SPACE } from '../../constants/theme';
@@ -10,6 +10,7 @@ import { useCentres } from '../../hooks/centres/useStock';
 import { usePullToRefresh } from '../../hooks/reads/usePullToRefresh';
 import { refetchAll } from '../../hooks/reads/useRefetchOnFocus';
 import { useNow } from '../../hooks/ui/useNow';
+import { List } from '../layout/List';
 import { pageStyles } from '../layout/Scroller';
 import { EmptyState, Loaded } from '../layout/States';
 import { Column } from '../ui/Stack';
@@ -90,14 +91,13 @@ export function CentreList({ needs = NO_NEEDS, forCart, settled = true, intro, o
     <Loaded query={query} skeleton="centres">
       {() => (
         <>
-          <FlatList
+          <List
             testID="centre-list"
             data={settled ? shown : shown.slice(0, FIRST_ROWS)}
             keyExtractor={(centre) => centre.id}
             renderItem={renderItem}
             initialNumToRender={FIRST_ROWS}
             maxToRenderPerBatch={8}
-            keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             onScrollBeginDrag={steady.hold}
             refreshControl={refreshControl}
