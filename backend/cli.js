@@ -5,6 +5,7 @@ import * as backup from './commands/backup.js';
 import * as customers from './commands/customers.js';
 import * as demo from './commands/demo.js';
 import * as files from './commands/files.js';
+import * as orders from './commands/orders.js';
 import * as serve from './commands/serve.js';
 import * as staff from './commands/staff.js';
 
@@ -14,7 +15,7 @@ const { version, description } = JSON.parse(
 const program = new Command('industrial-supplies').description(description).version(version);
 
 // Each of these imports its heavy modules inside its actions, so that every command starts quickly.
-for (const { addCommands } of [demo, serve, files, staff, customers, backup]) addCommands(program);
+for (const { addCommands } of [demo, serve, files, staff, customers, orders, backup]) addCommands(program);
 
 try {
   await program.parseAsync();

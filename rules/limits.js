@@ -7,6 +7,7 @@ export const LIMITS = {
   accountNo: 30,
   reference: 40,
   instructions: 500,
+  note: 500,
   messageMin: 10,
   messageMax: 1000,
   addresses: 50,

@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import fc from 'fast-check';
-import { formatMoney, formatPrice, freightFor, gstOn, orderTotals, withGst } from './money.js';
+import {
+  formatMoney,
+  formatPrice,
+  freightFor,
+  gstOn,
+  orderTotals,
+  suppliedTotals,
+  withGst,
+} from './money.js';
 
 const seeded = { seed: 1, numRuns: 500 };
 
@@ -58,6 +66,22 @@ test('totals add up exactly, in any line order', () => {
       const totals = orderTotals(lines, type);
       assert.equal(totals.totalCents, totals.subtotalCents + totals.freightCents + totals.gstCents);
       assert.deepEqual(orderTotals(lines.toReversed(), type), totals);
+    }),
+    seeded,
+  );
+});
+
+test('supplying fewer always costs less, and never brings freight', () => {
+  const line = fc.record({
+    qty: fc.integer({ min: 2, max: 20 }),
+    unitCents: fc.integer({ min: 1, max: 3000 }),
+  });
+  fc.assert(
+    fc.property(line, fc.nat(), (ordered, pick) => {
+      const order = { deliveryType: 'courier', ...orderTotals([ordered], 'courier') };
+      const supplied = suppliedTotals(order, [{ ...ordered, qty: 1 + (pick % (ordered.qty - 1)) }]);
+      assert.equal(supplied.freightCents, order.freightCents);
+      assert.ok(supplied.totalCents < order.totalCents);
     }),
     seeded,
   );

@@ -4,6 +4,7 @@ import { issueResetCode } from '../accounts/resetCodes.js';
 import { likelyMatches } from '../orders/search.js';
 import { settleOrder } from '../orders/settlement.js';
 import { addBuyer, ADDRESS, PASSWORD, submitCard } from '../testing/buyers.js';
+import { signedInStaff } from '../testing/office.js';
 import { assertInvalid, openShop, rowsOf, TO_DELIVERED } from '../testing/shop.js';
 
 const PERSON = {
@@ -14,13 +15,13 @@ const PERSON = {
 };
 const STREET = { ...ADDRESS, line1: '41 Forgotten Lane' };
 const NOTES = { address: STREET, reference: 'Secretjob', instructions: 'Key under the mat' };
+const DETAILS = [...Object.values(PERSON), STREET.line1, NOTES.reference, NOTES.instructions];
 
-async function tracesIn(store) {
+async function tracesIn(store, details = DETAILS) {
   const tables = await store.db.introspection.getTables();
   const everything = JSON.stringify(
     await Promise.all(tables.map(({ name }) => rowsOf(store, name))),
   ).toLowerCase();
-  const details = [...Object.values(PERSON), STREET.line1, NOTES.reference, NOTES.instructions];
   return details.filter((detail) => everything.includes(detail.toLowerCase()));
 }
 
@@ -30,7 +31,7 @@ async function withLeaver(t) {
   return {
     ...shop,
     leaver,
-    place: (fields) => shop.place(1, { ...NOTES, ...fields }, leaver),
+    place: (fields, qty = 1) => shop.place(qty, { ...NOTES, ...fields }, leaver),
     settle: (order) => settleOrder(shop.store, Number(order.id), 'staff@example.com'),
     leave: async () => assert.equal((await leaver.delete('/me', { password: PASSWORD })).status, 204),
   };
@@ -115,4 +116,41 @@ test("the order search's index forgets a deleted buyer", async (t) => {
   assert.deepEqual(await Promise.all(words.map(count)), [1, 1, 1, 1, 1]);
   await leave();
   assert.deepEqual(await Promise.all(words.map(count)), [0, 0, 0, 0, 1]);
+});
+
+test("who collected, staff's notes and tracking go too, even those written after the account has gone", async (t) => {
+  const shop = await withLeaver(t);
+  const { store, leaver, centre, item, place } = shop;
+  const office = await signedInStaff(shop);
+  const words = [
+    'Collector',
+    'Declining',
+    'Picking',
+    'Shortfall',
+    'Unpacking',
+    'Cancelling',
+    'Carrying',
+    'TRACK123',
+  ];
+  const [collectedBy, declining, picking, shortfall, unpacking, cancelling, carrier, tracking] = words;
+  const [pickup, courier] = [await place({ centre, collectedBy }), await place({}, 2)];
+  async function act({ order }, action, typed) {
+    assert.equal((await office.post(`/orders/${order.id}/${action}`, typed)).status, 200);
+  }
+
+  await leaver.post(`/orders/${pickup.order.id}/cancel-request`);
+  await act(pickup, 'decline-cancellation', { note: declining });
+  for (const each of [pickup, courier]) await act(each, 'status', { status: 'processing', note: picking });
+  await act(pickup, 'status', { status: 'ready_for_pickup' });
+  await act(pickup, 'status', { status: 'processing', note: unpacking });
+  await act(pickup, 'status', { status: 'cancelled', note: cancelling });
+  await act(courier, 'supply', { sku: item.sku, qty: '1', note: shortfall });
+  await act(courier, 'status', { status: 'dispatched', carrier, tracking });
+  await act(courier, 'settle');
+  assert.deepEqual(await tracesIn(store, words), words);
+
+  await shop.leave();
+  assert.deepEqual(await tracesIn(store, words), [picking, shortfall, carrier, tracking]);
+  await act(courier, 'status', { status: 'delivered', note: `Signed for by ${PERSON.name}` });
+  assert.deepEqual(await tracesIn(store, [...words, ...DETAILS]), []);
 });

@@ -1,6 +1,7 @@
 // What must be true of a store after any fault, worked out from the orders alone.
 import assert from 'node:assert/strict';
-import { orderTotals } from '#rules/money';
+import { groupBy, sortBy, sumBy } from 'es-toolkit';
+import { orderTotals, suppliedTotals } from '#rules/money';
 import { HOLDING_STATUSES } from '#rules/orderStatus';
 
 export const allRows = (store, table) => store.db.selectFrom(table).selectAll().execute();
@@ -13,26 +14,47 @@ export function tally(pairs) {
 }
 
 async function readOrders(store) {
-  const orders = new Map(
-    (await allRows(store, 'orders')).map((order) => [order.id, { ...order, lines: [], statuses: [] }]),
-  );
-  for (const line of await allRows(store, 'orderLines')) orders.get(line.orderId).lines.push(line);
-  for (const event of await allRows(store, 'orderEvents'))
-    orders.get(event.orderId).statuses.push(event.status);
-  return [...orders.values()];
+  const partsIn = async (table) => groupBy(await allRows(store, table), (row) => row.orderId);
+  const [lines, events] = [await partsIn('orderLines'), await partsIn('orderEvents')];
+  const [supplies, credits] = [await partsIn('shortSupplies'), await partsIn('credits')];
+  return (await allRows(store, 'orders')).map((order) => ({
+    ...order,
+    lines: lines[order.id] ?? [],
+    statuses: sortBy(events[order.id] ?? [], ['position']).map(({ status }) => status),
+    supplies: supplies[order.id] ?? [],
+    creditCents: sumBy(credits[order.id] ?? [], (credit) => credit.amountCents),
+  }));
 }
+
+const asOrdered = ({ lines, deliveryType }) =>
+  orderTotals(
+    lines.map((line) => ({ ...line, qty: line.orderedQty })),
+    deliveryType,
+  );
 
 function checkOrdersAreWhole(orders) {
   for (const order of orders) {
-    const { subtotalCents, freightCents, gstCents, totalCents } = order;
-    assert.ok(order.lines.length > 0, `${order.number} has lines`);
+    const { number, lines, statuses, supplies, subtotalCents, freightCents, gstCents, totalCents } = order;
+    const ordered = asOrdered(order);
+    assert.ok(
+      lines.some(({ qty }) => qty > 0),
+      `${number} has lines`,
+    );
     assert.deepEqual(
       { subtotalCents, freightCents, gstCents, totalCents },
-      orderTotals(order.lines, order.deliveryType),
+      suppliedTotals({ ...order, ...ordered }, lines),
     );
-    assert.ok(
-      order.statuses.includes('placed') && order.statuses.includes(order.status),
-      `${order.number} has its history`,
+    assert.deepEqual([statuses[0], statuses.at(-1)], ['placed', order.status], `${number} has its history`);
+    assert.deepEqual(
+      [
+        tally(supplies.map((each) => [each.variantId, each.fromQty - each.qty])),
+        sumBy(supplies, (each) => each.amountCents),
+      ],
+      [
+        tally(lines.map((line) => [line.variantId, line.orderedQty - line.qty])),
+        ordered.totalCents - totalCents,
+      ],
+      `${number} has a record of all that is short`,
     );
   }
 }
@@ -66,28 +88,53 @@ async function checkBalances(store, orders) {
   );
 }
 
+async function checkRefundsOwed(store, orders) {
+  const refunds = await store.db
+    .selectFrom('refunds')
+    .innerJoin('charges', 'charges.reference', 'chargeReference')
+    .selectAll('refunds')
+    .where('state', '=', 'paid')
+    .execute();
+  const dueBack = (order) =>
+    asOrdered(order).totalCents - (order.status === 'cancelled' ? 0 : order.totalCents);
+  assert.deepEqual(
+    tally(refunds.map((refund) => [refund.orderId, refund.amountCents])),
+    tally(
+      orders.filter((order) => order.paymentStatus === 'paid').map((order) => [order.id, dueBack(order)]),
+    ),
+    'refunds, sent or not, come to what was paid for and not supplied',
+  );
+}
+
 async function checkMoneyTaken(store, orders) {
   const orderOf = new Map(
     (await allRows(store, 'charges')).map((charge) => [charge.reference, charge.orderId]),
   );
-  const taken = (await allRows(store, 'testProcessorLedger')).filter((entry) => entry.outcome === 'paid');
+  const ledger = await allRows(store, 'testProcessorLedger');
+  const taken = ledger.filter((entry) => entry.outcome === 'paid');
   const paid = orders.filter((order) => order.paymentStatus === 'paid' && order.status !== 'cancelled');
   assert.deepEqual(
     tally(taken.map((entry) => [orderOf.get(entry.reference), entry.amountCents - entry.refundedCents])),
     tally(paid.map((order) => [order.id, order.totalCents])),
     'the processor holds one payment for each paid order, and no other money',
   );
+  assert.deepEqual(
+    tally(ledger.map((entry) => [orderOf.get(entry.reference), entry.refundedCents])),
+    tally(orders.map((order) => [order.id, order.refundedCents])),
+    'each order shows what the processor gave back',
+  );
 }
 
 /**
- * Checks a store that nobody is writing to, and returns its orders. Straight after a crash a charge may
- * still be waiting to be reconciled, so `money: false` leaves the processor's ledger out.
+ * Checks a store that nobody is writing to, and returns its orders. Straight after a crash a charge or
+ * refund may still be waiting to be reconciled, so `money: false` leaves the processor's ledger out.
  */
 export async function checkBooks(store, { money = true } = {}) {
   const orders = await readOrders(store);
   checkOrdersAreWhole(orders);
   await checkHeldStock(store, orders);
   await checkBalances(store, orders);
+  await checkRefundsOwed(store, orders);
   if (money) await checkMoneyTaken(store, orders);
   return orders;
 }

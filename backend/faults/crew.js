@@ -5,11 +5,13 @@ import { checkBooks } from './books.js';
 class NoAnswer extends Error {}
 
 /** A lost connection and a 503 both leave a buyer not knowing whether the request was carried out. */
-async function answerTo(request) {
+export async function answerTo(request) {
   const reply = await request.catch((cause) => Promise.reject(new NoAnswer('No reply', { cause })));
   if (reply.status === 503) throw new NoAnswer('503');
   return reply;
 }
+
+export const unlessUnanswered = (error) => assert.ifError(error instanceof NoAnswer ? null : error);
 
 /**
  * Buyers who order one thing after another, as the app does: an attempt that got no answer is sent again,
@@ -33,7 +35,6 @@ export class Crew {
       if (unfinished) await this.#carryOut(server, unfinished);
       while (keepGoing()) await this.#carryOut(server, this.#newAttempt(buyer));
     };
-    const unlessUnanswered = (error) => assert.ifError(error instanceof NoAnswer ? null : error);
     return Promise.all(
       [...this.shop.onAccount, ...this.shop.byCard].map((buyer) => shift(buyer).catch(unlessUnanswered)),
     );

@@ -1,4 +1,6 @@
 // What the shop should do, written from the business rules with no database, for model.test.js to compare with.
+import { uniqBy } from 'es-toolkit';
+
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
 const NEXT = {
@@ -7,6 +9,9 @@ const NEXT = {
 };
 
 const sum = (amounts) => amounts.reduce((total, amount) => total + amount, 0);
+const subtotalOf = (lines) => sum(lines.map(({ qty, unitCents }) => qty * unitCents));
+const plusGst = (cents) => cents + Math.floor((cents * 15 + 50) / 100);
+const qtyOf = (lines, variant) => sum(lines.filter((line) => line.variant === variant).map(({ qty }) => qty));
 export const isUnpaid = (order) => order.status === 'placed' && order.paymentStatus === 'pending';
 
 export class ShopModel {
@@ -19,13 +24,13 @@ export class ShopModel {
     Object.assign(this, { onHand, prices, limits, now, active: prices.map(() => true) });
   }
 
+  held(variant, place, statuses) {
+    const holding = this.orders.filter((order) => order.place === place && statuses.includes(order.status));
+    return sum(holding.map(({ lines }) => qtyOf(lines, variant)));
+  }
+
   available(variant, place) {
-    const holding = this.orders.filter(
-      (order) => order.place === place && ['placed', 'processing', 'ready_for_pickup'].includes(order.status),
-    );
-    const held = sum(
-      holding.flatMap(({ lines }) => lines.filter((line) => line.variant === variant).map(({ qty }) => qty)),
-    );
+    const held = this.held(variant, place, ['placed', 'processing', 'ready_for_pickup']);
     return Math.max(0, this.onHand[variant][place] - held);
   }
 
@@ -42,10 +47,9 @@ export class ShopModel {
 
   /** Creates the order and returns no reasons, or returns every reason that it could be refused for. */
   place({ buyer, account, place, lines }) {
-    const subtotal = sum(lines.map(({ qty, unitCents }) => qty * unitCents));
-    const taxable = subtotal + (place === 0 && subtotal < 20_000 ? 1200 : 0);
-    const totalCents = taxable + Math.floor((taxable * 15 + 50) / 100);
-    const wanted = (variant) => sum(lines.filter((line) => line.variant === variant).map(({ qty }) => qty));
+    const freight = place === 0 && subtotalOf(lines) < 20_000 ? 1200 : 0;
+    const totalCents = plusGst(subtotalOf(lines) + freight);
+    const wanted = (variant) => qtyOf(lines, variant);
     const own = this.orders.filter((order) => order.buyer === buyer);
     const byCard = account === null;
 
@@ -67,13 +71,16 @@ export class ShopModel {
         buyer,
         account,
         place,
-        lines,
+        lines: uniqBy(lines, (line) => line.variant).map((line) => ({ ...line, qty: wanted(line.variant) })),
+        freight,
         totalCents,
         status: 'placed',
         paymentStatus,
         placedAt: this.now,
         payBy: this.now + 30 * MINUTE,
         refunded: false,
+        refundedCents: 0,
+        creditCents: 0,
       });
     }
     return refusals;
@@ -93,8 +100,15 @@ export class ShopModel {
 
   stepAfter = (order) => NEXT[order.place === 0 ? 'courier' : 'pickup'][order.status];
 
+  giveBack(order, cents) {
+    if (order.paymentStatus === 'paid') order.refundedCents += cents;
+    if (order.settled) order.creditCents += cents;
+  }
+
   /** This and the methods after it return whether the action is allowed. */
   move(order, status) {
+    const unpacking = order.status === 'ready_for_pickup' && status === 'processing';
+    const forward = status === this.stepAfter(order) && !isUnpaid(order) && !order.askedToCancel;
     if (status === 'cancelled') {
       if (!['placed', 'processing'].includes(order.status)) return false;
       if (isUnpaid(order)) {
@@ -102,7 +116,8 @@ export class ShopModel {
         order.unpaidUntil = Math.min(this.now, order.payBy);
       }
       order.refunded = order.paymentStatus === 'paid';
-    } else if (status !== this.stepAfter(order) || isUnpaid(order) || order.askedToCancel) return false;
+      this.giveBack(order, order.totalCents);
+    } else if (!forward && !unpacking) return false;
 
     order.status = status;
     if (status === 'dispatched' || status === 'collected') {
@@ -111,6 +126,18 @@ export class ShopModel {
         this.departures.push({ variant, place: order.place, qty, at: this.now });
       }
     }
+    return true;
+  }
+
+  supply(order, line, qty, restock) {
+    const left = sum(order.lines.map((each) => (each === line ? qty : each.qty)));
+    if (order.status !== 'processing' || qty >= line.qty || left === 0) return false;
+    line.qty = qty;
+    const totalCents = plusGst(subtotalOf(order.lines) + order.freight);
+    this.giveBack(order, order.totalCents - totalCents);
+    order.totalCents = totalCents;
+    const packed = this.held(line.variant, order.place, ['ready_for_pickup']);
+    if (!restock) this.count(line.variant, order.place, qty + packed, this.now);
     return true;
   }
 

@@ -1,8 +1,6 @@
 // What has gone wrong for open orders since they were placed. Each is worked out afresh, so it clears itself.
 import { HOLDING_STATUSES, OPEN_STATUSES } from '#rules/orderStatus';
 
-export { OPEN_STATUSES };
-
 const furthestAlongFirst = (a, b) =>
   HOLDING_STATUSES.indexOf(b.status) - HOLDING_STATUSES.indexOf(a.status) || a.orderId - b.orderId;
 

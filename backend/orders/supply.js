@@ -18,7 +18,7 @@ function requireFewer(order, lines, line, qty) {
   if (qty === line.qty) {
     throw conflict('already_supplied', `Order ${order.number} already has ${qty} of ${line.sku}.`);
   }
-  if (qty > line.qty) throw invalid({ qty: `A quantity can only be lowered. Enter fewer than ${line.qty}.` });
+  if (qty > line.qty) throw invalid({ qty: `The quantity is ${line.qty} now, and can only be lowered.` });
   if (qty === 0 && lines.every((other) => other === line || other.qty === 0)) {
     throw invalid({ qty: 'That would leave nothing to supply. Cancel the order instead.' });
   }

@@ -12,6 +12,15 @@ import { repay } from './repayment.js';
 import { eventsOf, insertEvent, linesOf, updateOrder } from './rows.js';
 import { applySettledThrough } from './settlement.js';
 
+export function requireStep(order, status) {
+  if (!nextStatuses(order).includes(status)) {
+    throw conflict(
+      'wrong_status',
+      `Order ${order.number} cannot be marked "${STATUS_LABELS[status] ?? status}" now. It is "${statusLabel(order)}".`,
+    );
+  }
+}
+
 /** The one place where a locked order changes status, with all that follows for stock and money. */
 export async function transition(
   tx,
@@ -19,12 +28,7 @@ export async function transition(
   status,
   { by, at = tx.clock.now(), note = null, carrier, trackingNumber },
 ) {
-  if (!nextStatuses(order).includes(status)) {
-    throw conflict(
-      'wrong_status',
-      `Order ${order.number} cannot be marked "${STATUS_LABELS[status] ?? status}" now. It is "${statusLabel(order)}".`,
-    );
-  }
+  requireStep(order, status);
   const cancelled = status === 'cancelled';
   const left = LEAVING_STATUSES.includes(status);
 

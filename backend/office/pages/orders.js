@@ -1,23 +1,18 @@
-import { formatMoney } from '#rules/money';
-import {
-  hasOpenCancelRequest,
-  isAwaitingPayment,
-  nextStatuses,
-  ORDER_STATUSES,
-  STATUS_LABELS,
-} from '#rules/orderStatus';
-import { refused } from '../../core/errors.js';
-import { sendRefunds } from '../../orders/card/reconcile.js';
-import { creditsOf, markCreditRaised } from '../../orders/credits.js';
+import { isSale } from '#rules/jobs';
+import { LIMITS } from '#rules/limits';
+import { hasOpenCancelRequest, isAwaitingPayment, isUnpacking, nextStatuses } from '#rules/orderStatus';
+import { LINKED_CARRIERS } from '#rules/tracking';
+import { conflict } from '../../core/errors.js';
+import { markCreditRaised } from '../../orders/credits.js';
 import { expireUnpaidOrders } from '../../orders/expiry.js';
 import { withFlags } from '../../orders/flags.js';
-import { eventsOf, lockOrder } from '../../orders/rows.js';
+import { historyOf } from '../../orders/history.js';
 import { settleOrder } from '../../orders/settlement.js';
-import { declineCancelRequest, moveOrder } from '../../orders/status.js';
-import { readOrder } from '../../orders/views.js';
-import { formHandler, idOf, requireAsShown, rowOf } from '../forms.js';
-import { logged } from '../logged.js';
+import { actOnOrder, declineRequest, supplyShort, takeStep } from '../../orders/staffActions.js';
+import { showOrders } from '../../orders/views.js';
+import { Form, formHandler, idOf, requireAsShown, rowOf } from '../forms.js';
 import { finish, render } from '../render.js';
+import { ANY_STAFF, isAdministrator, requireOwnOrder } from '../roles.js';
 
 const MOVES = {
   processing: 'Start processing',
@@ -30,90 +25,97 @@ const MOVES = {
 /** What decides which buttons an order's page has, and what they would do. */
 const stateOf = (order) => ({
   step: order.status,
+  // An order that was unpacked is at the same step again.
+  since: order.statusAt,
   payment: order.paymentStatus,
   total: order.totalCents,
   settled: order.settledAt !== null,
   cancelRequest: hasOpenCancelRequest(order) && order.cancelRequestedAt,
 });
 
-async function historyOf(store, order) {
-  const steps = (await eventsOf(store, [order.id]))
-    .sort((a, b) => ORDER_STATUSES.indexOf(a.status) - ORDER_STATUSES.indexOf(b.status))
-    .map(({ status, at, by }) => ({ summary: STATUS_LABELS[status], at, by }));
-  const credits = (await creditsOf(store, order.id)).map(({ amountCents, raisedAt, raisedBy }) => ({
-    summary: `Credit of ${formatMoney(amountCents)} raised`,
-    at: raisedAt,
-    by: raisedBy,
-  }));
-  const others = [
-    { summary: 'Cancellation requested', at: order.cancelRequestedAt, by: 'buyer' },
-    { summary: 'Cancellation declined', at: order.cancelDeclinedAt, by: order.cancelDeclinedBy },
-    { summary: 'Refunded', at: order.refundedAt },
-    { summary: 'Settled', at: order.settledAt, by: order.settledBy },
-    ...credits,
-  ].filter(({ at }) => at);
-  return [...steps, ...others].sort((a, b) => a.at - b.at);
+function choicesFor(order, staff) {
+  const next = nextStatuses(order);
+  const status = next.find((each) => each !== 'cancelled' && !isUnpacking(order, each));
+  return {
+    move: status && { status, label: MOVES[status] },
+    supply: order.status === 'processing',
+    unpack: next.some((each) => isUnpacking(order, each)),
+    settle:
+      isAdministrator(staff) &&
+      order.paymentMethod === 'account' &&
+      order.status !== 'cancelled' &&
+      !order.settledAt,
+    cancel: next.includes('cancelled'),
+  };
 }
 
+const typedIn = (body) =>
+  Object.fromEntries(Object.keys(body).map((name) => [name, new Form(body).typed(name)]));
+
 export default function orders(app, store) {
-  async function show(request, reply) {
+  async function orderFor(request) {
     await expireUnpaidOrders(store);
-    const [order] = await withFlags(store, [await rowOf(store, request, 'orders', 'order')]);
-    const { lines, address } = await readOrder(store, order.id);
-    const next = nextStatuses(order);
+    const row = requireOwnOrder(request, await rowOf(store, request, 'orders', 'order'));
+    const [{ lines, address, tracking }] = await showOrders(store, [row]);
+    const [order] = await withFlags(store, [row]);
+    return { ...order, lines, address, tracking };
+  }
+
+  async function show(request, reply) {
+    const order = await orderFor(request);
     return render(reply, 'orders/detail', {
       title: `Order ${order.number}`,
-      order: { ...order, lines, address },
+      order,
       was: stateOf(order),
       history: await historyOf(store, order),
-      moves: next
-        .filter((status) => status !== 'cancelled')
-        .map((status) => ({ status, label: MOVES[status] })),
-      canCancel: next.includes('cancelled'),
-      canSettle: order.paymentMethod === 'account' && order.status !== 'cancelled' && !order.settledAt,
+      can: choicesFor(order, request.staff),
       awaitingPayment: isAwaitingPayment(order),
-      refundOwed: order.status === 'cancelled' && order.paymentStatus === 'paid' && !order.refundedAt,
+      hasReceipt: isSale(order),
+      carriers: LINKED_CARRIERS,
+      longestNote: LIMITS.note,
       supplier: store.settings,
     });
   }
-  app.get('/orders/:id', show);
+  app.get('/orders/:id', ANY_STAFF, show);
 
-  /** `work(tx, order, request)` makes the change, and says what it did. */
-  const action = (path, work) =>
+  app.get('/orders/:id/receipt', ANY_STAFF, async (request, reply) => {
+    const order = await orderFor(request);
+    if (!isSale(order)) throw conflict('wrong_status', 'A cancelled or unpaid order has no receipt.');
+    return render(reply, 'order/receipt', {
+      title: `GST receipt ${order.number}`,
+      order,
+      supplier: store.settings,
+    });
+  });
+
+  /** `work(tx, order, typed, by)` makes the change, and says what it did. */
+  const action = (path, options, work) =>
     app.post(
       `/orders/:id/${path}`,
+      options,
       formHandler(show, async (request, reply) => {
-        await expireUnpaidOrders(store);
-        const id = idOf(request, 'order');
-        const { summary } = await logged(store, request, async (tx) => {
-          const order = await lockOrder(tx, id);
-          requireAsShown(request.body, stateOf(order));
-          return { subject: `order:${id}`, summary: await work(tx, order, request) };
+        const [id, by] = [idOf(request, 'order'), request.staff.email];
+        const { summary } = await actOnOrder(store, id, by, (tx, order) => {
+          requireAsShown(request.body, stateOf(requireOwnOrder(request, order)));
+          return work(tx, order, typedIn(request.body), by);
         });
-        // The card processor is never called inside a transaction.
-        await sendRefunds(store, id);
         return finish(reply, `/orders/${id}`, `${summary}.`);
       }),
     );
 
-  action('status', async (tx, { id, number }, { body: { status }, staff }) => {
-    if (!ORDER_STATUSES.includes(status)) throw refused('invalid', 'Choose one of the steps offered.');
-    await moveOrder(tx, id, status, staff.email);
-    return `${number} is now ${STATUS_LABELS[status].toLowerCase()}`;
-  });
+  action('status', ANY_STAFF, takeStep);
+  action('decline-cancellation', ANY_STAFF, declineRequest);
+  action('supply', ANY_STAFF, (tx, order, typed, by) =>
+    supplyShort(tx, order, { ...typed, restock: typed.restock === 'yes' }, by),
+  );
 
-  action('decline-cancellation', async (tx, { id, number }, { staff }) => {
-    await declineCancelRequest(tx, id, staff.email);
-    return `Declined the request to cancel ${number}`;
-  });
-
-  action('settle', async (tx, { id, number }, { staff }) => {
-    await settleOrder(tx, id, staff.email);
+  action('settle', {}, async (tx, { id, number }, _typed, by) => {
+    await settleOrder(tx, id, by);
     return `Marked ${number} settled`;
   });
 
-  action('credit-raised', async (tx, order, { staff }) => {
-    await markCreditRaised(tx, order, staff.email);
+  action('credit-raised', {}, async (tx, order, _typed, by) => {
+    await markCreditRaised(tx, order, by);
     return `Marked the credit for ${order.number} raised`;
   });
 }

@@ -9,7 +9,8 @@ import { buttons, listed, signedInStaff, startOffice } from '../../testing/offic
 async function pickupShop(t) {
   const shop = await startOffice(t);
   await load(shop.store, 'stock', csv('sku,HBY,warehouse', 'GLV-M,10,500'));
-  const move = (order, status, office = shop.office) => office.post(`${order.path}/status`, { status });
+  const move = (order, status, office = shop.office) =>
+    office.post(`${order.path}/status`, { status, note: 'A note' });
   return { ...shop, move, pickup: (fields) => shop.order({ centre: shop.centres.HBY, ...fields }) };
 }
 
@@ -22,12 +23,21 @@ test('only the legal next steps are offered, and each records who took it', asyn
   assert.deepEqual(buttons(await move(order, 'processing')), [
     'Print',
     'Mark ready for pickup',
+    'Supply fewer',
     settle,
     cancel,
   ]);
-  assert.deepEqual(buttons(await move(order, 'ready_for_pickup')), ['Print', 'Mark collected', settle]);
+  assert.deepEqual(buttons(await move(order, 'ready_for_pickup')), [
+    'Print',
+    'Mark collected',
+    'Yes, unpack',
+    settle,
+  ]);
   assert.equal((await move(order, 'cancelled')).status, 409);
-  assert.match((await move(order, 'collected')).text, /Collected 10 Mar 2027, 10:00am · staff@example.com/);
+  assert.match(
+    (await move(order, 'collected')).text,
+    /Collected: A note 10 Mar 2027, 10:00am · staff@example.com/,
+  );
   assert.equal((await onHand(store))['GLV-M@HBY'], 7);
 
   assert.deepEqual(buttons(await office.post(`${order.path}/settle`)), ['Print']);
@@ -59,8 +69,8 @@ test('a cancel request is declined or accepted, and a paid card is refunded', as
   const asked = await office.get(order.path);
   assert.match(asked.text, /paid with a test card/);
   assert.deepEqual(buttons(asked), ['Print', 'Accept: cancel and refund $82.77', 'Decline the request']);
-  const declined = await office.post(`${order.path}/decline-cancellation`);
-  assert.match(declined.text, /Cancellation declined [^·]+· staff@example.com/);
+  const declined = await office.post(`${order.path}/decline-cancellation`, { note: 'Already picked' });
+  assert.match(declined.text, /Cancellation declined: Already picked [^·]+· staff@example.com/);
   assert.ok(buttons(declined).includes('Start processing'));
 
   assert.match((await move(order, 'cancelled')).text, /Status Refunded/);
@@ -89,7 +99,7 @@ test('the queue narrows by status, centre and search, and pages', async (t) => {
     assert.deepEqual(await found(new URLSearchParams({ q })), [first.number], q);
   }
   assert.deepEqual(await found('q=utahuhu'), []);
-  assert.deepEqual([(await found('')).length, (await found('page=2')).length], [50, 2]);
+  assert.deepEqual([(await found('centre=')).length, (await found('page=2')).length], [50, 2]);
   assert.match(
     (await office.get('/orders?status=placed')).html,
     /rel="next" href="\?status=placed&amp;page=2"/,
@@ -124,7 +134,7 @@ test('a button does nothing once the order is not as its page showed', async (t)
   const order = await pickup();
   await buyer.post(`${order.path}/cancel-request`);
   const asked = await office.get(order.path);
-  const declined = await office.press(asked, 'Decline the request');
+  const declined = await office.press(asked, 'Decline the request', { note: 'Already picked' });
   await assertOutOfDate(asked, 'Accept: cancel');
   const started = await office.press(declined, 'Start processing');
   await assertOutOfDate(declined, 'Yes, cancel');

@@ -1,0 +1,54 @@
+import { withStore } from './withStore.js';
+
+const BY = 'command line';
+
+const loadActions = () => import('../orders/staffActions.js');
+
+/** Runs `action(tx, order)` on the order with this number, and prints what it did. */
+const act = (number, action) =>
+  withStore(async (store) => {
+    const { actOnOrder } = await loadActions();
+    const { id } = await store.db
+      .selectFrom('orders')
+      .select('id')
+      .where('number', '=', number.trim().toUpperCase())
+      .executeTakeFirstOrThrow(() => new Error(`There is no order ${number}.`));
+    const { order, summary } = await actOnOrder(store, id, BY, action);
+    console.log(`${summary}.`);
+    if (order.unresolved === 'refund') {
+      console.log(
+        'Its refund has not gone back yet. The server will send it, or list it under Card refunds.',
+      );
+    }
+  });
+
+export function addCommands(program) {
+  const command = program.command('order').description("change an order, by the back office's rules");
+
+  command
+    .command('move <number> <status>')
+    .description('take one step: processing, ready_for_pickup, collected, dispatched, delivered or cancelled')
+    .option('--note <text>', 'a note for the buyer; cancelling or unpacking needs one')
+    .option('--carrier <name>', 'the courier, on dispatch')
+    .option('--tracking <number>', 'its tracking number')
+    .action(async (number, status, options) => {
+      const { takeStep } = await loadActions();
+      await act(number, (tx, order) => takeStep(tx, order, { ...options, status }, BY));
+    });
+
+  command
+    .command('supply <number> <sku> <qty>')
+    .description('supply fewer of a line than were ordered, and count its shelf as empty')
+    .option('--note <text>', 'a note for the buyer')
+    .option('--restock', 'the buyer asked for fewer, so put the rest back on sale')
+    .action(async (number, typedSku, qty, options) => {
+      const { supplyShort } = await loadActions();
+      const { linesOf } = await import('../orders/rows.js');
+      const { SkuMatcher } = await import('../files/skus.js');
+      await act(number, async (tx, order) => {
+        const skus = new Set((await linesOf(tx, [order.id])).map((line) => line.sku));
+        const sku = new SkuMatcher(skus).find(typedSku) ?? typedSku;
+        return supplyShort(tx, order, { ...options, sku, qty }, BY);
+      });
+    });
+}

@@ -1,0 +1,78 @@
+// What staff do to an order, from its page or by command. Each action reads what was typed and says what it did.
+import * as z from 'zod';
+import { LIMITS } from '#rules/limits';
+import { formatMoney } from '#rules/money';
+import { hasOpenCancelRequest, isUnpacking, ORDER_STATUSES, STATUS_LABELS } from '#rules/orderStatus';
+import { optionalText, requiredText } from '#rules/schemas/fields';
+import { recordChange } from '../core/changeLog.js';
+import { invalid, invalidInput } from '../core/errors.js';
+import { expireUnpaidOrders } from './expiry.js';
+import { linesOf } from './rows.js';
+import { changeOrder, declineCancelRequest } from './status.js';
+import { supplyFewer } from './supply.js';
+import { requireStep, transition } from './transition.js';
+
+const note = optionalText({ max: LIMITS.note, multiline: true });
+
+const stepSchema = z.object({
+  status: z.enum(ORDER_STATUSES, `Choose one of these statuses: ${ORDER_STATUSES.slice(1).join(', ')}.`),
+  note,
+  carrier: optionalText(),
+  tracking: optionalText(),
+});
+
+const WHOLE_NUMBER = 'Enter the quantity as a whole number, or 0 for none.';
+const supplySchema = z.object({
+  sku: z.string('Choose an item.').trim().min(1, 'Choose an item.'),
+  qty: requiredText(WHOLE_NUMBER).regex(/^\d+$/, WHOLE_NUMBER).transform(Number),
+  note,
+  restock: z.boolean().optional(),
+});
+
+function read(schema, typed) {
+  const { data, error } = schema.safeParse(typed);
+  if (error) throw invalidInput(error);
+  return data;
+}
+
+const askWhy = (what) => invalid({ note: `Add a note that tells the buyer why ${what}.` });
+
+/** Runs `action(tx, order)` on the locked order and logs what it says. Gives that, and the order afterwards. */
+export async function actOnOrder(store, orderId, by, action) {
+  await expireUnpaidOrders(store);
+  let summary;
+  const order = await changeOrder(store, orderId, async (tx, locked) => {
+    summary = await action(tx, locked);
+    await recordChange(tx, by, `order:${orderId}`, summary);
+  });
+  return { order, summary };
+}
+
+export async function takeStep(tx, order, typed, by) {
+  const { status, note, carrier, tracking } = read(stepSchema, typed);
+  const unpacking = isUnpacking(order, status);
+  requireStep(order, status);
+  if (!note && status === 'cancelled') throw askWhy('the order is cancelled');
+  if (!note && unpacking) throw askWhy('the order is being unpacked');
+  if ((carrier || tracking) && status !== 'dispatched') {
+    throw invalid({ carrier: 'Give a carrier or tracking number only when marking an order dispatched.' });
+  }
+  await transition(tx, order, status, { by, note, carrier, trackingNumber: tracking });
+  return `${order.number} ${unpacking ? 'was unpacked and ' : ''}is now ${STATUS_LABELS[status].toLowerCase()}`;
+}
+
+export async function declineRequest(tx, order, typed, by) {
+  const answer = read(z.object({ note }), typed);
+  if (!answer.note && hasOpenCancelRequest(order)) throw askWhy('the order is going ahead');
+  await declineCancelRequest(tx, order.id, by, answer.note);
+  return `Declined the request to cancel ${order.number}`;
+}
+
+export async function supplyShort(tx, order, typed, by) {
+  const { sku, ...supply } = read(supplySchema, typed);
+  const line = (await linesOf(tx, [order.id])).find((each) => each.sku === sku);
+  if (!line) throw invalid({ sku: `Order ${order.number} has no item with that SKU.` });
+  const { totalCents } = await supplyFewer(tx, order.id, { ...supply, variantId: line.variantId }, by);
+  const less = formatMoney(order.totalCents - totalCents);
+  return `${order.number} now has ${supply.qty} of the ${line.orderedQty} ${line.sku} ordered, and costs ${less} less`;
+}
