@@ -42,7 +42,7 @@ test('several sizes are added once, each as the number on the screen', async ({ 
 
   await app.tap('Several sizes');
   await app.tap('Increase quantity of size M');
-  await app.see('None of the 1 you need');
+  await app.see('Your cart has all there is');
   await app.tap('Increase quantity of size L');
   await app.tap('Add and view cart');
   await expect(line(app, 'M Navy')).toHaveValue('3');

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { fits, optionValues } from '#rules/options';
+import { chosenVariant, fits, optionValues } from '#rules/options';
 import { stockHint } from '#rules/sizes';
 import { SPACE } from '../../constants/theme';
 import { STOCK_TONES } from '../ui/Badge';
@@ -9,12 +9,13 @@ import { Text } from '../ui/Text';
 
 function chipsOf(product, choice, name, stockOf) {
   const open = product.variants.filter((variant) => fits(variant, { ...choice, [name]: undefined }));
+  const chosen = chosenVariant(product, choice);
   return optionValues(product, name).map((value) => {
     const variants = open.filter(({ options }) => options[name] === value);
     const chip = { value, label: value, disabled: variants.length === 0 };
     if (!stockOf) return chip;
     // The chosen variant's stock is already on the page.
-    const hint = value === choice[name] && variants.length === 1 ? null : stockHint(variants.map(stockOf));
+    const hint = value === chosen?.options[name] ? null : stockHint(variants.map(stockOf));
     return { ...chip, tag: hint && { ...hint, tone: STOCK_TONES[hint.level] } };
   });
 }

@@ -47,7 +47,7 @@ export const ProductRow = memo(function ProductRow({ product, onOpen, onAdd }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   // Add drops below when the text is large.
-  opener: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, flexBasis: textWidth(210) },
+  opener: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, flexBasis: textWidth(190) },
   picture: { width: 96, maxWidth: '36%', minHeight: 96 },
   words: { paddingHorizontal: SPACE.between, paddingVertical: SPACE.sm + 2 },
   price: { marginTop: 2 },

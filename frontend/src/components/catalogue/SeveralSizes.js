@@ -26,6 +26,7 @@ function SizesSheet({ product, sizeName, buying, set, onCheckCentres, onViewCart
   const [differs, setDiffers] = useState(false);
   const rows = useSheetSettled() ? set.rows : set.rows.slice(0, FIRST_ROWS);
   useReadAt(rows.map(({ levels }) => levels.readAt));
+  const pricesVary = new Set(set.rows.map(({ variant }) => variant.priceCents)).size > 1;
   const action = set.count > 0 ? `Add ${groupThousands(set.count)} to cart` : 'Enter your quantities';
   const blocked = set.count === 0 || differs || Boolean(set.warning);
   const addThen = (next) => () => {
@@ -76,7 +77,7 @@ function SizesSheet({ product, sizeName, buying, set, onCheckCentres, onViewCart
                 key={row.size}
                 {...row}
                 sizeName={sizeName}
-                priceCents={variant.priceCents}
+                priceCents={pricesVary ? variant.priceCents : undefined}
                 onAsk={set.ask}
                 onDiffer={setDiffers}
               />

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { shortfallText } from '#rules/centres';
 import { formatPrice } from '#rules/money';
 import { groupThousands } from '#rules/text';
 import { textWidth } from '../../constants/fonts';
@@ -10,8 +11,13 @@ import { Column, Row } from '../ui/Stack';
 import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
 
-function Shortfall({ qty, asked }) {
-  const message = `${qty > 0 ? `Only ${groupThousands(qty)}` : 'None'} of the ${groupThousands(asked)} you need`;
+function whyFewer({ qty, asked, inCart }) {
+  if (qty > 0) return shortfallText(qty, asked);
+  return inCart > 0 ? 'Your cart has all there is' : `None of the ${groupThousands(asked)} you need`;
+}
+
+function Shortfall(row) {
+  const message = whyFewer(row);
   return (
     <Text kind="label" tone="caution" style={styles.below} {...useAnnouncement(message)}>
       {message}
@@ -36,7 +42,7 @@ export const SizeRow = memo(function SizeRow({
         <Text kind="section">
           {size}
           <Text kind="note" tone="muted">
-            {`  ${formatPrice(priceCents)}`}
+            {priceCents && ` · ${formatPrice(priceCents)}`}
             {inCart > 0 && ` · ${groupThousands(inCart)} in cart`}
           </Text>
         </Text>
@@ -50,7 +56,7 @@ export const SizeRow = memo(function SizeRow({
         onAsk={(count) => onAsk(size, count)}
         onDiffer={onDiffer}
       />
-      {qty < asked && <Shortfall qty={qty} asked={asked} />}
+      {qty < asked && <Shortfall qty={qty} asked={asked} inCart={inCart} />}
     </Row>
   );
 });

@@ -9,7 +9,7 @@ import { sameData } from '../../utils/changes';
 import { ProductRow } from '../catalogue/ProductRow';
 import { List } from '../layout/List';
 import { pageStyles } from '../layout/Scroller';
-import { Skeleton } from '../layout/Skeleton';
+import { Skeleton } from '../layout/States';
 import { Sheet, SheetSlot, useSheet } from '../sheet';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';

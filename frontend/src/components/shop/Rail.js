@@ -68,7 +68,7 @@ export function RailCard({ row, onOpen, children }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { minHeight: TOUCH, marginTop: -SPACE.sm },
+  heading: { minHeight: TOUCH, alignContent: 'center', marginTop: -SPACE.sm },
   // It runs to the screen's edges, and has room below for the cards' shadows.
   rail: { marginHorizontal: -SPACE.md, marginBottom: -SPACE.between },
   cards: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md, gap: SPACE.between },
