@@ -10,7 +10,7 @@ test('a list sorts, filters, empties and pages', async ({ app, shop }) => {
   await app.tap('Safety');
   await app.tap('All Safety');
   await app.radio('Price').click();
-  await expect(rows(app).first()).toHaveAccessibleName('Aardvark Gate, Testbrand, from $0.01, Out of stock');
+  await expect(rows(app).first()).toHaveAccessibleName('Aardvark Gate, Testbrand, $0.01, Out of stock');
 
   await app.tap('Filters');
   await app.radio('Testbrand').click();

@@ -1,6 +1,6 @@
 // The order in which a product's option values are shown: sizes by what they measure, smallest first.
 import { compareText } from './text.js';
-import { UNITS, withPlainMeasures } from './units.js';
+import { UNITS, withPlainMeasures, withSharedUnits } from './units.js';
 
 const SIZE_WORDS = { s: ['small', 'sml', 'sm'], m: ['medium', 'med'], l: ['large', 'lge', 'lrg', 'lg'] };
 
@@ -26,13 +26,12 @@ export function sizeSpellings(value) {
 
 const NUMBER = new RegExp(`(\\d+(?:\\.\\d+)?)(?:(${Object.keys(UNITS).join('|')}) )?`);
 
-/** A value's text and numbers in turn. In "1.2 x 2.4m", both numbers are metres. */
+/** A value's text and numbers in turn. */
 function partsOf(value, hasUnits) {
-  const pieces = withPlainMeasures(value).split(NUMBER);
-  const unitAt = (at) => pieces[at + 1] ?? (pieces[at + 2]?.trim() === 'x' ? unitAt(at + 3) : undefined);
+  const pieces = withSharedUnits(withPlainMeasures(value)).split(NUMBER);
   const parts = [pieces[0].trim()];
   for (let at = 1; at < pieces.length; at += 3) {
-    const size = hasUnits && UNITS[unitAt(at)]?.size;
+    const size = hasUnits && UNITS[pieces[at + 1]]?.size;
     parts.push(pieces[at] * (size || 1), (size ? '' : (pieces[at + 1] ?? '')) + pieces[at + 2].trim());
   }
   return parts;

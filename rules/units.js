@@ -54,3 +54,11 @@ export function withPlainMeasures(text) {
       UNIT_OF.has(word) ? `${number}${UNIT_OF.get(word)} ` : written,
     );
 }
+
+const BEFORE_A_UNIT = new RegExp(
+  `(?<![a-z\\d.])[\\d.]+(?=(?: +x +[\\d.]+){1,2}(${Object.keys(UNITS).join('|')}) )`,
+  'g',
+);
+
+/** For text with plain measures: `1.2 x 2.4m` becomes `1.2m x 2.4m`. */
+export const withSharedUnits = (plain) => plain.replace(BEFORE_A_UNIT, '$&$1 ');

@@ -173,7 +173,7 @@ test('a change made through another connection shows in the next request', async
   await elsewhere.close();
   assert.deepEqual(
     [await names({ q: 'glove' }), await names({ q: 'mitt' })],
-    [['Old Glove'], ['Rigger Mitt']],
+    [['Old Glove', 'Rigger Mitt'], ['Rigger Mitt']],
   );
 });
 

@@ -3,9 +3,11 @@ import { compareText } from '#rules/text';
 import { shelvesOf } from '../centres/centres.js';
 import { parseId } from '../core/ids.js';
 import { readVersions } from '../core/versions.js';
+import { pictureUrl } from '../media/urls.js';
 import { onlyInStock, productTotals } from '../stock/levels.js';
 import { WAREHOUSE } from '../stock/locations.js';
-import { matchedVariants } from './matchedVariants.js';
+import { pictureIdFor } from './colourPictures.js';
+import { narrowedTo } from './entries.js';
 import { currentCatalogue, derive } from './snapshot.js';
 import { branchIds } from './tree.js';
 
@@ -18,17 +20,48 @@ const ORDERINGS = { relevance: byId, name: byName, price: byPrice };
 
 const brandsOf = (products) => [...new Set(products.map((product) => product.brand))].sort(compareText);
 
+// In the cache, an entry narrowed to one variant takes the room of about this many that are only listed.
+const NARROWED_SIZE = 30;
+
 /** The products in a category that match the search text, in order, before stock is looked at. */
 function matching(catalogue, { categoryId = '', q = '', sort = 'relevance' }) {
   return derive(catalogue, `${sort}|${categoryId}|${q}`, () => {
     const found = q ? catalogue.search.find(q) : { products: [...catalogue.products.values()] };
+    const { variants = new Map(), searchedFor = null } = found;
     const branch = categoryId && branchIds(catalogue, parseId(categoryId) ?? 0);
-    const products = branch
-      ? found.products.filter((product) => branch.has(product.categoryId))
-      : found.products;
+    const inBranch = (entries = []) =>
+      branch ? entries.filter((entry) => branch.has(entry.categoryId)) : entries;
+    const products = inBranch(found.products).map((entry) =>
+      variants.has(entry) ? narrowedTo(entry, variants.get(entry)) : entry,
+    );
     if (!q || sort !== 'relevance') products.sort(ORDERINGS[sort]);
-    return { products, brands: brandsOf(products), variantIds: [...(found.variantIds?.values() ?? [])] };
+    const closest = inBranch(found.closest);
+    const size = products.length + closest.length + variants.size * NARROWED_SIZE;
+    return { products, closest, searchedFor, brands: brandsOf(products), size };
   });
+}
+
+/** The first `count` of these that are in stock, without reading the stock of them all. */
+async function firstInStock(store, products, count, locationId) {
+  const found = [];
+  for (let from = 0, size = 100; from < products.length && found.length < count; from += size, size *= 4)
+    found.push(...(await onlyInStock(store, products.slice(from, from + size), locationId)).slice(0, count));
+  return found.slice(0, count);
+}
+
+function rowOf(product, qty) {
+  const { id, name, brand, imageUrl, fromPriceCents, variants } = product;
+  const row = { id: String(id), name, brand, imageUrl, fromPriceCents, qty };
+  if (variants.length > 1) return row;
+  const [{ id: variantId, sku, options }] = variants;
+  row.variant = { id: String(variantId), sku, options };
+  if (!product.isNarrowed) return row;
+  return {
+    ...row,
+    imageUrl: pictureUrl(pictureIdFor(product, options), 'list'),
+    matchedVariantId: row.variant.id,
+    matchedOptions: options,
+  };
 }
 
 export async function listProducts(store, query) {
@@ -40,28 +73,24 @@ export async function listProducts(store, query) {
   if (query.q) await catalogue.indexed;
   const found = matching(catalogue, query);
 
-  let { products, brands } = found;
-  const matched = await matchedVariants(store, found.variantIds, locationId);
-  if (matched.size > 0 && query.sort === 'price')
-    products = products.map((product) => ({ ...product, ...matched.get(product.id) })).sort(byPrice);
-  if (inStock) {
-    products = (await onlyInStock(store, products, locationId)).filter(
-      ({ id }) => matched.get(id)?.qty !== 0,
-    );
-    brands = brandsOf(products);
-  }
-  if (brand) products = products.filter((product) => product.brand === brand);
-
+  const ofBrand = (entries) => (brand ? entries.filter((entry) => entry.brand === brand) : entries);
+  const stocked = inStock ? await onlyInStock(store, found.products, locationId) : found.products;
+  const products = ofBrand(stocked);
   const shown = products.slice((page - 1) * pageSize, page * pageSize);
-  const totals = await productTotals(store, shown, locationId);
-  const items = shown.map((product) => ({
-    id: String(product.id),
-    name: product.name,
-    brand: product.brand,
-    imageUrl: product.imageUrl,
-    fromPriceCents: product.fromPriceCents,
-    qty: totals.get(product.id) ?? 0,
-    ...matched.get(product.id),
-  }));
-  return { items, total: products.length, brands, page, pageSize };
+
+  const room = page === 1 ? pageSize - shown.length : 0;
+  const others = room > 0 ? ofBrand(found.closest) : [];
+  const closest = inStock ? await firstInStock(store, others, room, locationId) : others.slice(0, room);
+
+  const totals = await productTotals(store, shown.concat(closest), locationId);
+  const rowsOf = (entries) => entries.map((entry) => rowOf(entry, totals.get(entry.id) ?? 0));
+  return {
+    items: rowsOf(shown),
+    total: products.length,
+    closest: rowsOf(closest),
+    searchedFor: found.searchedFor,
+    brands: inStock ? brandsOf(stocked) : found.brands,
+    page,
+    pageSize,
+  };
 }

@@ -28,7 +28,7 @@ const categoryReply = z.object({
 
 const productQuery = z.object({
   categoryId: optionalParam(id).describe('Includes the categories below it.'),
-  q: searchText.describe('Every word must match the name, brand or SKU.'),
+  q: searchText.describe('Words of the name, brand, SKU, category, options or standards.'),
   brand: searchText,
   inStock: optionalParam(z.stringbool('Use true or false')),
   sort: optionalParam(z.enum(['relevance', 'price', 'name'], 'Sort by relevance, price or name')),
@@ -46,9 +46,22 @@ const rowReply = z.object({
   matchedVariantId: id
     .optional()
     .describe(
-      "Present when the search text is exactly this SKU. The price and quantity are then this variant's.",
+      "Present when the search names one variant. The price, picture and quantity are then this variant's.",
     ),
   matchedOptions: textMap.optional().describe("The matched variant's options."),
+  variant: z
+    .object({ id, sku: z.string(), options: textMap })
+    .optional()
+    .describe('Present when the row is one variant, which can be added as it is.'),
+});
+
+const listReply = listOf(rowReply, {
+  ...paging,
+  brands: z.array(z.string()),
+  closest: z
+    .array(rowReply)
+    .describe('`items` match every word. On page 1, the best of those that match some fill the page.'),
+  searchedFor: z.string().nullable().describe('The search text as corrected, if it was.'),
 });
 
 const variantReply = z.object({
@@ -95,7 +108,7 @@ export default async function catalogueRoutes(app, { store }) {
     schema: {
       summary: 'A page of products',
       querystring: productQuery,
-      response: { 200: listOf(rowReply, { ...paging, brands: z.array(z.string()) }) },
+      response: { 200: listReply },
     },
     handler: ({ query }) => listProducts(store, query),
   });

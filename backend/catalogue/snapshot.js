@@ -1,12 +1,12 @@
 // The catalogue's text and prices, held in memory for lists and search. Stock is never held here.
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { chunk, isEqual, union } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
-import { ProductSearch } from '#rules/search';
-import { fold } from '#rules/text';
 import { prepared } from '../core/database/prepared.js';
 import { remembered } from '../core/store.js';
 import { readVersions } from '../core/versions.js';
-import { pictureUrl } from '../media/urls.js';
+import { ProductSearch } from '../search/index.js';
+import { readEntries } from './entries.js';
 
 const PRODUCTS_PER_TURN = 100;
 // When more than this many change at once, buyers see lists as they were rather than wait for all of them.
@@ -15,19 +15,6 @@ const MOST_TO_WAIT_FOR = 1000;
 const selectChanged = prepared((db, slot) =>
   db.selectFrom('products').select('id').where('version', '>', slot('version')),
 );
-const selectProducts = prepared((db, _slot, oneOf) =>
-  db
-    .selectFrom('products')
-    .select(['id', 'categoryId', 'name', 'brand', 'pictureIds'])
-    .where(oneOf('id', 'ids'))
-    .where('active', '=', 1),
-);
-const selectVariants = prepared((db, _slot, oneOf) =>
-  db
-    .selectFrom('variants')
-    .select(['id', 'productId', 'sku', 'priceCents', 'active'])
-    .where(oneOf('productId', 'ids')),
-);
 
 const emptyCatalogue = () => ({
   version: -1,
@@ -35,12 +22,15 @@ const emptyCatalogue = () => ({
   /** Only products that can be bought: active, with an active variant that has a price. */
   products: new Map(),
   search: new ProductSearch(),
-  /** Await this before using `search`, which is first filled after the server is ready. */
+  /** Products with any variant that cannot be bought. Only staff search these. */
+  withdrawn: new Map(),
+  withdrawnSearch: new ProductSearch(),
+  /** Await this before searching, because the indexes are first filled after the server is ready. */
   indexed: null,
-  /** Orderings worked out from this version, bounded by the number of products that they list. */
+  /** Orderings worked out from this version, bounded by the `size` that each gives. */
   derived: new LRUCache({
     maxSize: 1_000_000,
-    sizeCalculation: (value) => 50 + (value.products?.length ?? 0),
+    sizeCalculation: (value) => 50 + (value.size ?? 0),
   }),
   refresh: null,
 });
@@ -75,60 +65,65 @@ async function startRefresh(store, catalogue, version) {
   return { done, isLarge: (await changed).length > MOST_TO_WAIT_FOR && catalogue.version >= 0 };
 }
 
+/** For each category's id, its name and those of the categories above it. */
+function categoryNamesOf(categories) {
+  const byId = new Map(categories.map((category) => [category.id, category]));
+  const namesOf = (id) => (id === null ? [] : [...namesOf(byId.get(id).parentId), byId.get(id).name]);
+  return new Map(categories.map(({ id }) => [id, namesOf(id)]));
+}
+
+/** The products in a category that has been renamed or moved, which search must find by its new names. */
+function recategorised(catalogue, categoryNames) {
+  const before = categoryNamesOf(catalogue.categories);
+  const ids = new Set(
+    [...categoryNames.keys()].filter((id) => !isEqual(before.get(id), categoryNames.get(id))),
+  );
+  if (ids.size === 0) return [];
+  const entries = [...catalogue.products.values(), ...catalogue.withdrawn.values()];
+  return entries.filter(({ categoryId }) => ids.has(categoryId)).map(({ id }) => id);
+}
+
 /** Re-reads only the products that changed, letting other requests in between. */
 async function refresh(store, catalogue, version, changed) {
   const isFirst = catalogue.version < 0;
   await catalogue.indexed;
-  for (let start = 0; start < changed.length; start += PRODUCTS_PER_TURN) {
-    const ids = changed.slice(start, start + PRODUCTS_PER_TURN);
-    const entries = await readEntries(store, ids);
+  const categories = await store.db.selectFrom('categories').selectAll().execute();
+  const categoryNames = categoryNamesOf(categories);
+  const stale = union(changed, recategorised(catalogue, categoryNames)).sort((a, b) => a - b);
+  for (const ids of chunk(stale, PRODUCTS_PER_TURN)) {
+    const entries = await readEntries(store, ids, categoryNames);
     for (const id of ids) {
-      if (catalogue.products.has(id)) catalogue.search.remove(catalogue.products.get(id));
-      catalogue.products.delete(id);
-    }
-    for (const entry of entries) {
-      catalogue.products.set(entry.id, entry);
-      if (!isFirst) catalogue.search.add(entry);
+      keep(catalogue, id, entries.get(id));
+      if (!isFirst) index(catalogue, id);
     }
     await nextTurn();
   }
-  catalogue.categories = await store.db.selectFrom('categories').selectAll().execute();
+  catalogue.categories = categories;
   catalogue.derived.clear();
   catalogue.version = version;
-  if (isFirst) catalogue.indexed = indexAll(catalogue);
+  if (isFirst) catalogue.indexed = indexAll(catalogue, stale);
 }
 
-async function indexAll({ products, search }) {
-  let count = 0;
-  for (const product of products.values()) {
-    if (count++ % PRODUCTS_PER_TURN === 0) await nextTurn();
-    search.add(product);
-  }
+function keep({ products, withdrawn }, id, entry) {
+  products.delete(id);
+  withdrawn.delete(id);
+  if (entry?.variants.length) products.set(id, entry);
+  if (entry?.withdrawn.length)
+    withdrawn.set(id, { ...entry, variants: [...entry.variants, ...entry.withdrawn] });
 }
 
-async function readEntries(store, ids) {
-  const entries = new Map();
-  for (const { id, categoryId, name, brand, pictureIds } of await selectProducts(store, { ids })) {
-    entries.set(id, {
-      id,
-      categoryId,
-      name,
-      brand,
-      sortName: fold(name),
-      imageUrl: pictureUrl(JSON.parse(pictureIds)[0], 'list'),
-      fromPriceCents: Infinity,
-      variants: [],
-      withdrawnIds: [],
-    });
+function index({ products, search, withdrawn, withdrawnSearch }, id) {
+  if (products.has(id)) search.put(products.get(id));
+  else search.remove(id);
+  if (withdrawn.has(id)) withdrawnSearch.put(withdrawn.get(id));
+  else withdrawnSearch.remove(id);
+}
+
+async function indexAll(catalogue, everyId) {
+  for (const ids of chunk(everyId, PRODUCTS_PER_TURN)) {
+    await nextTurn();
+    for (const id of ids) index(catalogue, id);
   }
-  for (const { id, productId, sku, priceCents, active } of await selectVariants(store, { ids })) {
-    const entry = entries.get(productId);
-    if (entry && active && priceCents > 0) {
-      entry.variants.push({ id, sku });
-      entry.fromPriceCents = Math.min(entry.fromPriceCents, priceCents);
-    } else entry?.withdrawnIds.push(id);
-  }
-  return [...entries.values()].filter((entry) => entry.variants.length > 0);
 }
 
 /** For a timer, so that a large change is taken up before anybody asks for it. */

@@ -1,8 +1,9 @@
 import { OPEN_PERIOD_DAYS } from '#rules/hours';
 import { nzDayNumber } from '#rules/nzTime';
+import { inOptionOrder } from '#rules/optionOrder';
 import { arrangeProducts } from '#rules/savedRows';
-import { ProductSearch } from '#rules/search';
 import { compareText } from '#rules/text';
+import { ProductSearch } from '../../../backend/search';
 import { WAREHOUSE } from './fixtures';
 import { availableAt } from './shelves';
 import { byId, found, now, pageOf, state, timestamp } from './state';
@@ -21,6 +22,7 @@ const isUnder = (categoryId, ancestorId) =>
 
 const showVariant = ({ stock, ...variant }) => ({
   ...variant,
+  imageUrl: thumbnail(byId(state.products, variant.productId)),
   warehouseQty: availableAt(variant.id, WAREHOUSE),
 });
 
@@ -35,17 +37,26 @@ export const getCategories = () => ({
   })),
 });
 
+function categoryNames(id) {
+  const { name, parentId } = byId(state.categories, id);
+  return parentId ? [...categoryNames(parentId), name] : [name];
+}
+
 function search(q) {
-  const products = onSale().map((product) => ({ ...product, variants: variantsOf(product.id) }));
-  if (!q?.trim()) return { products, variantIds: new Map() };
+  const products = onSale().map((product) => ({
+    ...product,
+    categories: categoryNames(product.categoryId),
+    variants: variantsOf(product.id),
+  }));
+  if (!q?.trim()) return { products, closest: [], variants: new Map(), searchedFor: null };
   const index = new ProductSearch();
-  for (const product of products) index.add(product);
+  for (const product of products) index.put(product);
   return index.find(q);
 }
 
-function listRow(product, centreId, matchedVariantId) {
-  const matched = byId(product.variants, matchedVariantId);
+function listRow(product, centreId, matched) {
   const variants = matched ? [matched] : product.variants;
+  const [{ id, sku, options }] = variants;
   return {
     id: product.id,
     name: product.name,
@@ -53,7 +64,8 @@ function listRow(product, centreId, matchedVariantId) {
     imageUrl: thumbnail(product),
     fromPriceCents: Math.min(...variants.map((variant) => variant.priceCents)),
     qty: variants.reduce((sum, variant) => sum + availableAt(variant.id, centreId || WAREHOUSE), 0),
-    matchedVariantId,
+    variant: variants.length === 1 ? { id, sku, options } : undefined,
+    matchedVariantId: matched?.id,
     matchedOptions: matched?.options,
   };
 }
@@ -61,13 +73,19 @@ function listRow(product, centreId, matchedVariantId) {
 const byName = (a, b) => compareText(a.name, b.name);
 
 export function getProducts(_, params = {}) {
-  const { categoryId, q, brand, inStock, centreId, sort, page } = params;
-  const { products, variantIds } = search(q);
-  const rows = products
-    .filter((product) => !categoryId || isUnder(product.categoryId, categoryId))
-    .map((product) => listRow(product, centreId, variantIds.get(product)));
-  const { items, brands } = arrangeProducts(rows, { q, brand, sort, inStock: String(inStock) === 'true' });
-  return { ...pageOf(items, page), brands };
+  const { categoryId, q, brand, inStock, centreId, sort } = params;
+  const { products, closest, variants, searchedFor } = search(q);
+  const arranged = (entries, order) =>
+    arrangeProducts(
+      entries
+        .filter((product) => !categoryId || isUnder(product.categoryId, categoryId))
+        .map((product) => listRow(product, centreId, variants.get(product))),
+      { q, brand, sort: order, inStock: String(inStock) === 'true' },
+    );
+  const { items, brands } = arranged(products, sort);
+  const page = pageOf(items, params.page);
+  const room = page.page === 1 ? page.pageSize - page.items.length : 0;
+  return { ...page, brands, closest: arranged(closest).items.slice(0, room), searchedFor };
 }
 
 export function getProduct(_, id) {
@@ -78,13 +96,14 @@ export function getProduct(_, id) {
     active: true,
     imageUrl: thumbnail(product),
     imageUrls: pictureIds.map((pictureId) => pictureUrl(pictureId, 'detail')),
-    variants: variantsOf(id).map(showVariant),
+    imageColours: pictureIds.map(() => null),
+    ...inOptionOrder(product.optionNames, variantsOf(id).map(showVariant)),
   };
 }
 
 export function describeVariant(variant) {
   const product = byId(state.products, variant.productId);
-  return { ...showVariant(variant), name: product.name, imageUrl: thumbnail(product) };
+  return { ...showVariant(variant), name: product.name };
 }
 
 export const getVariants = (_, ids) => ({

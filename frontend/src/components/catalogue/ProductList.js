@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { counted } from '#rules/text';
 import { useProducts } from '../../hooks/catalogue/useCatalogue';
 import { FulfilmentButton } from '../centres/FulfilmentButton';
@@ -9,6 +9,7 @@ import { fulfilmentSheet, SheetSlot, useSheet } from '../sheet';
 import { Chip, ChipGroup } from '../ui/Chip';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { ActiveFilters } from './ActiveFilters';
 import { FilterSheet, NO_FILTERS } from './FilterSheet';
 import { ProductRow } from './ProductRow';
 
@@ -18,28 +19,60 @@ const SORTS = [
   { value: 'name', label: 'Name' },
 ];
 
-/** The products of a category or a search, with sorting and filters. `onClear` clears the search too. */
-export function ProductList({ categoryId, q, onOpen, onClear }) {
+const READING_MS = 1500;
+
+/** A brand belongs to the search that it was chosen for. "In stock only" stays on. */
+function useFilters(q) {
+  const [{ chosenFor, ...filters }, set] = useState({ ...NO_FILTERS, chosenFor: q });
+  if (chosenFor !== q) set({ ...filters, brand: undefined, chosenFor: q });
+  return [filters, (chosen) => set({ ...chosen, chosenFor: q })];
+}
+
+/**
+ * The products of a category or a search, with sorting and filters. `onClear` clears the search too.
+ * `onRead` is called when the buyer has stayed on the rows for a moment, scrolled them or used one.
+ */
+export function ProductList({ categoryId, q, onRead, onClear }) {
   const navigation = useNavigation();
   const [sort, setSort] = useState('relevance');
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [filters, setFilters] = useFilters(q);
   const sheet = useSheet();
   const centres = useSheet(fulfilmentSheet);
   const query = useProducts({ categoryId, q, sort, ...filters });
   const applied = Object.values(filters).filter(Boolean).length;
   const first = query.data?.pages[0];
+  const closest = first?.closest ?? [];
+  const firstClosest = closest[0];
+  const hasRows = !query.isPlaceholderData && Boolean(first?.total || firstClosest);
+
+  useEffect(() => {
+    const timer = hasRows && onRead ? setTimeout(onRead, READING_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [hasRows, onRead]);
 
   const open = useCallback(
     (product) => {
-      onOpen?.();
+      onRead?.();
       navigation.navigate('Product', {
         productId: product.id,
         variantId: product.matchedVariantId ?? undefined,
       });
     },
-    [navigation, onOpen],
+    [navigation, onRead],
   );
-  const renderItem = useCallback(({ item }) => <ProductRow product={item} onOpen={open} />, [open]);
+  const renderItem = useCallback(
+    ({ item }) => (
+      <Column gap="between">
+        {item === firstClosest && (
+          <Text kind="section" heading={2}>
+            Closest matches
+          </Text>
+        )}
+        <ProductRow product={item} onOpen={open} onAdd={onRead} />
+      </Column>
+    ),
+    [open, onRead, firstClosest],
+  );
 
   const header = (
     <Column>
@@ -52,6 +85,12 @@ export function ProductList({ categoryId, q, onOpen, onClear }) {
           onPress={sheet.open}
         />
       </Row>
+      <ActiveFilters filters={filters} onChange={setFilters} onEdit={sheet.open} />
+      {Boolean(first?.searchedFor) && (
+        <Text aria-live="polite">
+          Showing results for <Text kind="strong">{first.searchedFor}</Text>
+        </Text>
+      )}
       <Text kind="note" tone="muted" aria-live="polite">
         {query.isPlaceholderData
           ? 'Updating…'
@@ -70,8 +109,17 @@ export function ProductList({ categoryId, q, onOpen, onClear }) {
   );
   return (
     <>
-      <Loaded query={query} heights={[44, 104, 104, 104, 104]}>
-        {() => <PagedList query={query} header={header} empty={empty} renderItem={renderItem} />}
+      <Loaded query={query} skeleton="products">
+        {() => (
+          <PagedList
+            query={query}
+            header={header}
+            empty={empty}
+            extras={closest}
+            onScrollBeginDrag={onRead}
+            renderItem={renderItem}
+          />
+        )}
       </Loaded>
       <SheetSlot sheet={sheet}>
         <FilterSheet

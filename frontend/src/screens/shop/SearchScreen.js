@@ -10,7 +10,7 @@ import { RemovableChip } from '../../components/ui/Chip';
 import { SearchPill } from '../../components/ui/Input';
 import { Row } from '../../components/ui/Stack';
 import { useDebounced } from '../../hooks/ui/useDebounced';
-import { forgetSearch, rememberSearch, searches } from '../../services/catalogue/recentSearches';
+import { forgetSearch, isRecent, rememberSearch, searches } from '../../services/catalogue/recentSearches';
 
 const TYPING_PAUSE_MS = 200;
 
@@ -46,11 +46,20 @@ export function SearchScreen() {
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim(), TYPING_PAUSE_MS);
   const input = useRef(null);
-  const remember = useCallback(() => rememberSearch(q), [q]);
+  const lastRead = useRef(null);
+  const remember = useCallback(() => {
+    // A pause in the middle of a word is not a search: "glove" takes the place of "glo".
+    const last = lastRead.current;
+    if (last && q.startsWith(last) && /^\S/.test(q.slice(last.length))) forgetSearch(last);
+    if (last !== q) lastRead.current = isRecent(q) ? null : q;
+    rememberSearch(q);
+  }, [q]);
   const blank = typed === '';
   useFocusEffect(
     useCallback(() => {
-      if (blank) input.current?.focus();
+      if (!blank) return;
+      lastRead.current = null;
+      input.current?.focus();
     }, [blank]),
   );
   const header = (
@@ -68,7 +77,7 @@ export function SearchScreen() {
   return (
     <Screen header={header}>
       {q && !blank ? (
-        <ProductList q={q} onOpen={remember} onClear={() => setTyped('')} />
+        <ProductList q={q} onRead={remember} onClear={() => setTyped('')} />
       ) : (
         <Recent onChoose={setTyped} />
       )}
