@@ -66,7 +66,7 @@ export function CardPage({ url, onMoved }) {
       startInLoadingState
       renderLoading={() => (
         <View style={[StyleSheet.absoluteFill, styles.page]}>
-          <Skeleton heights={[56, 56, 56]} />
+          <Skeleton shape="form" />
         </View>
       )}
       onLoadEnd={onLoadEnd}
