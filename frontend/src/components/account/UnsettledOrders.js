@@ -50,7 +50,7 @@ export function UnsettledOrders({ owingCents }) {
   };
   return (
     <Card title="Unsettled orders">
-      <Loaded query={query} heights={[40]}>
+      <Loaded query={query} skeleton="lines">
         {list}
       </Loaded>
     </Card>

@@ -59,5 +59,9 @@ export function JobTotals({ period }) {
       />
     );
   };
-  return <Loaded query={query}>{list}</Loaded>;
+  return (
+    <Loaded query={query} skeleton="orders">
+      {list}
+    </Loaded>
+  );
 }

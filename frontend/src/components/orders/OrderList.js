@@ -7,7 +7,7 @@ export function OrderList({ query, header, empty }) {
   const unseenIds = useUnseenIds();
   const renderOrder = ({ item }) => <OrderRow order={item} unseen={unseenIds.includes(item.id)} />;
   return (
-    <Loaded query={query}>
+    <Loaded query={query} skeleton="orders">
       {() => <PagedList query={query} renderItem={renderOrder} header={header} empty={empty} />}
     </Loaded>
   );

@@ -111,7 +111,7 @@ function Member({ go, query }) {
     );
   };
   return (
-    <Loaded query={query} heights={[160, 140, 260]} otherwise={{ label: 'Sign out', onPress: askToSignOut }}>
+    <Loaded query={query} skeleton="menu" otherwise={{ label: 'Sign out', onPress: askToSignOut }}>
       {menu}
     </Loaded>
   );

@@ -54,7 +54,7 @@ function LoadedOrder({ navigation, route }) {
     onPress: () => navigation.replace('Orders'),
   };
   return (
-    <Loaded query={query} missing={missing} heights={[150, 220, 140]}>
+    <Loaded query={query} missing={missing}>
       {() => <Order query={query} navigation={navigation} unpaidFirst={route.params.unpaidFirst} />}
     </Loaded>
   );

@@ -69,7 +69,6 @@ export const rereadEverything = () => queryClient.invalidateQueries(undefined, {
 export const rereadMe = () => reread(keys.me());
 export const rereadWaysToPay = () => reread(keys.me(), keys.store());
 export const rereadOrder = (id) => reread(keys.order(id));
-export const recheckOrders = () => reread(keys.orderCheck(), keys.me());
 export const rereadEnquiries = () => reread(keys.enquiries());
 export const rereadStock = () => reread(keys.stockRead(), keys.variants(), keys.products());
 
