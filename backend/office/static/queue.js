@@ -17,7 +17,7 @@ const linkUnderPointer = () =>
 // A link that a redraw has just slid under the pointer is not the one that was aimed at.
 let intruder = {};
 addEventListener('click', (event) => {
-  const isAccident = event.detail > 0 && performance.now() < intruder.until;
+  const isAccident = event.detail > 0 && Date.now() < intruder.until;
   if (isAccident && intruder.href === event.target.closest('a')?.href) event.preventDefault();
 });
 
@@ -38,7 +38,7 @@ function redraw(page) {
   if (!focused.isConnected)
     [...document.links].find(({ href }) => href === focused.href)?.focus({ preventScroll: true });
   const href = linkUnderPointer();
-  if (href && href !== aimedAt) intruder = { href, until: performance.now() + REACTION_MS };
+  if (href && href !== aimedAt) intruder = { href, until: Date.now() + REACTION_MS };
   refresh = page.querySelector('[data-refresh]').dataset.refresh;
 }
 
