@@ -1,4 +1,4 @@
-import { expect, test } from './support/staff.js';
+import { test } from './support/staff.js';
 
 test('a buyer reads the reply to their message under Contact us, offline too', async ({ app, staff }) => {
   const [question, answer] = ['Do you stock 14 mm anchors?', 'Yes, at Hornby. Ask for <b>Kiri</b>.'];

@@ -21,6 +21,7 @@ const OPEN_TO_BRANCHES = [
   'POST /orders/:id/status',
   'POST /orders/:id/decline-cancellation',
   'POST /orders/:id/supply',
+  'POST /orders/:id/tracking',
   'GET /products',
   'GET /products/:id',
   'GET /stock',

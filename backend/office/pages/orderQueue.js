@@ -93,7 +93,15 @@ export default function orderQueue(app, store) {
     for (const [status, { label, work, alert, narrow }] of Object.entries(queues)) {
       const count = work ? await countOf(narrow(ordersAt(locationId))) : 0;
       if (alert && count === 0 && status !== current) continue;
-      tabs.push({ label, count, alert, href: list.link({ status, q: '' }), current: status === current });
+      // In a long queue a new order is on the last page, so its tab has to catch the eye.
+      const hasNew = status === 'placed' && seen.newOrders > 0;
+      tabs.push({
+        label,
+        count,
+        alert: alert || hasNew,
+        href: list.link({ status, q: '' }),
+        current: status === current,
+      });
     }
     const centre = String(locationId ?? 'all');
     return render(reply, 'orders/list', {
