@@ -33,7 +33,7 @@ test('what is here is ordered, and the rest follows by courier with the same job
   await app.tap(OFFER);
   await app.see('Staying in your cart: 4 × Test BOLT and 3 × Test PIN');
   await expectAboveTheFold('Pickup at Hornby');
-  await app.radio('Job 2240').click();
+  await app.radio('Reference Job 2240').click();
   await app.tap('Edit your details');
   await app.fill({ Name: 'Site Office', 'Collected by (optional)': 'The apprentice' });
   await app.tap('Place order · $115.00');

@@ -61,7 +61,7 @@ test('a list outlasts a lost signal and a restart, and stops at the cart’s 100
   await app.open('/quick-order');
   await app.see('We couldn’t check your list');
   await app.regainSignal();
-  await app.see('A cart holds at most 100 lines.');
+  await app.see('Your cart is full: it holds at most 100 lines.');
   await app.tap('Add 100 items to cart');
   await expect(app.field(LIST)).toHaveValue('2 x PIN-100\n2 x PIN-101');
 });

@@ -3,7 +3,8 @@ import { ScrollView } from 'react-native';
 import { useOrders } from '../../hooks/orders/useOrders';
 import { Field } from '../forms/Field';
 import { Card } from '../ui/Card';
-import { ChipGroup } from '../ui/Chip';
+import { Chip } from '../ui/Chip';
+import { Row } from '../ui/Stack';
 
 const MOST_REFERENCES = 5;
 
@@ -14,15 +15,18 @@ function RecentReferences({ form }) {
   if (recent.length === 0) return null;
   return (
     <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
-      <ChipGroup
-        label="Recent references"
-        wrap={false}
-        options={recent.map((reference) => ({ value: reference, label: reference }))}
-        value={form.values.reference}
-        onChange={(reference) =>
-          form.locked || form.setValue('reference', reference, { shouldValidate: true })
-        }
-      />
+      <Row role="radiogroup" aria-label="Recent references">
+        {recent.map((reference) => (
+          <Chip
+            key={reference}
+            role="radio"
+            label={reference}
+            spoken={`Reference ${reference}`}
+            checked={reference === form.values.reference}
+            onPress={() => form.locked || form.setValue('reference', reference, { shouldValidate: true })}
+          />
+        ))}
+      </Row>
     </ScrollView>
   );
 }

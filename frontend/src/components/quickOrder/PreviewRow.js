@@ -1,7 +1,6 @@
 import { memo } from 'react';
-import { LIMITS } from '#rules/limits';
 import { variantTitle } from '#rules/options';
-import { capMessage } from '#rules/stock';
+import { capMessage, CART_FULL } from '#rules/stock';
 import { groupThousands } from '#rules/text';
 import { useQtyInCart } from '../../hooks/cart/useCart';
 import { LineSummary } from '../cart/LineSummary';
@@ -13,7 +12,7 @@ import { Text } from '../ui/Text';
 
 function shortText({ added, reason, available }, inCart, where) {
   if (reason === 'inactive') return 'No longer sold.';
-  if (reason === 'full') return `A cart holds at most ${LIMITS.cartLines} lines.`;
+  if (reason === 'full') return `${CART_FULL}.`;
   return `${capMessage({ available, inCart, where })}.${added ? ` We will add ${groupThousands(added)}.` : ''}`;
 }
 
