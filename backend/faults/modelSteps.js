@@ -96,7 +96,7 @@ export const STEPS = {
   }),
   pay: onOrder(
     3,
-    { card: fc.constantFrom('pays', 'declined') },
+    { card: fc.constantFrom('pays', 'pays', 'pays', 'declined') },
     async ({ model, url }, order, { card }) => {
       if (!order.session) return 'no order';
       const wasUnpaid = isUnpaid(order);

@@ -5,20 +5,20 @@ import { formatMoney } from '#rules/money';
 import { hasOpenCancelRequest, isUnpacking, ORDER_STATUSES, STATUS_LABELS } from '#rules/orderStatus';
 import { optionalText, requiredText } from '#rules/schemas/fields';
 import { recordChange } from '../core/changeLog.js';
-import { invalid, invalidInput } from '../core/errors.js';
+import { conflict, invalid, invalidInput } from '../core/errors.js';
 import { expireUnpaidOrders } from './expiry.js';
-import { linesOf } from './rows.js';
+import { linesOf, updateOrder } from './rows.js';
 import { changeOrder, declineCancelRequest } from './status.js';
 import { supplyFewer } from './supply.js';
 import { requireStep, transition } from './transition.js';
 
 const note = optionalText({ max: LIMITS.note, multiline: true });
 
-const stepSchema = z.object({
+const trackingSchema = z.object({ carrier: optionalText(), tracking: optionalText() });
+
+const stepSchema = trackingSchema.extend({
   status: z.enum(ORDER_STATUSES, `Choose one of these statuses: ${ORDER_STATUSES.slice(1).join(', ')}.`),
   note,
-  carrier: optionalText(),
-  tracking: optionalText(),
 });
 
 const WHOLE_NUMBER = 'Enter the quantity as a whole number, or 0 for none.';
@@ -59,6 +59,14 @@ export async function takeStep(tx, order, typed, by) {
   }
   await transition(tx, order, status, { by, note, carrier, trackingNumber: tracking });
   return `${order.number} ${unpacking ? 'was unpacked and ' : ''}is now ${STATUS_LABELS[status].toLowerCase()}`;
+}
+
+export async function correctTracking(tx, order, typed) {
+  const { carrier, tracking } = read(trackingSchema, typed);
+  if (order.status !== 'dispatched')
+    throw conflict('wrong_status', `Order ${order.number} is not on its way.`);
+  await updateOrder(tx, order.id, { carrier, trackingNumber: tracking });
+  return `Corrected the tracking of ${order.number}`;
 }
 
 export async function declineRequest(tx, order, typed, by) {

@@ -8,7 +8,13 @@ import { expireUnpaidOrders } from '../../orders/expiry.js';
 import { withFlags } from '../../orders/flags.js';
 import { historyOf } from '../../orders/history.js';
 import { settleOrder } from '../../orders/settlement.js';
-import { actOnOrder, declineRequest, supplyShort, takeStep } from '../../orders/staffActions.js';
+import {
+  actOnOrder,
+  correctTracking,
+  declineRequest,
+  supplyShort,
+  takeStep,
+} from '../../orders/staffActions.js';
 import { showOrders } from '../../orders/views.js';
 import { Form, formHandler, idOf, requireAsShown, rowOf } from '../forms.js';
 import { finish, render } from '../render.js';
@@ -29,6 +35,7 @@ const stateOf = (order) => ({
   since: order.statusAt,
   payment: order.paymentStatus,
   total: order.totalCents,
+  parcel: [order.carrier, order.trackingNumber].join(),
   settled: order.settledAt !== null,
   cancelRequest: hasOpenCancelRequest(order) && order.cancelRequestedAt,
 });
@@ -39,6 +46,7 @@ function choicesFor(order, staff) {
   return {
     move: status && { status, label: MOVES[status] },
     supply: order.status === 'processing',
+    correctTracking: order.status === 'dispatched',
     unpack: next.some((each) => isUnpacking(order, each)),
     settle:
       isAdministrator(staff) &&
@@ -105,6 +113,7 @@ export default function orders(app, store) {
 
   action('status', ANY_STAFF, takeStep);
   action('decline-cancellation', ANY_STAFF, declineRequest);
+  action('tracking', ANY_STAFF, correctTracking);
   action('supply', ANY_STAFF, (tx, order, typed, by) =>
     supplyShort(tx, order, { ...typed, restock: typed.restock === 'yes' }, by),
   );

@@ -35,7 +35,7 @@ test('two people supplying the same line short make one change and one refund', 
   assert.deepEqual(pages.map(({ status }) => status).sort(), [200, 409]);
 
   const page = await office.get(path);
-  assert.match(page.text, /1 not supplied GLV-M 3 2 \$19.99 \$39.98/);
+  assert.match(page.text, /GLV-M 1 not supplied 3 2 \$19.99 \$39.98/);
   assert.match(page.text, /GLV-M cut from 3 to 2, shelf empty: <b>Torn<\/b> Sorry .*Refunded \$22.98/);
   const { refundedCents, shortSupplies } = await seenByBuyer(page);
   assert.deepEqual([refundedCents, shortSupplies[0].note], [2298, '<b>Torn</b>\nSorry']);
@@ -101,15 +101,19 @@ test('a page from before an order was packed and unpacked does nothing', async (
   assert.equal((await office.press(old, 'Mark ready for pickup')).status, 409);
 });
 
-test('dispatch takes a carrier and tracking number', async (t) => {
+test('dispatch takes a carrier and tracking number, which can be corrected until delivery', async (t) => {
   const { administrator: office, order: place, seenByBuyer } = await atHornby(t);
   const page = await office.post(`${(await place()).path}/status`, { status: 'processing' });
-  const { text } = await office.press(page, 'Mark dispatched', { carrier: 'Aramex', tracking: 'MX 001' });
-  assert.match(text, /Carrier Aramex Tracking MX 001/);
+  const sent = await office.press(page, 'Mark dispatched', { carrier: 'Aramex', tracking: 'MX 001' });
+  assert.match(sent.text, /Carrier Aramex Tracking MX 001/);
+  const correct = async (tracking) => (await office.press(sent, 'Save the tracking', { tracking })).status;
+  assert.deepEqual([await correct('MX 002'), await correct('MX 003')], [200, 409]);
+  await office.post(`${page.path}/status`, { status: 'delivered' });
+  assert.equal((await office.post(`${page.path}/tracking`, { tracking: 'MX 004' })).status, 409);
   assert.deepEqual((await seenByBuyer(page)).tracking, {
     carrier: 'Aramex',
-    number: 'MX 001',
-    url: 'https://www.aramex.co.nz/tools/track?l=MX001',
+    number: 'MX 002',
+    url: 'https://www.aramex.co.nz/tools/track?l=MX002',
   });
 });
 
@@ -123,7 +127,10 @@ test('the slip has what was ordered, and the receipt only what is supplied', asy
   };
   const page = await picking({ contact, collectedBy: 'Tama' });
   const slip = await office.press(page, 'Supply fewer', { sku: 'GLV-L', qty: '0' });
-  assert.match(slip.text, /Ordered Supplied .* GLV-L 1 0 .*Company Example Roofing .*Collected by Tama/);
+  assert.match(
+    slip.text,
+    /Ordered Supplied .* GLV-L 1 not supplied 1 0 .*Company Example Roofing .*Collected by Tama/,
+  );
 
   const { text } = await office.get(`${page.path}/receipt`);
   assert.match(
