@@ -88,7 +88,7 @@ test('a pickup’s card and dot follow it from another phone’s order to collec
   await app.see('Browse categories');
   await page.clock.fastForward(60_000);
   await Promise.all([page.waitForResponse('**/api/me'), site.comeBack()]);
-  expect(site.requests.filter((path) => path.startsWith('/api/orders'))).toEqual([]);
+  expect(site.requests.filter((path) => /^\/api\/orders(?!\/usual)/.test(path))).toEqual([]);
 });
 
 test('a short line shows its refund, and the receipt is for what was supplied', async ({

@@ -1,7 +1,7 @@
-import { LIMITS } from '#rules/limits';
 import { matchesCode, matchesItemName } from '#rules/savedRows';
 import { squash } from '#rules/text';
 import { isOneOf } from '../core/database/lists.js';
+import { newestPage } from '../core/database/paging.js';
 import { isForJob, placedBetween } from './jobs.js';
 import { showOrders } from './views.js';
 
@@ -34,19 +34,12 @@ async function mentions(store, userId, text) {
 }
 
 export async function listOrders(store, userId, { status, q, job, from, to, page = 1 }) {
-  const { pageSize } = LIMITS;
   let matching = placedBetween(store.db.selectFrom('orders').where('userId', '=', userId), { from, to });
   if (status) matching = matching.where('status', '=', status);
   if (q) matching = matching.where(await mentions(store, userId, q));
   if (job !== undefined) matching = matching.where(await isForJob(store, userId, job));
-  const { total } = await matching.select((eb) => eb.fn.countAll().as('total')).executeTakeFirstOrThrow();
-  const orders = await matching
-    .selectAll()
-    .orderBy('id', 'desc')
-    .limit(pageSize)
-    .offset((page - 1) * pageSize)
-    .execute();
-  return { items: await showOrders(store, orders), total, page, pageSize };
+  const { rows, ...paging } = await newestPage(matching, page);
+  return { items: await showOrders(store, rows), ...paging };
 }
 
 export async function ownsOrderNumber(store, userId, number) {

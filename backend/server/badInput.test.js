@@ -89,7 +89,8 @@ test('generated bad input to every buyer route never gives a 500', async (t) => 
   const shop = await openShop(t);
   const bodies = goodBodies(shop);
 
-  for (const { method, url, schema } of shop.routes) {
+  const calls = shop.routes.flatMap((route) => [route.method].flat().map((method) => ({ ...route, method })));
+  for (const { method, url, schema } of calls) {
     if (method === 'HEAD' || url.startsWith('/office')) continue;
     const good = bodies[`${method} ${url}`];
     assert.ok(good || !schema?.body, `${method} ${url} needs a good body to spoil`);

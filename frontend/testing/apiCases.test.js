@@ -450,6 +450,14 @@ describe('ordering', () => {
     await refused(api.getUnsettledOrders(), 422);
   });
 
+  onBoth('usual items', async ({ api, signIn }) => {
+    await signIn('verified');
+    expect((await api.getUsual()).items).toEqual([
+      { variantId: VARIANT['BOLT-M10'], qty: 8, orders: 2 },
+      { variantId: VARIANT['BOLT-M12'], qty: 20, orders: 1 },
+    ]);
+  });
+
   onBoth('an enquiry may name only the buyer’s own order', async ({ api, staff, signIn }) => {
     const enquiry = { topic: 'order', orderNumber: 'W1000001', message: 'Where should we sign for it?' };
     await signIn('card');
