@@ -163,6 +163,9 @@ td.number .error {
   display: none;
 }
 @media print {
+  tbody th {
+    overflow-wrap: anywhere;
+  }
   :root {
     color-scheme: light;
   }
