@@ -97,17 +97,14 @@ async function waysBack(app, { store }) {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, async () => null);
 
-  const onVisit = (url, respond) =>
-    app.route({
-      method: ['GET', 'POST'],
-      url,
-      config: PUBLIC,
-      async handler({ params: { reference } }, reply) {
-        const charge = /^\w+$/.test(reference) && (await findCharge(store, reference));
-        if (!charge) throw notFound('payment');
-        return respond(asPage(reply), charge, await briefly(followUp(store, charge)));
-      },
-    });
+  function onVisit(url, respond) {
+    async function handler({ params: { reference } }, reply) {
+      const charge = /^\w+$/.test(reference) && (await findCharge(store, reference));
+      if (!charge) throw notFound('payment');
+      return respond(asPage(reply), charge, await briefly(followUp(store, charge)));
+    }
+    for (const method of ['GET', 'POST']) app.route({ method, url, config: PUBLIC, handler });
+  }
 
   onVisit('/notify/:reference', (reply) => reply.send('OK'));
 

@@ -4,7 +4,8 @@ import { WebView } from 'react-native-webview';
 import { SERVER_URL } from '../../constants/server';
 import { PALETTES } from '../../constants/theme';
 import { themedStyles } from '../../context/theme';
-import { EmptyState, Skeleton } from '../layout/States';
+import { Skeleton } from '../layout/Skeleton';
+import { EmptyState } from '../layout/States';
 
 // The library hands any address outside this list to another app, so all come to `mayLoad` instead.
 const EVERY_ORIGIN = ['*'];
