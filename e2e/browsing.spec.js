@@ -120,3 +120,22 @@ test('a product’s text scrolls under a band, never under bare discs', async ({
     await app.button(name).click({ trial: true });
   }
 });
+
+test('a 200-character name and an HTML description read well', async ({ app, page, shop }) => {
+  const name = `Zephyr ${'Heavy Duty Galvanised Ratchet Strap, '.repeat(4)}${'X'.repeat(45)}`;
+  const description = '<p>Holds &amp; hauls.</p><ul><li>Rated hooks</li></ul>';
+  await shop.addProduct('LONG', { name });
+  await shop.load('catalogue', [{ sku: 'LONG', description }]);
+  await page.setViewportSize({ width: 320, height: 568 });
+  async function expectToFit() {
+    const { x, width } = await app.text(name).last().boundingBox();
+    expect(x + width).toBeLessThanOrEqual(320);
+  }
+  await app.open('/search');
+  await searchBox(app).fill('zephyr');
+  await expectToFit();
+  await app.addToCart('LONG');
+  await app.see('Holds & hauls. • Rated hooks');
+  await app.open('/cart');
+  await expectToFit();
+});

@@ -3,15 +3,15 @@ import { LRUCache } from 'lru-cache';
 import { sizeSpellings } from '#rules/optionOrder';
 import { fold } from '#rules/text';
 import { withPlainMeasures, withSharedUnits } from '#rules/units';
-import { allWords, counts, hasDigit } from './words.js';
+import { allWords, counts, hasDigit, MENTIONS } from './words.js';
 
 /** In "Rigger Glove with Cuff", `glove` is the thing itself and `cuff` a mention. At most 31. */
 export const WEIGHTS = {
-  thing: 27,
+  thing: 26,
   name: 20,
   size: 20,
+  mention: 18,
   brand: 16,
-  mention: 16,
   option: 13,
   category: 11,
   standard: 11,
@@ -19,7 +19,6 @@ export const WEIGHTS = {
 };
 
 const SHORTEST_SKU_PART = 3;
-const MENTIONS = / (?=(?:for|with|without|fits|suits) )/;
 const AFTER_THE_THING = /,|\(| - | in /;
 
 const plainly = (text) => withSharedUnits(withPlainMeasures(text));

@@ -118,7 +118,7 @@ export class ProductSearch {
       const lists = [skusStarting(text).map(({ slot }) => postingFor(slot, WEIGHTS.name))];
       readings.push({ from, to: from + own.length - 1, factor: FACTORS.same, steps: [new Set()], lists });
     }
-    const tally = new Tally(this.#entries, words, readings);
+    const tally = new Tally(this.#entries, { query, words, readings });
     const startBonus = looksLikeSku(query) ? SKU_START_BONUS : 1;
     for (const { slot, exact, isAsTyped } of skusStarting(query))
       tally.accept(slot, exact ? WHOLE_SKU_BONUS * (isAsTyped ? 10 : 1) : startBonus);

@@ -1,12 +1,12 @@
 // Scores products against a query's readings: rare words and weighty places count most, and then word order.
 import { sizeOf, slotOf, weightOf } from './postings.js';
 import { covering, FACTORS, isHint, isReadAt, isReadIn } from './readings.js';
-import { hasDigit } from './words.js';
+import { hasDigit, MENTIONS, wordsOf } from './words.js';
 
 // Even the commonest word counts, so that having more of the words usually beats having one rare one.
-const LEAST_IMPORTANCE = 4;
-const NUMBER_IMPORTANCE = 1.2;
-const NEIGHBOUR_BONUS = 0.15;
+const LEAST_IMPORTANCE = 3;
+const EMPHASIS = { number: 1.2, mention: 0.75 };
+const NEIGHBOUR_BONUS = 0.1;
 const WHOLE_NAME_BONUS = 0.1;
 const MOST_TO_REORDER = 100;
 const SLOTS = 2 ** 24;
@@ -34,7 +34,7 @@ export class Tally {
   /** The products that have any. */
   slots = [];
 
-  constructor(entries, words, readings) {
+  constructor(entries, { query, words, readings }) {
     this.entries = entries;
     this.wordCount = words.length;
     this.readings = readings;
@@ -42,11 +42,15 @@ export class Tally {
     this.found = new Uint8Array(entries.length);
     const best = new Float32Array(entries.length);
     for (const reading of readings) reading.lists ??= listsFor(reading, entries);
-    words.forEach((word, at) => this.#addWord(word, covering(readings, at), best));
+    const mentionsFrom = wordsOf(query.split(MENTIONS)[0]).length;
+    words.forEach((word, at) => {
+      const emphasis = (hasDigit(word) ? EMPHASIS.number : 1) * (at < mentionsFrom ? 1 : EMPHASIS.mention);
+      this.#addWord(covering(readings, at), emphasis, best);
+    });
   }
 
   /** A word counts once for a product, by its best reading, and counts for more the fewer products have it. */
-  #addWord(word, readings, best) {
+  #addWord(readings, emphasis, best) {
     // The readings go from nearest to loosest, so these are counts of the first of `slots`.
     const slots = [];
     let [withWholeWord, withWord] = [0, 0];
@@ -56,7 +60,7 @@ export class Tally {
       if (!isHint(reading)) withWord = slots.length;
     }
     const rarity = Math.log(1 + this.entries.length / (withWholeWord || withWord || slots.length));
-    const importance = (LEAST_IMPORTANCE + rarity) * (hasDigit(word) ? NUMBER_IMPORTANCE : 1);
+    const importance = (LEAST_IMPORTANCE + rarity) * emphasis;
     const { scores, found } = this;
     for (let at = 0; at < slots.length; at++) {
       const slot = slots[at];

@@ -11,6 +11,7 @@ const SHORTEST_START = 3;
 const SHORTEST_SLIP = 3;
 // A word that so many products have was meant.
 const MOST_PRODUCTS_FOR_A_SLIP = 200;
+const MOST_WORDS_WITH_HINTS = 8;
 const LONGEST_RUN = 3;
 
 // Spaces and plurals do not matter: "steelcaps" is "steel cap".
@@ -73,13 +74,17 @@ function* tradeWays(vocabulary, run) {
 }
 
 /**
- * A hint finds nothing, but lifts a product that the other words found. A slip can make a real word, and a
- * number can be given the wrong unit.
+ * A hint finds nothing, but lifts a product that the other words found. A slip can make a real word, a
+ * number can be given the wrong unit, and a model's code can be partly right.
  */
 function* hintsFor(vocabulary, word) {
   if (hasDigit(word) && rootOf(word) !== word) yield [FACTORS.hint, vocabulary.formsOf(rootOf(word))];
-  if (mayBeSlip(word) && sizeOf(vocabulary.formsOf(word)) < MOST_PRODUCTS_FOR_A_SLIP)
-    yield [FACTORS.hint, vocabulary.near(word, 1)];
+  if (hasDigit(word) && !vocabulary.get(word))
+    for (const part of word.match(/[a-z]{3,}|\d{3,}/g) ?? []) yield [FACTORS.hint, vocabulary.formsOf(part)];
+  const products = sizeOf(vocabulary.formsOf(word));
+  const isOddity = products < 3 && word.length > 4;
+  if (mayBeSlip(word) && products < MOST_PRODUCTS_FOR_A_SLIP)
+    yield [FACTORS.hint, vocabulary.near(word, isOddity ? 2 : 1)];
 }
 
 export function readingsOf(vocabulary, words) {
@@ -92,7 +97,7 @@ export function readingsOf(vocabulary, words) {
   };
   words.forEach((word, from) => {
     add(from, from, waysForWord(vocabulary, word, from === words.length - 1));
-    if (words.length > 1) add(from, from, hintsFor(vocabulary, word));
+    if (words.length > 1 && from < MOST_WORDS_WITH_HINTS) add(from, from, hintsFor(vocabulary, word));
     for (let to = from; to < Math.min(from + LONGEST_RUN, words.length); to++) {
       const run = words.slice(from, to + 1);
       if (to > from) add(from, to, waysForRun(vocabulary, run));

@@ -11,6 +11,9 @@ const DIGITS = new Map(
 // A dot between digits is part of the number: 1.5 is not 15.
 const WORD = /(?:[\p{L}\p{M}\p{N}]|(?<=\d)\.(?=\d))+/gu;
 
+/** Splits "Glove with Cuff" into what is meant and what is only mentioned. */
+export const MENTIONS = / (?=(?:for|with|without|fits|suits) )/i;
+
 export const hasDigit = (word) => /\d/.test(word);
 
 /** The words of text whose measures are already plain. */
