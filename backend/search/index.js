@@ -76,7 +76,7 @@ export class ProductSearch {
     const searchedFor = isFound
       ? null
       : corrected(query.trim(), asTyped.words, this.#vocabulary, asTyped.tally);
-    const { words, tally, bySku } = searchedFor ? this.#read(searchedFor) : asTyped;
+    const { words, tally, bySku, isSku } = searchedFor ? this.#read(searchedFor) : asTyped;
 
     const matches = tally.ranked(tally.slots.filter(tally.hasEveryWord));
     const choose = variantChooser(words, tally.readings);
@@ -86,9 +86,8 @@ export class ProductSearch {
       if (variant) variants.set(this.#documents[slot], variant);
     }
     const documentsOf = (slots) => slots.map((slot) => this.#documents[slot]);
-    // Whoever typed a whole SKU has no use for others that share a piece of it.
-    const isOneSku = tally.scores[matches[0]] >= WHOLE_SKU_BONUS && !query.trim().includes(' ');
-    const others = isOneSku ? [] : tally.slots.filter((slot) => !tally.hasEveryWord(slot));
+    // Whoever is typing a SKU has no use for others that share a piece of it.
+    const others = isSku ? [] : tally.slots.filter((slot) => !tally.hasEveryWord(slot));
     return {
       products: documentsOf(matches),
       closest: documentsOf(tally.ranked(others)),
@@ -97,6 +96,7 @@ export class ProductSearch {
     };
   }
 
+  /** Tallies a query's words, and any SKU that it or one of its words begins. */
   #read(query) {
     const words = wordsOf(query);
     const readings = readingsOf(this.#vocabulary, words);
@@ -120,8 +120,11 @@ export class ProductSearch {
     }
     const tally = new Tally(this.#entries, { query, words, readings });
     const startBonus = looksLikeSku(query) ? SKU_START_BONUS : 1;
-    for (const { slot, exact, isAsTyped } of skusStarting(query))
+    const starting = skusStarting(query);
+    for (const { slot, exact, isAsTyped } of starting)
       tally.accept(slot, exact ? WHOLE_SKU_BONUS * (isAsTyped ? 10 : 1) : startBonus);
-    return { words, tally, bySku };
+    const isSku =
+      !query.includes(' ') && starting.some(({ exact }) => exact || startBonus === SKU_START_BONUS);
+    return { words, tally, bySku, isSku };
   }
 }

@@ -1,7 +1,9 @@
 // Corrects words that find nothing as typed, so "boot" never finds a bolt.
 import { squash } from '#rules/text';
+import { TRADE_WORDS } from '#rules/tradeWords';
 import { slotOf } from './postings.js';
-import { finding, halvesOf, mayBeSlip } from './readings.js';
+import { finding, halvesOf, mayBeSlip, readingsOf } from './readings.js';
+import { Vocabulary } from './vocabulary.js';
 
 const SHORTEST_ALONE = 4;
 const SHORTEST_WITH_TWO_SLIPS = 7;
@@ -10,6 +12,9 @@ const SHORTEST_HALF = 3;
 const MOST_CORRECTIONS = 4;
 // Small beside what one matching word scores.
 const COMMONNESS = 10;
+
+const tradeVocabulary = new Vocabulary();
+for (const name of TRADE_WORDS.flat()) if (!name.includes(' ')) tradeVocabulary.add(name, 0, 0);
 
 /** The terms one slip from a word, or else from its plural or singular, or else two slips from a long word. */
 function nearest(vocabulary, word) {
@@ -21,12 +26,14 @@ function nearest(vocabulary, word) {
   return word.length < SHORTEST_WITH_TWO_SLIPS ? [] : vocabulary.near(word, 2);
 }
 
+const slotsWith = (term) => term.postings.map(slotOf);
+
 /** What a word may have been meant as, each with the products that it would find. */
 function guessesFor(vocabulary, word) {
-  const slotsOf = (spelling) => vocabulary.formsOf(spelling).flatMap((term) => term.postings.map(slotOf));
+  const slotsOf = (spelling) => vocabulary.formsOf(spelling).flatMap(slotsWith);
   const respelt = nearest(vocabulary, word).map((term) => ({
     text: term.word,
-    slots: term.postings.map(slotOf),
+    slots: slotsWith(term),
   }));
   const respaced = halvesOf(word)
     .filter((halves) => halves.every((half) => half.length >= SHORTEST_HALF && vocabulary.get(half)))
@@ -34,7 +41,17 @@ function guessesFor(vocabulary, word) {
       const withLeft = new Set(slotsOf(left));
       return { text: `${left} ${right}`, slots: slotsOf(right).filter((slot) => withLeft.has(slot)) };
     });
-  return [...respelt, ...respaced].filter(({ slots }) => slots.length > 0);
+  // "wrnch" is a wrench, though the catalogue has only spanners.
+  const renamed = tradeVocabulary
+    .near(word, 1)
+    .filter((term) => !vocabulary.get(term.word))
+    .map(({ word: text }) => ({
+      text,
+      slots: readingsOf(vocabulary, [text])
+        .flatMap(({ steps }) => [...steps.at(-1)])
+        .flatMap(slotsWith),
+    }));
+  return [...respelt, ...respaced, ...renamed].filter(({ slots }) => slots.length > 0);
 }
 
 /** The guess that goes best with the query's other words, and between equals the commoner. */

@@ -87,7 +87,7 @@ test('a size is found however it is written', () => {
 });
 
 test('small words do not count', () => {
-  finds('the rigger glove', 'Rigger Glove');
+  finds(['the rigger glove', 'rigger size xl'], 'Rigger Glove');
   finds(['tussock and tar', 'tussock & tar'], 'Bush Shirt');
 });
 
@@ -118,6 +118,7 @@ test('a correction is named, and is the one that suits the other words', () => {
   const searchedFor = (query) => search.find(query).searchedFor;
   assert.equal(searchedFor('M10 bost'), 'M10 bolt');
   assert.equal(searchedFor('leather bost'), 'leather boot');
+  assert.equal(searchedFor('cargo pnats'), 'cargo pants');
   assert.equal(searchedFor('glovegrip'), 'glove grip');
   for (const query of ['gloves', 'rigg', 'pants', 'M18', 'zzzzzz'])
     assert.equal(searchedFor(query), null, query);

@@ -2,7 +2,10 @@
 import { stemmer } from 'stemmer';
 import { withPlainMeasures } from '#rules/units';
 
-const SMALL_WORDS = new Set('a an and at by for from in is of on or that the to with x'.split(' '));
+// "size 10" and "colour navy" mean no more than 10 and navy.
+const SMALL_WORDS = new Set(
+  'a an and at by for from in is of on or that the to with x size colour'.split(' '),
+);
 
 const DIGITS = new Map(
   'one two three four five six seven eight nine ten'.split(' ').map((word, at) => [word, String(at + 1)]),
