@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addCategory, addProduct } from '../testing/fixtures.js';
+import { startOffice } from '../testing/office.js';
 import { startTestServer } from '../testing/server.js';
 import { saveCategory } from './categoryEditing.js';
 import { searchEveryProduct } from './staffSearch.js';
@@ -74,6 +75,18 @@ test('staff find what is withdrawn, and buyers get no hint of it', async (t) => 
   assert.deepEqual((await found('old77')).ids, [sold.id]);
   const { items, closest, searchedFor } = await list({ q: 'unreleesed' });
   assert.deepEqual([items, closest, searchedFor], [[], [], null]);
+});
+
+test('the back office has the same search, and finds product codes too', async (t) => {
+  const { store, office } = await startOffice(t);
+  await addProduct(store, { code: 'QX-4471', name: 'Cargo Trousers', active: 0 });
+  const page = async (q) => (await office.get(`/products?q=${q}`)).text;
+  assert.match(
+    await page('crago+pants'),
+    /Showing results for cargo pants .*Cargo Trousers Testbrand Inactive/,
+  );
+  assert.match(await page('qx-44'), /Cargo Trousers/);
+  assert.doesNotMatch(await page('pants&category=1'), /Cargo Trousers/);
 });
 
 test('a product has its sizes in order, and a stored HTML description as text', async (t) => {

@@ -5,13 +5,14 @@ import { unpricedVariants } from '../../catalogue/unpriced.js';
 import { recentChanges } from '../../core/changeLog.js';
 import { parseId } from '../../core/ids.js';
 import { formHandler, idOf, isEmpty, requireAsShown, rowOf } from '../forms.js';
-import { asked, countOf, matching, paged } from '../lists.js';
+import { asked, countOf, paged } from '../lists.js';
 import { logged, saveEdit } from '../logged.js';
 import { PICTURE_UPLOAD, savePictures } from '../pictures.js';
 import { finish, render } from '../render.js';
 import { ANY_STAFF, isAdministrator } from '../roles.js';
 import { colourChoices, readColours } from './productColours.js';
 import { describeProductEdit, newRows, readProductEdit } from './productForms.js';
+import { searchProducts } from './productSearch.js';
 
 const categoryChoices = (tree) => tree.list().map(({ id, path }) => [id, path]);
 
@@ -21,18 +22,12 @@ async function listProducts(store, request, tree) {
   if (categoryId) query = query.where('categoryId', 'in', tree.family(categoryId));
   if (asked(request, 'unpriced'))
     query = query.where('id', 'in', unpricedVariants(store).select('productId'));
-  if (search) {
-    const bySku = store.db
-      .selectFrom('variants')
-      .select('productId')
-      .where(matching(search, ['sku']));
-    query = query.where((eb) => eb.or([matching(search, ['code', 'name', 'brand']), eb('id', 'in', bySku)]));
-  }
-  const list = await paged(request, query, ['category', 'unpriced']);
+  const found = search ? await searchProducts(store, query, search) : null;
+  const list = await paged(request, found?.rows ?? query, ['category', 'unpriced']);
   const ids = list.rows.map(({ id }) => id);
-  const products =
-    ids.length > 0 ? await readProducts(store, (all) => all.where('id', 'in', ids).orderBy('code')) : [];
-  return { list, products };
+  const products = ids.length > 0 ? await readProducts(store, (all) => all.where('id', 'in', ids)) : [];
+  products.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  return { list, products, searchedFor: found?.searchedFor };
 }
 
 export default function products(app, store) {
