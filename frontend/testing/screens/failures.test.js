@@ -33,10 +33,11 @@ const SCREENS = [
 ];
 
 test.each(SCREENS)('/%s shows a skeleton while it waits', async (path, call, content) => {
-  const release = standIn.holdReply(call);
+  // The Shop, which is under every screen, may make the same call.
+  const held = Array.from({ length: 5 }, () => standIn.holdReply(call));
   await launchAs(FOREMAN, path);
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
-  release();
+  held.forEach((release) => release());
   await see(content);
 });
 
@@ -109,7 +110,10 @@ test('a cache that cannot be read, or holds the wrong shape, never costs the car
   await find('tab', 'Cart, 1 item');
 
   screen.unmount();
-  await AsyncStorage.setItem('cache/v2/["categories"]', JSON.stringify({ data: 7, updatedAt: Date.now() }));
+  await AsyncStorage.setItem(
+    'cache/v2/["categories"]',
+    JSON.stringify({ data: [null], updatedAt: Date.now() }),
+  );
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
   await launch();
   await tap('Start again');

@@ -32,6 +32,7 @@ async function signIn(email) {
   await tap('Sign in');
   await fill({ Email: email, Password: PASSWORD });
   await tap('Sign in');
+  await tap('Account', 'tab');
   await see(new RegExp(email));
 }
 
