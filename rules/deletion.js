@@ -1,7 +1,7 @@
 // What a buyer is told before deleting their account, in the app and on the web page.
 export const GOES = [
   'Your profile, saved addresses, cart and messages to us.',
-  'Your sign-in on every phone, and your details on this one.',
+  'Your sign-in and saved details on each of your phones.',
   'A card order that is awaiting payment is cancelled.',
 ];
 

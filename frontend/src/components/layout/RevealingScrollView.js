@@ -19,13 +19,14 @@ export function useRevealOnFocus() {
 /** A ScrollView that keeps the focused `useRevealOnFocus` view in sight. */
 export function RevealingScrollView({ ref, onScroll, onLayout, ...props }) {
   const scrollView = useRef(null);
-  const content = useRef(null);
   const view = useRef({ top: 0, height: 0, target: null });
   useImperativeHandle(ref, () => scrollView.current, []);
 
   const scroller = useMemo(() => {
     function reveal() {
-      view.current.target?.current?.measureLayout(content.current, (_x, y, _width, height) => {
+      // react-native-web has this method, but not the `innerViewRef` prop.
+      const content = scrollView.current?.getInnerViewRef();
+      view.current.target?.current?.measureLayout(content, (_x, y, _width, height) => {
         const { top, height: visible } = view.current;
         const wanted = Math.min(y - SPACE.md, Math.max(top, y + height + SPACE.md - visible));
         if (wanted !== top) scrollView.current?.scrollTo({ y: Math.max(0, wanted), animated: false });
@@ -45,7 +46,6 @@ export function RevealingScrollView({ ref, onScroll, onLayout, ...props }) {
         scrollEventThrottle={50}
         {...props}
         ref={scrollView}
-        innerViewRef={content}
         onScroll={(event) => {
           view.current.top = event.nativeEvent.contentOffset.y;
           onScroll?.(event);
