@@ -49,8 +49,9 @@ test.each([
 ])('with reduced motion %s, a pressed key springs to %j', async (reduced, depths) => {
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(reduced);
   await launch(gloveLink('L'));
+  await tap('Increase quantity');
   const spring = jest.spyOn(Animated, 'spring').mockClear();
   await userEvent.press(await find('button', 'Add to cart'));
-  await see('Added 1 to your cart');
+  await see('Added 2 to your cart');
   expect(spring.mock.calls.map(([, { toValue }]) => toValue)).toEqual(depths);
 });
