@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { fits } from '#rules/options';
@@ -61,8 +61,9 @@ const Slides = memo(function Slides({ name, urls, preview }) {
   );
 }, sameData);
 
-/** The product's pictures for the chosen colour. */
-export function Gallery({ product, choice }) {
+/** The product's pictures for the chosen colour. They change just after its chip has answered the tap. */
+export function Gallery({ product, choice: latest }) {
+  const choice = useDeferredValue(latest);
   const pictures = product.imageUrls.map((url, at) => ({ url, colour: product.imageColours?.[at] }));
   const urls = picturesFor(pictures, choice).map(({ url }) => url);
   const pictured =

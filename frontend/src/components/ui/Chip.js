@@ -1,7 +1,8 @@
-import { useId } from 'react';
+import { memo, useCallback, useId, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE, TOUCH } from '../../constants/theme';
 import { themedStyles, useColours } from '../../context/theme';
+import { sameData } from '../../utils/changes';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Stack';
@@ -66,29 +67,38 @@ function TaggedChip({ tag, ...chip }) {
   );
 }
 
+const Option = memo(function Option({
+  option: { value, label, icon, disabled, tag },
+  checked,
+  fill,
+  onChoose,
+}) {
+  const chip = { role: 'radio', label, icon, disabled, checked, fill, onPress: () => onChoose(value) };
+  return tag === undefined ? <Chip {...chip} /> : <TaggedChip {...chip} tag={tag} />;
+}, sameData);
+
 /**
  * One of several `{ value, label, icon?, disabled?, tag? }`, where a null `tag` keeps room for one.
  * With `fill` they share the whole width.
  */
 export function ChipGroup({ label, options, value, onChange, wrap = true, fill }) {
+  // One lasting handler, so that a tap draws only the chips that it changes.
+  const latest = useRef(onChange);
+  useLayoutEffect(() => {
+    latest.current = onChange;
+  });
+  const choose = useCallback((chosen) => latest.current(chosen), []);
   return (
     <Row role="radiogroup" aria-label={label} wrap={wrap}>
-      {options.map((option) => {
-        const chip = {
-          role: 'radio',
-          label: option.label,
-          icon: option.icon,
-          fill,
-          disabled: option.disabled,
-          checked: option.value === value,
-          onPress: () => onChange(option.value),
-        };
-        return option.tag === undefined ? (
-          <Chip key={option.value} {...chip} />
-        ) : (
-          <TaggedChip key={option.value} {...chip} tag={option.tag} />
-        );
-      })}
+      {options.map((option) => (
+        <Option
+          key={option.value}
+          option={option}
+          checked={option.value === value}
+          fill={fill}
+          onChoose={choose}
+        />
+      ))}
     </Row>
   );
 }
