@@ -3,11 +3,13 @@ import { readdir } from 'node:fs/promises';
 import { test } from 'node:test';
 import { ORDER_STATUSES } from '#rules/orderStatus';
 import { stockBadge } from '#rules/stock';
+import { readSettings } from '../core/settings.js';
 import { checkBooks } from '../faults/books.js';
+import { assembleStore } from '../server/store.js';
 import { apiClient } from '../testing/client.js';
 import { serveWith, startCommand } from '../testing/processes.js';
 import { startTestServer } from '../testing/server.js';
-import { freshEnvironment } from '../testing/store.js';
+import { freshEnvironment, testClock } from '../testing/store.js';
 import { eventually } from '../testing/waiting.js';
 import { BUYERS, DEMO_PASSWORD } from './people.js';
 import { drawProduct } from './pictures/index.js';
@@ -28,8 +30,11 @@ test('every product has a drawing of its own, with every colour and measure fill
 });
 
 test('the seeded store has what a visitor is promised', async (t) => {
-  const { store, api } = await startTestServer(t);
-  await seedDemoStore(store, { pictures: false });
+  // Seeded before it is served, or the server could expire a back-dated card order before it is paid.
+  const { env, remove } = await freshEnvironment();
+  const seeding = await assembleStore(readSettings(env), { clock: testClock() });
+  await seedDemoStore(seeding, { pictures: false }).finally(() => seeding.close());
+  const { store, api } = await startTestServer(t, { env }).finally(() => t.after(remove));
   const get = async (path) => (await api.get(path)).body;
 
   const departments = (await get('/categories')).items.filter(({ parentId }) => !parentId);
