@@ -12,6 +12,9 @@ import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { RowAdder } from './RowAdder';
 
+/** A name too long for a list is cut short. An ordinary one never is, however large the text. */
+export const linesFor = (name) => (name.length > 80 ? 5 : undefined);
+
 export const ProductRow = memo(function ProductRow({ product, onOpen, onAdd }) {
   const price = formatPrice(product.fromPriceCents);
   const from = product.variant || product.matchedVariantId ? '' : 'from ';
@@ -32,7 +35,9 @@ export const ProductRow = memo(function ProductRow({ product, onOpen, onAdd }) {
             </Text>
             {price}
           </Text>
-          <Text kind="row">{product.name}</Text>
+          <Text kind="row" numberOfLines={linesFor(product.name)}>
+            {product.name}
+          </Text>
           {options.length > 0 && <Text kind="label">{options.join(' · ')}</Text>}
           <Text kind="note" tone="muted">
             {note}

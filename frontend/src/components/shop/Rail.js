@@ -3,6 +3,7 @@ import { formatPrice } from '#rules/money';
 import { stockBadge } from '#rules/stock';
 import { textWidth } from '../../constants/fonts';
 import { RADIUS, SPACE, TOUCH } from '../../constants/theme';
+import { linesFor } from '../catalogue/ProductRow';
 import { StockBadge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Picture } from '../ui/Picture';
@@ -56,10 +57,8 @@ export function RailCard({ row, onOpen, children }) {
           <Text kind="section" tone="brand">
             {price}
           </Text>
-          <Text>
-            {row.name}
-            {options.length > 0 && <Text kind="label">{` ${options.join(' · ')}`}</Text>}
-          </Text>
+          <Text numberOfLines={linesFor(row.name)}>{row.name}</Text>
+          {options.length > 0 && <Text kind="label">{options.join(' · ')}</Text>}
         </View>
       </Tap>
       {children && <View style={styles.foot}>{children}</View>}
