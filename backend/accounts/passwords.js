@@ -1,16 +1,11 @@
 import { availableParallelism } from 'node:os';
 import { hash, verify } from '@node-rs/argon2';
+import pLimit from 'p-limit';
 import { newToken } from '../core/secrets.js';
 
 // Hashing shares Node's four worker threads with file reads and compression. Leaving some free
 // keeps a burst of sign-ins from stalling everyone who is browsing.
-const lanes = Array.from({ length: availableParallelism() > 2 ? 2 : 1 }, () => Promise.resolve());
-
-function inTurn(work) {
-  const result = lanes.shift().then(work);
-  lanes.push(result.catch(() => {}));
-  return result;
-}
+const inTurn = pLimit(availableParallelism() > 2 ? 2 : 1);
 
 // Keyboards differ in whether "ā" is one character or two.
 const asTyped = (password) => password.normalize('NFC');
