@@ -10,7 +10,7 @@ const forbid = (message, ...group) => ({
 
 // The server's folders, top first. Each may import only those after it; tests may import anything.
 const SERVER_LAYERS = [
-  ...['commands', 'server', 'demo', 'office', 'backup', 'files'],
+  ...['commands', 'server', 'demo', 'office', 'backup', 'move', 'files'],
   ...['customers', 'enquiries', 'orders', 'payments', 'cart', 'accounts'],
   ...['catalogue', 'search', 'centres', 'stock', 'media', 'values', 'core'],
 ];
