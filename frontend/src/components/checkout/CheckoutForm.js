@@ -7,22 +7,20 @@ import { useOnline } from '../../hooks/reads/useOnline';
 import { showTab } from '../../navigation/moves';
 import { CartNews } from '../cart/CartNews';
 import { LeftOut } from '../cart/CartNotices';
-import { LineSummary } from '../cart/LineSummary';
 import { namedLines } from '../cart/namedLines';
-import { Totals } from '../cart/Totals';
 import { CentreSummary } from '../centres/CentreSummary';
 import { OfflineReason } from '../forms/FormPage';
 import { PinnedBar } from '../layout/Screen';
 import { Scroller } from '../layout/Scroller';
 import { EmptyState, Skeleton } from '../layout/States';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { AddressChoice } from './AddressChoice';
 import { ChangedLines, changedLines } from './ChangedLines';
 import { ContactDetails } from './ContactDetails';
 import { FoldedRow } from './FoldedRow';
 import { JobDetails } from './JobDetails';
+import { OrderSummary } from './OrderSummary';
 import { PaymentChoice } from './PaymentChoice';
 
 const ACCOUNT_REFUSALS = ['credit_exceeded', 'account_not_verified'];
@@ -120,12 +118,7 @@ export function CheckoutForm({ me, supplier, sender, earlierError, onStartAfresh
           onChoose={(method) => form.setValue('paymentMethod', method)}
         />
         <JobDetails form={form} byCourier={checkout.byCourier} />
-        <Card title="Items">
-          {lines.map((line) => (
-            <LineSummary key={line.variantId} line={line} withQty brief />
-          ))}
-        </Card>
-        {totals && <Totals totals={totals} />}
+        <OrderSummary lines={lines} totals={totals} />
       </Scroller>
       <PinnedBar>
         <Refusal error={form.busy ? null : (form.error ?? earlierError)} checkout={checkout} />
