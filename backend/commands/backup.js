@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { counted } from '#rules/text';
-import { readSettings } from '../core/settings.js';
+import { readSettings, storePlace } from '../core/settings.js';
 
 function embeddedSettings(alternative) {
   const settings = readSettings();
@@ -35,5 +35,16 @@ export function addCommands(program) {
       const { counts, ...outcome } = await restore(embeddedSettings('pg_restore'), resolve(file));
       console.log(`Restored ${contents(counts)}.`);
       for (const line of describeRestore(outcome)) console.log(line);
+    });
+
+  program
+    .command('move-to-postgres')
+    .description('copy the embedded store into the empty database at DATABASE_URL (stop the server first)')
+    .action(async () => {
+      const { moveToPostgres } = await import('../move/move.js');
+      const settings = readSettings();
+      const counts = await moveToPostgres(settings, console.log);
+      console.log(`Moved ${contents(counts)} to ${storePlace(settings)}.`);
+      console.log(`The store in ${settings.dataDir} is unchanged. From now on, serve with DATABASE_URL set.`);
     });
 }

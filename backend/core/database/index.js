@@ -4,6 +4,7 @@ import { basename, join } from 'node:path';
 import { Kysely, Migrator, sql } from 'kysely';
 import { storePlace } from '../settings.js';
 import { columnKit } from './columns.js';
+import { checkNoMove } from './moveLock.js';
 
 const MIGRATIONS = new URL('../migrations/', import.meta.url);
 
@@ -16,6 +17,9 @@ async function loadMigrations(engine) {
   }
   return migrations;
 }
+
+export const migrator = (db, engine, options) =>
+  new Migrator({ db, provider: { getMigrations: () => loadMigrations(engine) }, ...options });
 
 export const sqliteFile = (dataDir) => join(dataDir, 'store.sqlite');
 
@@ -37,7 +41,6 @@ async function holdsStore(db, { databaseUrl, dataDir }) {
 export async function openDatabase(settings, { create = true, longestSilenceMs } = {}) {
   const engine = settings.databaseUrl ? 'postgres' : 'sqlite';
   const place = storePlace(settings);
-  const getMigrations = () => loadMigrations(engine);
   const cannotOpen = (error) => {
     throw new Error(`Cannot open the database at ${place}: ${error.message || error.code}`, { cause: error });
   };
@@ -45,10 +48,11 @@ export async function openDatabase(settings, { create = true, longestSilenceMs }
   // A migration may take as long as it needs, so it has a connection of its own.
   const db = await connect(settings);
   try {
+    if (engine === 'postgres') await checkNoMove(db).catch(cannotOpen);
     if (!create && !(await holdsStore(db, settings).catch(cannotOpen))) {
       throw new Error(`There is no store at ${place}. Set DATA_DIR or DATABASE_URL as the server has it.`);
     }
-    const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+    const { error } = await migrator(db, engine).migrateToLatest();
     if (error) cannotOpen(error);
   } finally {
     await db.destroy();
