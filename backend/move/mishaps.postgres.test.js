@@ -53,6 +53,16 @@ test('a target that is not empty is refused and left alone', async (t) => {
   assert.deepEqual(await query(env, 'select * from orders'), [{ owner: 'theirs' }]);
 });
 
+test('a target that could not search for macrons is refused', async (t) => {
+  const { env } = await aboutToMove(t);
+  const url = new URL(env.DATABASE_URL);
+  url.pathname += '_ascii';
+  const name = url.pathname.slice(1);
+  await query(env, `create database ${name} template template0 encoding 'SQL_ASCII' locale 'C'`);
+  const refusal = fails({ ...env, DATABASE_URL: url.href }, [MOVE], /its encoding is SQL_ASCII/);
+  await refusal.finally(() => query(env, `drop database ${name} with (force)`));
+});
+
 test('a served store is refused, and once its server is killed, moves with what is in its log', async (t) => {
   const { source, env } = await aboutToMove(t);
   const server = await serveWith(source);

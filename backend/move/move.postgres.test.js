@@ -10,17 +10,19 @@ import { emptyTarget, EMBEDDED, filesIn, MOVE, releasedSource } from '../testing
 import { listed, officeClient, signedInStaff } from '../testing/office.js';
 import { startTestServer } from '../testing/server.js';
 import { openShop, rowsOf } from '../testing/shop.js';
-import { openTestStore } from '../testing/store.js';
+import { freshEnvironment, openTestStore } from '../testing/store.js';
 
 /** Stops a server on SQLite, moves its store and serves that. */
 async function moveAndServe(t, old) {
-  let server;
-  t.after(() => server?.close());
   await old.close();
-  const env = await emptyTarget(t, old.env);
-  const output = await succeeds(env, MOVE);
-  server = await startTestServer(t, { env: { DATABASE_URL: env.DATABASE_URL } });
-  return { ...server, output };
+  const { env, remove } = await freshEnvironment();
+  try {
+    const output = await succeeds({ ...env, DATA_DIR: old.env.DATA_DIR }, MOVE);
+    return { ...(await startTestServer(t, { env })), output };
+  } finally {
+    // After the server's own clean-up.
+    t.after(remove);
+  }
 }
 
 const signIn = async ({ api }, email) =>
