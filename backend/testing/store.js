@@ -6,8 +6,6 @@ import pg from 'pg';
 import { readSettings } from '../core/settings.js';
 import { assembleStore } from '../server/store.js';
 
-const POSTGRES_URL = process.env.TEST_DATABASE_URL;
-
 export const TEST_SETTINGS = {
   DATABASE_URL: '',
   PORT: '0',
@@ -29,26 +27,26 @@ export function testClock(start = '2027-03-10T10:00:00+13:00') {
   };
 }
 
-async function administer(statement) {
-  const client = new pg.Client(POSTGRES_URL);
+async function administer(postgresUrl, statement) {
+  const client = new pg.Client(postgresUrl);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
 
 /** The environment of a new, empty store (on PostgreSQL with TEST_DATABASE_URL), and its removal. */
-export async function freshEnvironment(overrides = {}) {
+export async function freshEnvironment(overrides = {}, postgresUrl = process.env.TEST_DATABASE_URL) {
   const env = {
     DATA_DIR: await mkdtemp(join(tmpdir(), 'supplies-test-')),
     ...TEST_SETTINGS,
   };
   const database = `test_${randomUUID().replaceAll('-', '')}`;
-  if (POSTGRES_URL) {
-    await administer(`create database ${database}`);
-    env.DATABASE_URL = Object.assign(new URL(POSTGRES_URL), { pathname: database }).href;
+  if (postgresUrl) {
+    await administer(postgresUrl, `create database ${database}`);
+    env.DATABASE_URL = Object.assign(new URL(postgresUrl), { pathname: database }).href;
   }
   async function remove() {
     await rm(env.DATA_DIR, { recursive: true, force: true });
-    if (POSTGRES_URL) await administer(`drop database ${database} with (force)`);
+    if (postgresUrl) await administer(postgresUrl, `drop database ${database} with (force)`);
   }
   return { env: { ...env, ...overrides }, remove };
 }

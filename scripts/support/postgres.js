@@ -42,8 +42,8 @@ function owner() {
   return isRoot ? { uid: id('-u'), gid: id('-g') } : {};
 }
 
-/** Starts a throwaway PostgreSQL on loopback, in a temporary folder. */
-export async function startPostgres() {
+/** Starts a throwaway PostgreSQL on loopback, in a temporary folder. Only with `fsync` do commits wait for the disk. */
+export async function startPostgres({ fsync = false } = {}) {
   const initdb = findInitdb();
   if (!initdb) throw new Error("PostgreSQL's initdb is not on PATH.");
   const folder = await mkdtemp(join(tmpdir(), 'supplies-postgres-'));
@@ -54,7 +54,7 @@ export async function startPostgres() {
   const control = (...args) =>
     run(join(dirname(initdb), 'pg_ctl'), ['--pgdata', folder, '--wait', ...args], options);
   const port = await freePort();
-  const settings = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c max_connections=300 -c fsync=off`;
+  const settings = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c max_connections=300 -c fsync=${fsync}`;
   const postgres = {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     start: () => control('start', '--log', join(folder, 'server.log'), '--options', settings),
