@@ -1,30 +1,31 @@
 // What has become of an idempotency key: it made an order, it was withdrawn, or neither yet.
 import { lockUser } from '../accounts/users.js';
 import { prepared } from '../core/database/prepared.js';
+import { findOrder } from './rows.js';
 import { showOrders } from './views.js';
 
-const selectByKey = (table) =>
-  prepared((db, slot) =>
+const selectFate = prepared((db, slot) => {
+  const withKey = (table) =>
     db
       .selectFrom(table)
-      .selectAll()
       .where('userId', '=', slot('userId'))
-      .where('idempotencyKey', '=', slot('idempotencyKey')),
-  );
-const selectOrder = selectByKey('orders');
-const selectWithdrawn = selectByKey('withdrawnKeys');
+      .where('idempotencyKey', '=', slot('idempotencyKey'));
+  return db.selectNoFrom([
+    withKey('orders').select('id').as('orderId'),
+    withKey('withdrawnKeys').select('userId').as('withdrawnBy'),
+  ]);
+});
 
-export const orderMadeBy = async (tx, userId, idempotencyKey) =>
-  (await selectOrder(tx, { userId, idempotencyKey }))[0];
-
-export const isWithdrawn = async (tx, userId, idempotencyKey) =>
-  (await selectWithdrawn(tx, { userId, idempotencyKey })).length > 0;
+export async function fateOfKey(tx, userId, idempotencyKey) {
+  const [{ orderId, withdrawnBy }] = await selectFate(tx, { userId, idempotencyKey });
+  return { order: orderId && (await findOrder(tx, orderId)), isWithdrawn: withdrawnBy !== null };
+}
 
 /** Gives the order that a key made. If it made none it never will, even if its request is still on the way. */
 export const withdrawKey = (store, userId, idempotencyKey) =>
   store.transact(async (tx) => {
     await lockUser(tx, userId);
-    const made = await orderMadeBy(tx, userId, idempotencyKey);
+    const { order: made } = await fateOfKey(tx, userId, idempotencyKey);
     if (made) return { order: (await showOrders(tx, [made]))[0] };
     await tx.db
       .insertInto('withdrawnKeys')

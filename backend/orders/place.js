@@ -11,9 +11,9 @@ import { holdStock } from '../stock/holds.js';
 import { WAREHOUSE } from '../stock/locations.js';
 import { openPaymentSession } from './card/sessions.js';
 import { expireUnpaidOrders } from './expiry.js';
-import { isWithdrawn, orderMadeBy } from './keys.js';
+import { fateOfKey } from './keys.js';
 import { confirmLines } from './lines.js';
-import { insertEvent, insertLine, insertOrder } from './rows.js';
+import { insertEvent, insertLines, insertOrder } from './rows.js';
 import { requireAccountTerms, requireCardTerms, requireCredit } from './terms.js';
 import { showOrder, showOrders } from './views.js';
 
@@ -27,13 +27,11 @@ export async function placeOrder(store, userId, { cartRevision = null, ...reques
 
   return store.transact(async (tx) => {
     const user = await lockUser(tx, userId);
-    const earlier = await orderMadeBy(tx, userId, idempotencyKey);
+    const { order: earlier, isWithdrawn } = await fateOfKey(tx, userId, idempotencyKey);
     if (earlier && earlier.requestHash !== attempt.requestHash) {
       throw refused('key_reused', `That checkout already made order ${earlier.number}. Start a new one.`);
     }
-    if (await isWithdrawn(tx, userId, idempotencyKey)) {
-      throw refused('key_reused', 'That checkout was withdrawn. Start a new one.');
-    }
+    if (isWithdrawn) throw refused('key_reused', 'That checkout was withdrawn. Start a new one.');
     if (!earlier && cartRevision !== null) await requireRevision(tx, userId, cartRevision);
     const order = earlier
       ? (await showOrders(tx, [earlier]))[0]
@@ -59,9 +57,6 @@ async function createOrder(tx, user, request, attempt) {
 
   const now = tx.clock.now();
   const order = await insertOrder(tx, {
-    ...attempt,
-    ...totals,
-    ...deliveryColumns(request, user, centre),
     userId: user.id,
     locationId,
     status: 'placed',
@@ -72,10 +67,13 @@ async function createOrder(tx, user, request, attempt) {
     paymentExpiresAt: account ? null : now + PAYMENT_WINDOW_MS,
     accountKey: account && account.accountKey,
     tradingAccountNo: account && account.number,
+    ...attempt,
+    ...totals,
+    ...deliveryColumns(request, user, centre),
   });
   const placed = { orderId: order.id, position: 0, status: 'placed', at: now, by: 'buyer', note: null };
   await insertEvent(tx, placed);
-  for (const line of lines) await insertLine(tx, { orderId: order.id, ...line });
+  await insertLines(tx, ...lines.map((line) => ({ orderId: order.id, ...line })));
   await removeOrdered(tx, user.id, request.lines);
   return showOrder(tx, order, { lines, events: [placed] });
 }

@@ -49,7 +49,7 @@ export const insertOrder = preparedInsert(
   ],
   { returning: true },
 );
-export const insertLine = preparedInsert('orderLines', [
+export const insertLines = preparedInsert('orderLines', [
   'orderId',
   'position',
   'variantId',

@@ -1,25 +1,35 @@
 // How orders move stock. Each function takes lines of `{ variantId, qty }`, one for each variant.
 import { sql } from 'kysely';
 import { availableQty } from '#rules/stock';
-import { prepared } from '../core/database/prepared.js';
+import { prepared, preparedForRows } from '../core/database/prepared.js';
 import { recordDeparture } from './departures.js';
 
 const selectLocked = prepared((db, slot, oneOf) =>
   db
     .selectFrom('stock')
     .select(['variantId', 'onHand', 'held'])
-    .where(oneOf('variantId', 'variantIds'))
+    .where(oneOf('variantId', 'variantIds', { fewIds: true }))
     .where('locationId', '=', slot('locationId'))
     // Always locking in this order is what keeps two carts from deadlocking.
     .orderBy('variantId')
     .forUpdate(),
 );
 
-const updateLevels = prepared((db, slot) =>
+const addHolds = preparedForRows((db, lines) => {
+  const quantities = lines.map((slot) => sql`when ${slot('variantId')} then held + ${slot('qty')}`);
+  const variantIds = lines.map((slot) => slot('variantId'));
+  return db
+    .updateTable('stock')
+    .set({ held: sql`case "variantId" ${sql.join(quantities, sql` `)} end` })
+    .where('variantId', 'in', variantIds)
+    .where('locationId', '=', lines[0]('locationId'));
+});
+
+const removeHold = prepared((db, slot) =>
   db
     .updateTable('stock')
     .set({
-      held: sql`held + ${slot('heldChange')}`,
+      held: sql`held - ${slot('qty')}`,
       onHand: sql`case when "onHand" > ${slot('leaving')} then "onHand" - ${slot('leaving')} else 0 end`,
     })
     .where('variantId', '=', slot('variantId'))
@@ -34,9 +44,8 @@ export async function lockStock(tx, locationId, variantIds) {
 
 /** Call after `lockStock` has shown that there is enough. */
 export async function holdStock(tx, locationId, lines) {
-  for (const { variantId, qty } of lines) {
-    await updateLevels(tx, { variantId, locationId, heldChange: qty, leaving: 0 });
-  }
+  const holds = lines.map(({ variantId, qty }) => ({ variantId, locationId, qty }));
+  await addHolds(tx, holds);
 }
 
 /** Ends an order's hold. Goods that `left` come off the shelf too, and are noted for later counts. */
@@ -44,7 +53,7 @@ export async function endHold(tx, locationId, lines, { left }) {
   const variantIds = lines.map((line) => line.variantId);
   await lockStock(tx, locationId, variantIds);
   for (const { variantId, qty } of lines) {
-    await updateLevels(tx, { variantId, locationId, heldChange: -qty, leaving: left ? qty : 0 });
+    await removeHold(tx, { variantId, locationId, qty, leaving: left ? qty : 0 });
     if (left && qty > 0) await recordDeparture(tx, { variantId, locationId, qty, leftAt: tx.clock.now() });
   }
 }

@@ -6,8 +6,14 @@ const OUTAGE_CODE =
 const OUTAGE_MESSAGE =
   /Connection terminated|timeout exceeded when trying to connect|is not queryable|Query read timeout/;
 
+/** Another process's migration has changed the columns of a query that PostgreSQL had planned. */
+export const isOutdatedPlan = (error) => error.routine === 'RevalidateCachedQuery';
+
 export const isOutage = (error) =>
-  OUTAGE_CODE.test(error.code ?? '') || OUTAGE_MESSAGE.test(error.message) || error.syscall === 'connect';
+  isOutdatedPlan(error) ||
+  OUTAGE_CODE.test(error.code ?? '') ||
+  OUTAGE_MESSAGE.test(error.message) ||
+  error.syscall === 'connect';
 
 export const isDuplicate = (error) =>
   ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'].includes(error.code);

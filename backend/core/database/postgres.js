@@ -1,5 +1,7 @@
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { isOutdatedPlan } from './failures.js';
+import { preparedSql } from './prepared.js';
 
 const { INT8, NUMERIC } = pg.types.builtins;
 
@@ -9,9 +11,25 @@ const types = {
     type === INT8 || type === NUMERIC ? Number : pg.types.getTypeParser(type, format),
 };
 
+/** Names each prepared query, so that PostgreSQL parses and plans it once a connection. Kysely sends no names. */
+class NamingClient extends pg.Client {
+  #names = new Map();
+  #named = 0;
+
+  query(text, values, ...rest) {
+    if (!preparedSql.has(text)) return super.query(text, values, ...rest);
+    if (!this.#names.has(text)) this.#names.set(text, `q${++this.#named}`);
+    return super.query({ name: this.#names.get(text), text, values }).catch((error) => {
+      if (isOutdatedPlan(error)) this.#names.clear();
+      throw error;
+    });
+  }
+}
+
 /** With `longestSilenceMs`, a connection in use that hears nothing for that long is given up as lost. */
 export function postgresDialect(connectionString, { longestSilenceMs = 0 } = {}) {
   const pool = new pg.Pool({
+    Client: NamingClient,
     connectionString,
     types,
     max: 10,

@@ -1,10 +1,14 @@
+import { memoize, range } from 'es-toolkit';
 import { sql } from 'kysely';
 
 class Slot {
-  constructor(name) {
-    this.name = name;
+  constructor(name, row) {
+    this.read = row === undefined ? (values) => values[name] : (rows) => rows[row][name];
   }
 }
+
+/** The SQL of every query made here so far, which is worth PostgreSQL's keeping a plan for. */
+export const preparedSql = new Set();
 
 /**
  * A query that is built once and run many times, for paths where building would cost more than running.
@@ -13,36 +17,62 @@ class Slot {
  */
 export function prepared(build) {
   const compiled = {};
-  const slot = (name) => sql.val(new Slot(name));
+  const slot = (name, row) => sql.val(new Slot(name, row));
+
+  function compile(db, sqlite) {
+    function oneOf(column, name, { fewIds = false } = {}) {
+      if (sqlite) return sql`${sql.ref(column)} in (select value from json_each(${slot(name)}))`;
+      // PostgreSQL plans afresh for a list whose length it can see, which costs more than finding a few rows.
+      const list = fewIds ? sql`(select ${slot(name)}::integer[])::integer[]` : slot(name);
+      return sql`${sql.ref(column)} = any(${list})`;
+    }
+    const query = build(db, slot, oneOf).compile();
+    preparedSql.add(query.sql);
+    return query;
+  }
 
   return async ({ db, engine }, values) => {
     const sqlite = engine === 'sqlite';
-    const oneOf = (column, name) =>
-      sqlite
-        ? sql`${sql.ref(column)} in (select value from json_each(${slot(name)}))`
-        : sql`${sql.ref(column)} = any(${slot(name)})`;
-    const query = (compiled[engine] ??= build(db, slot, oneOf).compile());
-
-    const parameters = query.parameters.map((parameter) => {
-      const value = parameter instanceof Slot ? values[parameter.name] : parameter;
+    const { sql, query, queryId, parameters: slots } = (compiled[engine] ??= compile(db, sqlite));
+    const parameters = slots.map((parameter) => {
+      const value = parameter instanceof Slot ? parameter.read(values) : parameter;
       return sqlite && Array.isArray(value) ? JSON.stringify(value) : value;
     });
-    return (await db.executeQuery({ ...query, parameters })).rows;
+    return (await db.executeQuery({ sql, query, queryId, parameters })).rows;
   };
 }
 
-/** A prepared insert of one row. A column that the row lacks is null, and one not declared here throws. */
+/**
+ * One statement about a few rows, prepared once for each number of them. `build(db, rows)` is given a `slot`
+ * function for each row. The result is called as `(store, rows)`, with at least one.
+ */
+export function preparedForRows(build) {
+  const forCount = memoize((count) =>
+    prepared((db, slot) => {
+      const rows = range(count).map((row) => (name) => slot(name, row));
+      return build(db, rows);
+    }),
+  );
+  return (store, rows) => forCount(rows.length)(store, rows);
+}
+
+/**
+ * A prepared insert, called as `(store, ...rows)`. A column that a row lacks is null, and one not declared here
+ * throws. With `returning` it gives the first row as stored.
+ */
 export function preparedInsert(table, columns, { returning = false } = {}) {
-  const blank = Object.fromEntries(columns.map((column) => [column, null]));
-  const insert = prepared((db, slot) =>
+  const declared = new Set(columns);
+  const insert = preparedForRows((db, rows) =>
     db
       .insertInto(table)
-      .values(Object.fromEntries(columns.map((column) => [column, slot(column)])))
+      .values(rows.map((slot) => Object.fromEntries(columns.map((column) => [column, slot(column)]))))
       .$if(returning, (query) => query.returningAll()),
   );
-  return async (store, row) => {
-    const stray = Object.keys(row).find((column) => !Object.hasOwn(blank, column));
-    if (stray) throw new Error(`The insert into ${table} does not declare ${stray}.`);
-    return (await insert(store, { ...blank, ...row }))[0];
+  return async (store, ...rows) => {
+    for (const row of rows) {
+      const stray = Object.keys(row).find((column) => !declared.has(column));
+      if (stray) throw new Error(`The insert into ${table} does not declare ${stray}.`);
+    }
+    return (await insert(store, rows))[0];
   };
 }

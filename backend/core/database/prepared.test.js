@@ -10,3 +10,12 @@ test('a prepared insert keeps a column that its first row lacked, and refuses an
   assert.equal((await insert(store, { name: 'Workwear', pictureId: 'shirt' })).pictureId, 'shirt');
   await assert.rejects(insert(store, { name: 'Uniforms', sortOrder: 2 }), /does not declare sortOrder/);
 });
+
+test('a prepared insert takes any number of rows, and keeps their values apart', async (t) => {
+  const store = await openTestStore(t);
+  const insert = preparedInsert('categories', ['name', 'sortOrder']);
+  const rows = [...'ABCDEF'].map((name, sortOrder) => ({ name, sortOrder }));
+  for (const part of [rows.slice(0, 3), rows.slice(3, 4), rows.slice(4)]) await insert(store, ...part);
+  const stored = store.db.selectFrom('categories').select(['name', 'sortOrder']).orderBy('id');
+  assert.deepEqual(await stored.execute(), rows);
+});
