@@ -11,9 +11,10 @@ import {
   PUBLIC,
   searchText,
 } from '../core/http/fields.js';
+import { readDetail } from './detail.js';
 import { listProducts } from './listing.js';
 import { listCategories } from './tree.js';
-import { listVariants, readProduct } from './variants.js';
+import { listVariants } from './variants.js';
 
 const imageUrl = z.string().nullable();
 const textMap = z.record(z.string(), z.string());
@@ -120,7 +121,7 @@ export default async function catalogueRoutes(app, { store }) {
       params: idInPath,
       response: { 200: productReply },
     },
-    handler: ({ params }) => readProduct(store, params.id),
+    handler: ({ params }) => readDetail(store, params.id),
   });
 
   app.get('/variants', {

@@ -1,12 +1,8 @@
-import { inOptionOrder } from '#rules/optionOrder';
-import { picturesFor } from '#rules/pictures';
 import { availableQty } from '#rules/stock';
 import { prepared } from '../core/database/prepared.js';
-import { notFound } from '../core/errors.js';
 import { pictureUrl } from '../media/urls.js';
 import { WAREHOUSE } from '../stock/locations.js';
-import { withoutHtml } from '../values/html.js';
-import { pictureIdFor, picturesOf } from './colourPictures.js';
+import { pictureIdFor } from './colourPictures.js';
 
 const VARIANT_COLUMNS = [
   'variants.id',
@@ -29,7 +25,7 @@ const selectByIds = prepared((db, _slot, oneOf) =>
   withWarehouseStock(db)
     .innerJoin('products', 'products.id', 'variants.productId')
     .select(['name', 'pictureIds', 'pictureColours', 'products.active as productActive'])
-    .where(oneOf('variants.id', 'ids')),
+    .where(oneOf('variants.id', 'ids', { fewIds: true })),
 );
 
 const selectByProduct = prepared((db, slot) =>
@@ -38,10 +34,6 @@ const selectByProduct = prepared((db, slot) =>
     .where('variants.active', '=', 1)
     .where('priceCents', '>', 0)
     .orderBy('variants.id'),
-);
-
-const selectProduct = prepared((db, slot) =>
-  db.selectFrom('products').selectAll().where('id', '=', slot('id')).where('active', '=', 1),
 );
 
 /** Variants with their picture and product's name. One at $0, or of an inactive product, is inactive. */
@@ -54,13 +46,15 @@ export async function readVariants(store, ids) {
   return rows;
 }
 
-const showVariant = (row, pictureId) => ({
+export const warehouseQtyOf = (row) => availableQty(row.onHand ?? 0, row.held ?? 0);
+
+export const showVariant = (row, pictureId) => ({
   id: String(row.id),
   productId: String(row.productId),
   sku: row.sku,
   options: JSON.parse(row.options),
   priceCents: row.priceCents,
-  warehouseQty: availableQty(row.onHand ?? 0, row.held ?? 0),
+  warehouseQty: warehouseQtyOf(row),
   active: row.active === 1,
   imageUrl: pictureUrl(pictureId, 'list'),
 });
@@ -70,28 +64,7 @@ export async function listVariants(store, ids) {
   return rows.map((row) => ({ ...showVariant(row, row.pictureId), name: row.name }));
 }
 
-export const activeVariantIds = async (store, productId) =>
-  (await selectByProduct(store, { id: productId })).map((row) => row.id);
+export const activeVariantsOf = (store, productId) => selectByProduct(store, { id: productId });
 
-export async function readProduct(store, id) {
-  const [product] = await selectProduct(store, { id });
-  if (!product) throw notFound('product');
-  const optionNames = JSON.parse(product.optionNames);
-  const pictures = picturesOf(product);
-  const withPicture = (row) => showVariant(row, picturesFor(pictures, JSON.parse(row.options))[0]?.id);
-  return {
-    id: String(product.id),
-    categoryId: String(product.categoryId),
-    name: product.name,
-    brand: product.brand,
-    description: withoutHtml(product.description),
-    specs: JSON.parse(product.specs),
-    standards: JSON.parse(product.standards),
-    imageUrl: pictureUrl(pictures[0]?.id, 'list'),
-    imageUrls: pictures.map((picture) => pictureUrl(picture.id, 'detail')),
-    imageColours: pictures.map((picture) => picture.colour),
-    optionNames,
-    active: true,
-    ...inOptionOrder(optionNames, (await selectByProduct(store, { id })).map(withPicture)),
-  };
-}
+export const activeVariantIds = async (store, productId) =>
+  (await activeVariantsOf(store, productId)).map((row) => row.id);

@@ -51,13 +51,12 @@ export async function centreStockJson(store, variantIds) {
   const now = store.clock.now();
   const { parts, ending } = jsonOpenings(await currentCentres(store), now);
 
-  const levels = new Map();
-  for (const { locationId, variantId, qty } of await stockEverywhere(store, variantIds)) {
-    if (!levels.has(locationId)) levels.set(locationId, new Map());
-    levels.get(locationId).set(variantId, qty);
+  const levels = new Map(variantIds.map((variantId) => [variantId, new Map()]));
+  for (const [variantId, locationId, qty] of await stockEverywhere(store, variantIds)) {
+    levels.get(variantId).set(locationId, qty);
   }
   const stockAt = (id) =>
-    `{${variantIds.map((variantId) => `"${variantId}":${levels.get(id)?.get(variantId) ?? 0}`).join()}}`;
+    `{${variantIds.map((variantId) => `"${variantId}":${levels.get(variantId).get(id) ?? 0}`).join()}}`;
 
   const chunks = [Buffer.from(`{"asOf":"${showTime(now)}","warehouse":${stockAt(WAREHOUSE)},"items":[`)];
   for (const { id, bytes } of parts) chunks.push(bytes, Buffer.from(`${stockAt(id)}}`));

@@ -1,4 +1,6 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { prepared } from './database/prepared.js';
+import { remembered } from './store.js';
 
 /** Tells every process that what it remembers under this name is out of date. */
 export async function bumpVersion(store, name) {
@@ -13,9 +15,21 @@ export async function bumpVersion(store, name) {
 
 const selectVersions = prepared((db) => db.selectFrom('versions').selectAll());
 
-/** `{ catalogue, centres }` */
-export async function readVersions(store) {
+async function readNow(store) {
   const versions = {};
   for (const { name, version } of await selectVersions(store)) versions[name] = version;
   return versions;
+}
+
+/**
+ * `{ catalogue, centres }`. Callers in one turn of the event loop share a read, which begins after the last of
+ * them has asked, so none can miss a change made before it asked.
+ */
+export function readVersions(store) {
+  if (store.db.isTransaction) return readNow(store);
+  const shared = remembered(store, 'versions', () => ({ next: null }));
+  return (shared.next ??= nextTurn().then(() => {
+    shared.next = null;
+    return readNow(store);
+  }));
 }
