@@ -28,12 +28,12 @@ export function addCommands(program) {
   command
     .command('move <number> <status>')
     .description('take one step: processing, ready_for_pickup, collected, dispatched, delivered or cancelled')
-    .option('--note <text>', 'a note for the buyer; cancelling or unpacking needs one')
+    .option('--note <text>', 'a note for the buyer, such as why it is cancelled; unpacking needs one')
     .option('--carrier <name>', 'the courier, on dispatch')
     .option('--tracking <number>', 'its tracking number')
     .action(async (number, status, options) => {
       const { takeStep } = await loadActions();
-      await act(number, (tx, order) => takeStep(tx, order, { ...options, status }, BY));
+      await act(number, (tx, order) => takeStep(tx, order, { ...options, status }, BY, { asksWhy: false }));
     });
 
   command
@@ -41,14 +41,8 @@ export function addCommands(program) {
     .description('supply fewer of a line than were ordered, and count its shelf as empty')
     .option('--note <text>', 'a note for the buyer')
     .option('--restock', 'the buyer asked for fewer, so put the rest back on sale')
-    .action(async (number, typedSku, qty, options) => {
+    .action(async (number, sku, qty, options) => {
       const { supplyShort } = await loadActions();
-      const { linesOf } = await import('../orders/rows.js');
-      const { SkuMatcher } = await import('../files/skus.js');
-      await act(number, async (tx, order) => {
-        const skus = new Set((await linesOf(tx, [order.id])).map((line) => line.sku));
-        const sku = new SkuMatcher(skus).find(typedSku) ?? typedSku;
-        return supplyShort(tx, order, { ...options, sku, qty }, BY);
-      });
+      await act(number, (tx, order) => supplyShort(tx, order, { ...options, sku, qty }, BY));
     });
 }

@@ -38,7 +38,6 @@ test('a refused order command says why and changes nothing', async (t) => {
   const refusals = [
     [['move', 'W9999999', 'processing'], /no order W9999999/],
     [['move', order.number, 'shipped'], /statuses: processing, ready_for_pickup/],
-    [['move', order.number, 'cancelled'], /note that tells the buyer why/],
     [['move', order.number, 'processing', '--tracking', '1'], /only when marking an order dispatched/],
     [['supply', order.number, item.sku, '2'], /only while it is processing/],
   ];
@@ -47,6 +46,19 @@ test('a refused order command says why and changes nothing', async (t) => {
 
   await succeeds(env, 'order', 'move', order.number, 'cancelled', '--note', 'Discontinued');
   assert.equal((await reread(order)).cancelReason, 'Discontinued');
+});
+
+test('a program may cancel with no note, but only a note unpacks an order', async (t) => {
+  const { env, centre, place, move, reread, available } = await openShop(t);
+  const { order } = await place(5, { centre });
+  const moveTo = (...args) => ['order', 'move', order.number, ...args];
+  await move(order, 'processing', 'ready_for_pickup');
+
+  await fails(env, moveTo('processing'), /why the order is being unpacked/);
+  await succeeds(env, ...moveTo('processing', '--note', 'Not collected'));
+  await succeeds(env, ...moveTo('cancelled'));
+  const { status, cancelReason } = await reread(order);
+  assert.deepEqual([status, cancelReason, await available()], ['cancelled', null, [10, 10]]);
 });
 
 test('where there is no store, the order command makes none', async (t) => {

@@ -4,6 +4,7 @@ import { LIMITS } from '#rules/limits';
 import { formatMoney } from '#rules/money';
 import { hasOpenCancelRequest, isUnpacking, ORDER_STATUSES, STATUS_LABELS } from '#rules/orderStatus';
 import { optionalText, requiredText } from '#rules/schemas/fields';
+import { skuFinder } from '#rules/skus';
 import { recordChange } from '../core/changeLog.js';
 import { conflict, invalid, invalidInput } from '../core/errors.js';
 import { expireUnpaidOrders } from './expiry.js';
@@ -48,11 +49,13 @@ export async function actOnOrder(store, orderId, by, action) {
   return { order, summary };
 }
 
-export async function takeStep(tx, order, typed, by) {
+/** A person is asked why they cancel. A program may have no words for the buyer, so it passes `asksWhy: false`. */
+export async function takeStep(tx, order, typed, by, { asksWhy = true } = {}) {
   const { status, note, carrier, tracking } = read(stepSchema, typed);
   const unpacking = isUnpacking(order, status);
   requireStep(order, status);
-  if (!note && status === 'cancelled') throw askWhy('the order is cancelled');
+  if (!note && status === 'cancelled' && asksWhy) throw askWhy('the order is cancelled');
+  // Asked of programs too, or a "processing" that was sent again late would unpack a finished order.
   if (!note && unpacking) throw askWhy('the order is being unpacked');
   if ((carrier || tracking) && status !== 'dispatched') {
     throw invalid({ carrier: 'Give a carrier or tracking number only when marking an order dispatched.' });
@@ -78,7 +81,7 @@ export async function declineRequest(tx, order, typed, by) {
 
 export async function supplyShort(tx, order, typed, by) {
   const { sku, ...supply } = read(supplySchema, typed);
-  const line = (await linesOf(tx, [order.id])).find((each) => each.sku === sku);
+  const line = skuFinder(await linesOf(tx, [order.id]))(sku);
   if (!line) throw invalid({ sku: `Order ${order.number} has no item with that SKU.` });
   const { totalCents } = await supplyFewer(tx, order.id, { ...supply, variantId: line.variantId }, by);
   const less = formatMoney(order.totalCents - totalCents);

@@ -69,3 +69,14 @@ test('a cancel request waits for staff, blocks processing until declined, and is
   await move(order, 'processing');
   assertRefused(await ask(), 409, 'wrong_status');
 });
+
+test('a refused step names what is in its way', async (t) => {
+  const { buyer, centre, place, move } = await openShop(t);
+  const [asked, packed] = [(await place()).order, (await place(1, { centre })).order];
+  await buyer.post(`/orders/${asked.id}/cancel-request`);
+  await move(packed, 'processing', 'ready_for_pickup');
+
+  await assert.rejects(move(asked, 'processing'), /The buyer has asked to cancel it/);
+  await assert.rejects(move(packed, 'cancelled'), /Unpack it first/);
+  await assert.rejects(move(packed, 'delivered'), /It is "Ready for pickup"/);
+});

@@ -1,9 +1,10 @@
 import {
+  hasOpenCancelRequest,
   isAwaitingPayment,
   LEAVING_STATUSES,
   nextStatuses,
-  statusLabel,
   STATUS_LABELS,
+  statusLabel,
 } from '#rules/orderStatus';
 import { conflict } from '../core/errors.js';
 import { endHold } from '../stock/holds.js';
@@ -12,11 +13,18 @@ import { repay } from './repayment.js';
 import { eventsOf, insertEvent, linesOf, updateOrder } from './rows.js';
 import { applySettledThrough } from './settlement.js';
 
+function obstacleTo(order, status) {
+  if (hasOpenCancelRequest(order))
+    return 'The buyer has asked to cancel it, so accept or decline that first.';
+  if (order.status === 'ready_for_pickup' && status === 'cancelled') return 'Unpack it first.';
+  return `It is "${statusLabel(order)}".`;
+}
+
 export function requireStep(order, status) {
   if (!nextStatuses(order).includes(status)) {
     throw conflict(
       'wrong_status',
-      `Order ${order.number} cannot be marked "${STATUS_LABELS[status] ?? status}" now. It is "${statusLabel(order)}".`,
+      `Order ${order.number} cannot be marked "${STATUS_LABELS[status] ?? status}" now. ${obstacleTo(order, status)}`,
     );
   }
 }
