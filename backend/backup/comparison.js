@@ -60,18 +60,21 @@ export const listRevived = (database) =>
 
 const differs = (column) => `earlier.id is not null and latest.${column} is not earlier.${column}`;
 
-const hasMore = (table) =>
-  `earlier.id is not null and (select count(*) from main.${table} where orderId = latest.id)
-    > (select count(*) from backup.${table} where orderId = latest.id)`;
+const hasMore = (table, counted = '*') =>
+  `earlier.id is not null and (select count(${counted}) from main.${table} where orderId = latest.id)
+    > (select count(${counted}) from backup.${table} where orderId = latest.id)`;
 
 const ORDER_CHANGES = {
   placed: 'earlier.id is null',
   // An order that was unpacked and made ready again has the same status.
   moved: `latest.status != earlier.status or ${hasMore('orderEvents')}`,
+  'tracking corrected': `earlier.status = 'dispatched' and (${differs('carrier')} or ${differs('trackingNumber')})`,
   'supplied short': hasMore('shortSupplies'),
   paid: `latest.paymentStatus = 'paid' and earlier.paymentStatus != 'paid'`,
   refunded: differs('refundedCents'),
   settled: differs('settledAt'),
+  // The backup lists it as still to raise, so the account could be credited twice.
+  'credit raised': hasMore('credits', 'raisedAt'),
   'asked to cancel': differs('cancelRequestedAt'),
   'cancellation declined': differs('cancelDeclinedAt'),
 };

@@ -19,6 +19,7 @@ import { moveOrder } from '../orders/status.js';
 import { supplyFewer } from '../orders/supply.js';
 import { addBuyer, orderRequest, PASSWORD, submitCard } from '../testing/buyers.js';
 import { succeeds } from '../testing/commands.js';
+import { signedInStaff } from '../testing/office.js';
 import { releasedBackup, releasedEnvironment } from '../testing/released.js';
 import { startTestServer } from '../testing/server.js';
 import { openShop, rowsOf } from '../testing/shop.js';
@@ -32,6 +33,9 @@ async function signIn({ api }, email) {
   assert.equal(status, 200);
   return api.as(body.token);
 }
+
+const ordersListedIn = async (output) =>
+  parse(await readFile(output.match(/listed in (.+)/)[1]), { columns: true, bom: true });
 
 /** A shop that can be backed up. `restore` stops it, and gives the command's output and a new server. */
 async function restorableShop(t) {
@@ -120,7 +124,7 @@ test('the orders placed, moved, paid or refunded since the backup are written to
   const { output, store } = await shop.restore();
   assert.match(output, /Dropped 3 orders, 1 buyer\./);
   assert.equal((await rowsOf(store, 'orders')).length, 4);
-  const rows = parse(await readFile(output.match(/listed in (.+)/)[1]), { columns: true, bom: true });
+  const rows = await ordersListedIn(output);
   assert.deepEqual(
     rows.map((row) => [row.number, row.since_backup, row.status, row.qty]),
     [
@@ -164,7 +168,7 @@ test('so are a short supply with its refund, an unpacking and a tracking number'
   await moveOrder(shop.store, Number(sent.order.id), 'dispatched', by, { trackingNumber: 'AB123' });
 
   const { output } = await shop.restore();
-  const rows = parse(await readFile(output.match(/listed in (.+)/)[1]), { columns: true, bom: true });
+  const rows = await ordersListedIn(output);
   assert.deepEqual(
     rows.map((row) => [
       row.since_backup,
@@ -179,6 +183,25 @@ test('so are a short supply with its refund, an unpacking and a tracking number'
       ['moved', '1', '1', '0.00', 'Not collected', ''],
       ['moved', '1', '1', '0.00', '', 'AB123'],
     ],
+  );
+});
+
+test('so are a credit that has been raised, which would otherwise be raised again, and corrected tracking', async (t) => {
+  const shop = await restorableShop(t);
+  const office = await signedInStaff(shop);
+  const [credited, sent] = [(await shop.place()).order, (await shop.place()).order];
+  await office.post(`/orders/${credited.id}/settle`);
+  await shop.move(credited, 'cancelled');
+  await shop.move(sent, 'processing', 'dispatched');
+  await shop.backUp();
+
+  await office.post(`/orders/${credited.id}/credit-raised`);
+  await office.post(`/orders/${sent.id}/tracking`, { carrier: 'NZ Post', tracking: 'AB124' });
+
+  const rows = await ordersListedIn((await shop.restore()).output);
+  assert.deepEqual(
+    rows.map((row) => row.since_backup),
+    ['credit raised', 'tracking corrected'],
   );
 });
 
