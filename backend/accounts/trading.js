@@ -58,7 +58,7 @@ const updateOpenOrders = prepared((db, slot) =>
 
 export const readTradingAccount = async (store, key) => (await selectAccount(store, { key }))[0];
 
-/** Take this lock after the user's and before any order's or stock's, so that none can deadlock. */
+/** So that none can deadlock, take this after the user's lock, before any order's or stock's, and in key order. */
 export const lockTradingAccount = async (tx, key) => (await selectAccountLocked(tx, { key }))[0];
 
 export const owingOn = (account) => account.openOrderCents + account.otherBalanceCents;

@@ -22,7 +22,9 @@ export async function requireUserByEmail(store, email) {
 
 const byId = (db, slot) => db.selectFrom('users').selectAll().where('id', '=', slot('id'));
 const selectUser = prepared(byId);
-const selectUserLocked = prepared((db, slot) => byId(db, slot).forUpdate());
+// PostgreSQL checks an order's user again when one transaction updates the order twice. Under `for update`
+// that check would wait here while holding the order and its stock, which is a deadlock.
+const selectUserLocked = prepared((db, slot) => byId(db, slot).forNoKeyUpdate());
 
 // A user who has gone was deleted from another device a moment ago.
 function stillThere([user], missing = signInRequired) {

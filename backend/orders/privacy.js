@@ -11,9 +11,8 @@ export async function releaseOrdersOf(tx, userId) {
     .distinct()
     .where('userId', '=', userId)
     .where('accountKey', 'is not', null)
-    .orderBy('accountKey')
     .execute();
-  for (const { accountKey } of accounts) await lockTradingAccount(tx, accountKey);
+  for (const key of accounts.map(({ accountKey }) => accountKey).sort()) await lockTradingAccount(tx, key);
 
   const orders = await tx.db
     .updateTable('orders')

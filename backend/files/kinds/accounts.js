@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { accountKey } from '#rules/credit';
 import { LIMITS } from '#rules/limits';
 import { nzDay } from '#rules/nzTime';
@@ -73,9 +74,10 @@ export async function check(bytes, job) {
     const fault = settledThroughFault(store, record.values.settled_through);
     if (fault) report.problem(record.rows.settled_through, 'settled_through', fault);
     const fields = planEdit(record, stored, columns, 'account', report);
-    if (fields) edits.push({ number: stored?.number ?? record.key, fields });
+    if (fields) edits.push({ key, number: stored?.number ?? record.key, fields });
   }
-  return edits;
+  // The order in which accounts are locked.
+  return sortBy(edits, ['key']);
 }
 
 export async function* write(edits, { store }) {
