@@ -1,5 +1,5 @@
 // Each case runs against the real server and against the stand-in. Both must pass it, and every reply
-// must be the same from both, wording included, so that the two cannot drift apart.
+// must be the same from both, wording included. They can differ only where there is no case.
 import { CREDIT_REFUSAL } from '#rules/credit';
 import { PAYMENT_WINDOW_MS } from '#rules/orderStatus';
 import * as client from '../src/services/api';
