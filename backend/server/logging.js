@@ -1,3 +1,6 @@
+import { once } from 'es-toolkit';
+import pino from 'pino';
+
 const CARD_LIKE = /\d(?:[ -]?\d){11,18}/g;
 
 /**
@@ -12,7 +15,14 @@ const describeError = (error) => ({
 
 const describeRequest = (request) => ({ method: request.method, route: request.routeOptions?.url });
 
-export const loggerOptions = (level, stream) => ({
+/** Lines wait up to a tenth of a second to share a write, since one each costs near a tenth of a quick request. */
+const standardOutput = once(() => {
+  const output = pino.destination({ sync: true, minLength: 2048, periodicFlush: 100 });
+  process.once('exit', () => output.flushSync());
+  return output;
+});
+
+export const loggerOptions = (level, stream = standardOutput()) => ({
   level,
   stream,
   base: null,

@@ -3,7 +3,9 @@ import { test } from 'node:test';
 import { issueResetCode } from '../accounts/resetCodes.js';
 import { TEST_CARDS } from '../payments/testProcessor.js';
 import { PASSWORD, submitCard } from '../testing/buyers.js';
+import { serveWith } from '../testing/processes.js';
 import { openShop, rowsOf } from '../testing/shop.js';
+import { freshEnvironment } from '../testing/store.js';
 
 async function openLoggedShop(t) {
   const lines = [];
@@ -58,4 +60,17 @@ test("a fault's details go to the log and not to the caller", async (t) => {
   assert.deepEqual([status, Object.keys(body), body.code], [500, ['code', 'message'], 'server_error']);
   assert.doesNotMatch(body.message, /carts/);
   assert.match(log(), /carts/);
+});
+
+test("a lone request's line is written without waiting for more, and none is lost when the server stops", async (t) => {
+  const { env, remove } = await freshEnvironment({ LOG_LEVEL: 'info' });
+  const server = await serveWith(env);
+  t.after(() => server.signal('SIGKILL').then(remove));
+  const ask = async (path) => (await fetch(`${server.url}/api${path}`)).json();
+
+  await ask('/categories');
+  await server.prints(/"route":"\/api\/categories"/);
+  for (let count = 0; count < 30; count++) await ask('/store');
+  const { output } = await server.signal('SIGTERM');
+  assert.equal(output.match(/^\{.*"route":"\/api\/store".*\}$/gm).length, 30);
 });
