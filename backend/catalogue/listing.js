@@ -49,9 +49,9 @@ async function firstInStock(store, products, count, locationId) {
   return found.slice(0, count);
 }
 
-function rowOf(product, qty) {
+function rowOf(product) {
   const { id, name, brand, imageUrl, fromPriceCents, variants } = product;
-  const row = { id: String(id), name, brand, imageUrl, fromPriceCents, qty };
+  const row = { id: String(id), name, brand, imageUrl, fromPriceCents };
   if (variants.length > 1) return row;
   const [{ id: variantId, sku, options }] = variants;
   row.variant = { id: String(variantId), sku, options };
@@ -64,7 +64,16 @@ function rowOf(product, qty) {
   };
 }
 
-export async function listProducts(store, query) {
+const openings = new WeakMap();
+
+/** A row as JSON. All but its quantity lasts as long as the entry does, so that much is written out once. */
+function rowJson(entry, qty) {
+  if (!openings.has(entry)) openings.set(entry, JSON.stringify(rowOf(entry)).slice(0, -1));
+  return `${openings.get(entry)},"qty":${qty}}`;
+}
+
+/** The JSON of `GET /products`. */
+export async function productListJson(store, query) {
   const { centreId, brand, inStock, page = 1 } = query;
   const { pageSize } = LIMITS;
   const versions = await readVersions(store);
@@ -83,14 +92,13 @@ export async function listProducts(store, query) {
   const closest = inStock ? await firstInStock(store, others, room, locationId) : others.slice(0, room);
 
   const totals = await productTotals(store, shown.concat(closest), locationId);
-  const rowsOf = (entries) => entries.map((entry) => rowOf(entry, totals.get(entry.id) ?? 0));
-  return {
-    items: rowsOf(shown),
+  const rowsOf = (entries) => entries.map((entry) => rowJson(entry, totals.get(entry.id) ?? 0)).join();
+  const rest = JSON.stringify({
     total: products.length,
-    closest: rowsOf(closest),
     searchedFor: found.searchedFor,
     brands: inStock ? brandsOf(stocked) : found.brands,
     page,
     pageSize,
-  };
+  });
+  return `{"items":[${rowsOf(shown)}],"closest":[${rowsOf(closest)}],${rest.slice(1)}`;
 }

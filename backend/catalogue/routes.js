@@ -12,7 +12,7 @@ import {
   searchText,
 } from '../core/http/fields.js';
 import { readDetail } from './detail.js';
-import { listProducts } from './listing.js';
+import { productListJson } from './listing.js';
 import { listCategories } from './tree.js';
 import { listVariants } from './variants.js';
 
@@ -111,7 +111,10 @@ export default async function catalogueRoutes(app, { store }) {
       querystring: productQuery,
       response: { 200: listReply },
     },
-    handler: ({ query }) => listProducts(store, query),
+    handler({ query }, reply) {
+      reply.type('application/json; charset=utf-8');
+      return productListJson(store, query);
+    },
   });
 
   app.get('/products/:id', {

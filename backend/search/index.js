@@ -1,4 +1,4 @@
-// Product search, in memory. docs/business-rules.md says what it finds.
+// Product search, in memory. docs/search.md says what it finds.
 import { squash } from '#rules/text';
 import { optionPhrases, productPhrases, WEIGHTS } from './documents.js';
 import { postingFor } from './postings.js';
