@@ -1,7 +1,8 @@
+import { isEmptyObject } from 'es-toolkit';
 import { LIMITS } from '#rules/limits';
 import { notFound, refused, stale } from '../core/errors.js';
 import { requestDigest } from '../core/secrets.js';
-import { changesTo, isEmpty, isStale } from './revisions.js';
+import { changesTo, isStale } from './revisions.js';
 import { lockUser } from './users.js';
 
 const showAddress = (row) => ({
@@ -77,7 +78,7 @@ async function edit(tx, book, address, { revision, isDefault, ...fields }) {
   // A lone address stays the default whatever is asked.
   const asked = isDefault === undefined || book.length === 1 ? undefined : Number(isDefault);
   const changes = changesTo(address, { ...fields, isDefault: asked });
-  if (isEmpty(changes)) return showAddress(address);
+  if (isEmptyObject(changes)) return showAddress(address);
   if (isStale(address, revision)) throw stale('address', showAddress(address));
 
   // The book lists the default first, so the successor is the one to take it from or hand it to.

@@ -3,7 +3,7 @@ import { endLockout } from '../core/attempts.js';
 import { addressOf, limitFailures } from '../core/http/limits.js';
 import { emailKey } from './users.js';
 
-export const buyerWithEmail = (email) => `buyer ${emailKey(email)}`;
+const buyerWithEmail = (email) => `buyer ${emailKey(email)}`;
 
 const buyerWithId = (id) => `user ${id}`;
 

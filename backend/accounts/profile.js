@@ -1,10 +1,11 @@
+import { isEmptyObject } from 'es-toolkit';
 import { availableCredit } from '#rules/credit';
 import { stale } from '../core/errors.js';
 import { showTime } from '../core/time.js';
 import { listAddresses } from './addresses.js';
 import { hasOpenOrders } from './openOrders.js';
 import { logProfileChanges } from './profileChanges.js';
-import { changesTo, isEmpty, isStale } from './revisions.js';
+import { changesTo, isStale } from './revisions.js';
 import { owingOn, readTradingAccount, tradingChanges } from './trading.js';
 import { lockUser, readUser, updateUser } from './users.js';
 
@@ -37,7 +38,7 @@ export function updateProfile(store, userId, { name, phone, company, tradingAcco
       ...(tradingAccountNo !== undefined && tradingChanges(user, tradingAccountNo)),
     };
     // A save that changes nothing is never stale, so one whose reply was lost can be sent again.
-    if (!isEmpty(changes)) {
+    if (!isEmptyObject(changes)) {
       if (isStale(user, revision)) throw stale('profile', await readProfile(tx, userId));
       await updateUser(tx, userId, { ...changes, revision: user.revision + 1 });
       await logProfileChanges(tx, user, changes);

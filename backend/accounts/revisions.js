@@ -4,7 +4,5 @@ export const changesTo = (row, wanted) =>
     Object.entries(wanted).filter(([key, value]) => value !== undefined && value !== row[key]),
   );
 
-export const isEmpty = (changes) => Object.keys(changes).length === 0;
-
 /** A request without a revision overwrites whatever is there. */
 export const isStale = (row, revision) => revision !== undefined && revision !== row.revision;

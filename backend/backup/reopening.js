@@ -1,4 +1,5 @@
 // What a backup needs before it can trade again, since the world has moved on from it.
+import { orderNumberOf } from '../orders/numbers.js';
 import { withDatabase } from './storeFile.js';
 
 const SKIPPED_ORDER_NUMBERS = 10_000;
@@ -9,9 +10,6 @@ const CREDENTIAL_TABLES = ['sessions', 'staffSessions', 'paymentSessions', 'rese
 /** The last id that each table gave out. */
 export const lastIds = (database) =>
   Object.fromEntries(database.prepare('select name, seq from sqlite_sequence').raw().all());
-
-/** The database makes an order's number from its id, as here. */
-const orderNumber = (id) => `W${1_000_000 + id}`;
 
 /**
  * Ends every session, and moves ids past those that the replaced store `used`, which phones still hold.
@@ -29,5 +27,5 @@ export const reopen = (file, used = {}) =>
     for (const entry of Object.entries(last)) insert.run(entry);
     // Closing would do this too, but would say nothing if the disk were too full for it.
     database.pragma('wal_checkpoint(truncate)');
-    return orderNumber(last.orders + 1);
+    return orderNumberOf(last.orders + 1);
   });

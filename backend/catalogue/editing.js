@@ -1,4 +1,5 @@
 // Products and variants as staff read and change them, inactive ones included.
+import { chunk } from 'es-toolkit';
 import { recordShape } from '../core/database/records.js';
 import { invalid, notFound, refused } from '../core/errors.js';
 import { recordCounts } from '../stock/counts.js';
@@ -18,10 +19,7 @@ const variantShape = recordShape({ json: ['options'], flags: ['active'] });
 
 // A statement can take only so many values.
 const ROWS_AT_ONCE = 1000;
-
-function* inParts(rows) {
-  for (let from = 0; from < rows.length; from += ROWS_AT_ONCE) yield rows.slice(from, from + ROWS_AT_ONCE);
-}
+const inParts = (rows) => chunk(rows, ROWS_AT_ONCE);
 
 /** The products that `narrow` picks from the query, each with its `variants`. */
 export async function readProducts(store, narrow) {

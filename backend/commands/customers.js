@@ -1,7 +1,7 @@
-import { recordChange } from '../core/changeLog.js';
+import { COMMAND_LINE, recordChange } from '../core/changeLog.js';
 import { withStore } from './withStore.js';
 
-const record = (store, user, summary) => recordChange(store, 'command line', `user:${user.id}`, summary);
+const record = (store, user, summary) => recordChange(store, COMMAND_LINE, `user:${user.id}`, summary);
 
 export function addCommands(program) {
   const customer = program.command('customer').description("look after a buyer's account");

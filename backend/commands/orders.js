@@ -1,6 +1,5 @@
+import { COMMAND_LINE } from '../core/changeLog.js';
 import { withStore } from './withStore.js';
-
-const BY = 'command line';
 
 const loadActions = () => import('../orders/staffActions.js');
 
@@ -13,7 +12,7 @@ const act = (number, action) =>
       .select('id')
       .where('number', '=', number.trim().toUpperCase())
       .executeTakeFirstOrThrow(() => new Error(`There is no order ${number}.`));
-    const { order, summary } = await actOnOrder(store, id, BY, action);
+    const { order, summary } = await actOnOrder(store, id, COMMAND_LINE, action);
     console.log(`${summary}.`);
     if (order.unresolved === 'refund') {
       console.log(
@@ -33,7 +32,9 @@ export function addCommands(program) {
     .option('--tracking <number>', 'its tracking number')
     .action(async (number, status, options) => {
       const { takeStep } = await loadActions();
-      await act(number, (tx, order) => takeStep(tx, order, { ...options, status }, BY, { asksWhy: false }));
+      await act(number, (tx, order) =>
+        takeStep(tx, order, { ...options, status }, COMMAND_LINE, { asksWhy: false }),
+      );
     });
 
   command
@@ -43,6 +44,6 @@ export function addCommands(program) {
     .option('--restock', 'the buyer asked for fewer, so put the rest back on sale')
     .action(async (number, sku, qty, options) => {
       const { supplyShort } = await loadActions();
-      await act(number, (tx, order) => supplyShort(tx, order, { ...options, sku, qty }, BY));
+      await act(number, (tx, order) => supplyShort(tx, order, { ...options, sku, qty }, COMMAND_LINE));
     });
 }

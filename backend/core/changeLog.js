@@ -1,3 +1,6 @@
+/** Who a command's changes are put down to. */
+export const COMMAND_LINE = 'command line';
+
 /**
  * Records who changed what. `subject` is like "product:12". The log outlives a deleted account, so a
  * summary never holds a buyer's personal details.

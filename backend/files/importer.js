@@ -3,6 +3,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { basename, dirname, isAbsolute, join, normalize } from 'node:path';
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { formatDateTime } from '#rules/nzTime';
+import { COMMAND_LINE } from '../core/changeLog.js';
 import { digest } from '../core/secrets.js';
 import { BadValue, quoted } from '../values/index.js';
 import { settleCountTime } from './countTime.js';
@@ -74,7 +75,7 @@ export async function planImport(store, kind, bytes, options = {}) {
 
 /** Imports a file's bytes and returns the report. It takes the options of `planImport` too. */
 export async function importBytes(store, kind, bytes, options = {}) {
-  const { dryRun, fileName = kind, by = 'command line' } = options;
+  const { dryRun, fileName = kind, by = COMMAND_LINE } = options;
   let percent = 0;
   function onProgress(stage, fraction) {
     if (stage === 'importing') percent = Math.floor(fraction * 100);

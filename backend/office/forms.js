@@ -95,8 +95,6 @@ export function readForm(body, columns, options) {
   return fields;
 }
 
-export const isEmpty = (fields) => Object.keys(fields).length === 0;
-
 export function idOf(request, what) {
   const id = parseId(request.params.id);
   if (id === null) throw notFound(what);

@@ -101,6 +101,3 @@ export function filtered(items, request, textOf) {
   const words = fold(asked(request, 'q')).split(/\s+/);
   return items.filter((item) => words.every((word) => fold(textOf(item)).includes(word)));
 }
-
-export const countOf = async (query) =>
-  (await query.select((eb) => eb.fn.countAll().as('count')).executeTakeFirst()).count;

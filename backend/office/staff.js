@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { email as emailField } from '#rules/schemas/fields';
 import { hashPassword, passwordMatches } from '../accounts/passwords.js';
 import { endLockout } from '../core/attempts.js';
-import { recordChange } from '../core/changeLog.js';
+import { COMMAND_LINE, recordChange } from '../core/changeLog.js';
 import { isDuplicate } from '../core/database/failures.js';
 import { prepared } from '../core/database/prepared.js';
 import { conflict, invalid, refused } from '../core/errors.js';
@@ -13,10 +13,8 @@ import { quoted } from '../values/index.js';
 
 export const SESSION_MS = 12 * HOUR;
 
-const COMMAND_LINE = 'command line';
-
 /** An email as staff records hold it, or null if it is not one. */
-export const staffEmail = (typed) => emailField.safeParse(typed).data?.toLowerCase() ?? null;
+const staffEmail = (typed) => emailField.safeParse(typed).data?.toLowerCase() ?? null;
 
 /** Whose password an attempt was made on, for the rate limits. */
 export const staffWithEmail = (typed) => `staff ${staffEmail(typed)}`;

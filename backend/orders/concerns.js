@@ -1,5 +1,6 @@
 // What has gone wrong for open orders since they were placed. Each is worked out afresh, so it clears itself.
 import { HOLDING_STATUSES, OPEN_STATUSES } from '#rules/orderStatus';
+import { placeKey } from '../stock/locations.js';
 
 const furthestAlongFirst = (a, b) =>
   HOLDING_STATUSES.indexOf(b.status) - HOLDING_STATUSES.indexOf(a.status) || a.orderId - b.orderId;
@@ -24,7 +25,7 @@ export async function shortLines(store) {
 
   const left = new Map();
   return lines.sort(furthestAlongFirst).flatMap(({ orderId, variantId, locationId, qty, onHand }) => {
-    const shelf = `${variantId}@${locationId}`;
+    const shelf = placeKey({ variantId, locationId });
     const there = left.get(shelf) ?? onHand;
     left.set(shelf, Math.max(0, there - qty));
     return qty > there ? { orderId, variantId, shortBy: qty - there } : [];

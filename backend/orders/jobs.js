@@ -1,17 +1,9 @@
-import { DateTime } from 'luxon';
 import { jobKey, totalByJob } from '#rules/jobs';
-import { NZ_ZONE } from '#rules/nzTime';
 import { isOneOf } from '../core/database/lists.js';
+import { placedBetween } from './dates.js';
 
-const nzDate = (date) => DateTime.fromISO(date, { zone: NZ_ZONE });
-
-/** Narrows a query of orders to those placed within two NZ dates, both included and either optional. */
-export const placedBetween = (orders, { from, to }) =>
-  orders
-    .$if(Boolean(from), (query) => query.where('createdAt', '>=', nzDate(from).toMillis()))
-    .$if(Boolean(to), (query) => query.where('createdAt', '<=', nzDate(to).endOf('day').toMillis()));
-
-const isSale = (eb) => eb('status', '!=', 'cancelled').and('paymentStatus', '!=', 'pending');
+/** `isSale` in rules/jobs.js, as a test for a query. */
+export const isSale = (eb) => eb('status', '!=', 'cancelled').and('paymentStatus', '!=', 'pending');
 
 /** A test for the orders that make up one of the buyer's jobs. */
 export async function isForJob(store, userId, job) {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { MOST_FOLLOWED } from '#rules/orderNews';
-import { text } from '#rules/schemas/fields';
+import { id, text } from '#rules/schemas/fields';
 import { cents, listOf, optionalParam, pageParam, paging, searchText, time } from '../core/http/fields.js';
 import { listChanges } from './changes.js';
 import { expireUnpaidOrders } from './expiry.js';
@@ -8,6 +8,7 @@ import { listJobs } from './jobs.js';
 import { listOrders } from './listing.js';
 import { orderReply, status } from './replies.js';
 import { listUnsettled } from './unsettled.js';
+import { listUsual, MOST_USUAL } from './usual.js';
 
 const date = optionalParam(z.iso.date('Write the date like 2027-02-01'));
 const dates = {
@@ -23,6 +24,12 @@ const known = z
   .transform((pairs) => new Map(pairs.map((pair) => pair.split('.').map(Number))));
 
 const reference = z.string().nullable();
+
+const usualReply = z.object({
+  variantId: id,
+  qty: z.int().describe('The quantity last ordered.'),
+  orders: z.int().describe('How many orders it has been on, leaving out cancelled and unpaid ones.'),
+});
 
 /** The ways in which a buyer reads several orders at once. */
 export default async function orderListRoutes(app, { store }) {
@@ -63,6 +70,14 @@ export default async function orderListRoutes(app, { store }) {
       response: { 200: listOf(z.object({ reference, orders: z.int(), totalCents: cents })) },
     },
     handler: ({ session, query }) => listJobs(store, session.userId, query),
+  });
+
+  app.get('/orders/usual', {
+    schema: {
+      summary: `The ${MOST_USUAL} variants still on sale that the user orders most often`,
+      response: { 200: listOf(usualReply) },
+    },
+    handler: async ({ session }) => ({ items: await listUsual(store, session.userId) }),
   });
 
   app.get('/orders/unsettled', {

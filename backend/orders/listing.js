@@ -2,7 +2,8 @@ import { matchesCode, matchesItemName } from '#rules/savedRows';
 import { squash } from '#rules/text';
 import { isOneOf } from '../core/database/lists.js';
 import { newestPage } from '../core/database/paging.js';
-import { isForJob, placedBetween } from './jobs.js';
+import { placedBetween } from './dates.js';
+import { isForJob } from './jobs.js';
 import { showOrders } from './views.js';
 
 /** A test for the buyer's orders with this text in their number or reference, or in an item's SKU or name. */

@@ -1,8 +1,7 @@
-import { DateTime } from 'luxon';
-import { NZ_ZONE } from '#rules/nzTime';
 import { addToBalance, lockTradingAccount } from '../accounts/trading.js';
 import { conflict } from '../core/errors.js';
 import { anonymiseFinished } from './anonymise.js';
+import { endOfNzDate } from './dates.js';
 import { lockOrder, reviseOrders, updateOrder } from './rows.js';
 import { readOrder } from './views.js';
 
@@ -30,9 +29,7 @@ const totalOf = (orders) => orders.reduce((sum, order) => sum + order.totalCents
 export const applySettledThrough = (store, accountKey, onlyOrderId) =>
   store.transact(async (tx) => {
     const { settledThrough } = await lockTradingAccount(tx, accountKey);
-    const cutOff = settledThrough
-      ? DateTime.fromISO(settledThrough, { zone: NZ_ZONE }).endOf('day').toMillis()
-      : 0;
+    const cutOff = settledThrough ? endOfNzDate(settledThrough) : 0;
     const orders = reviseOrders(tx)
       .where('accountKey', '=', accountKey)
       .$if(onlyOrderId !== undefined, (query) => query.where('id', '=', onlyOrderId))

@@ -15,13 +15,17 @@ function requireUnblocked(store, user) {
   }
 }
 
-/** Gives the buyer's trading account, locked. */
-export async function requireAccountTerms(tx, user) {
-  requireUnblocked(tx, user);
+export function requireVerified(user) {
   if (user.tradingStatus !== 'verified') {
     throw refused('account_not_verified', 'Your trading account has not been verified yet.');
   }
-  return lockTradingAccount(tx, user.accountKey);
+  return user;
+}
+
+/** Gives the buyer's trading account, locked. */
+export async function requireAccountTerms(tx, user) {
+  requireUnblocked(tx, user);
+  return lockTradingAccount(tx, requireVerified(user).accountKey);
 }
 
 export function requireCredit(account, totalCents) {

@@ -1,35 +1,30 @@
-import { LIMITS } from '#rules/limits';
+import { pick } from 'es-toolkit';
 import { readTradingAccount } from '../accounts/trading.js';
 import { readUser } from '../accounts/users.js';
-import { refused } from '../core/errors.js';
+import { newestPage } from '../core/database/paging.js';
 import { showTime } from '../core/time.js';
+import { requireVerified } from './terms.js';
 
 /** A query of the orders that a trading account still owes for. */
 export const unsettledOn = (store, accountKey) =>
   store.db
     .selectFrom('orders')
-    .where('orders.accountKey', '=', accountKey)
+    .where('accountKey', '=', accountKey)
     .where('settledAt', 'is', null)
     .where('status', '!=', 'cancelled');
 
 /** What makes up a verified buyer's balance. Of a colleague's order, they see only these five things. */
 export async function listUnsettled(store, userId, page = 1) {
-  const { tradingStatus, accountKey } = await readUser(store, userId);
-  if (tradingStatus !== 'verified') {
-    throw refused('account_not_verified', 'Your trading account has not been verified yet.');
-  }
-  const { pageSize } = LIMITS;
-  const unsettled = unsettledOn(store, accountKey);
-  const { total } = await unsettled.select((eb) => eb.fn.countAll().as('total')).executeTakeFirstOrThrow();
-  const orders = await unsettled
-    // The name is the user's, which goes when they do. The order keeps its contact until it is settled.
-    .leftJoin('users', 'users.id', 'userId')
-    .select(['number', 'orders.createdAt', 'users.name as orderedBy', 'reference', 'totalCents'])
-    .orderBy('orders.id', 'desc')
-    .limit(pageSize)
-    .offset((page - 1) * pageSize)
-    .execute();
+  const { accountKey } = requireVerified(await readUser(store, userId));
+  // The name is the user's, which goes when they do. The order keeps its contact until it is settled.
+  const named = unsettledOn(store, accountKey).select((eb) =>
+    eb.selectFrom('users').select('name').whereRef('users.id', '=', 'userId').as('orderedBy'),
+  );
+  const { rows, ...paging } = await newestPage(named, page);
   const { otherBalanceCents } = await readTradingAccount(store, accountKey);
-  const items = orders.map((order) => ({ ...order, createdAt: showTime(order.createdAt) }));
-  return { items, total, page, pageSize, otherBalanceCents };
+  const items = rows.map((order) => ({
+    ...pick(order, ['number', 'orderedBy', 'reference', 'totalCents']),
+    createdAt: showTime(order.createdAt),
+  }));
+  return { items, ...paging, otherBalanceCents };
 }

@@ -15,7 +15,6 @@ import customerRoutes from '../customers/routes.js';
 import enquiryRoutes from '../enquiries/routes.js';
 import orderListRoutes from '../orders/listRoutes.js';
 import orderRoutes from '../orders/routes.js';
-import usualRoutes from '../orders/usual.js';
 import { addOpenApi } from './openApi.js';
 
 const DOMAINS = [
@@ -28,7 +27,6 @@ const DOMAINS = [
   cartRoutes,
   orderRoutes,
   orderListRoutes,
-  usualRoutes,
   enquiryRoutes,
 ];
 

@@ -2,8 +2,9 @@
 import { CompiledQuery, sql } from 'kysely';
 import { remembered } from '../core/store.js';
 import { lockCountTimes, saveCountTimes } from './countTimes.js';
-import { afterDepartures, departuresSince, placeKey } from './departures.js';
+import { afterDepartures, departuresSince } from './departures.js';
 import { lockStock } from './holds.js';
+import { placeKey } from './locations.js';
 
 // Long statements are quickest. A remainder goes in short ones, so that there are few lengths to remember.
 const STATEMENT_LENGTHS = [2000, 100];

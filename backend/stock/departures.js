@@ -2,13 +2,12 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { preparedInsert } from '../core/database/prepared.js';
 import { DAY } from '../core/time.js';
+import { placeKey } from './locations.js';
 
 /** How far back the record is whole. */
 export const OLDEST_COUNT_DAYS = 31;
 
 const FORGOTTEN_AT_ONCE = 2000;
-
-export const placeKey = ({ variantId, locationId }) => `${variantId}@${locationId}`;
 
 /** What is left of a count once the goods that went out after it are taken off. */
 export const afterDepartures = (counted, departed = 0) => Math.max(0, counted - departed);
@@ -20,8 +19,7 @@ export const recordDeparture = preparedInsert('stockDepartures', [
   'leftAt',
 ]);
 
-const departures = (store) =>
-  store.db.selectFrom('stockDepartures', ['variantId', 'locationId', 'qty', 'leftAt']);
+const departures = (store) => store.db.selectFrom('stockDepartures');
 
 /** The quantities dispatched or collected after `time`, by `placeKey`. */
 export async function departuresSince(store, time, firstVariantId, lastVariantId) {

@@ -9,10 +9,18 @@ export async function* inPages(query, key, size = 1000) {
   }
 }
 
+export const countOf = async (query) =>
+  (
+    await query
+      .clearSelect()
+      .select((eb) => eb.fn.countAll().as('count'))
+      .executeTakeFirstOrThrow()
+  ).count;
+
 /** One of the API's pages of a query's `rows`, newest first, with the figures that go in its reply. */
 export async function newestPage(query, page) {
   const { pageSize } = LIMITS;
-  const { total } = await query.select((eb) => eb.fn.countAll().as('total')).executeTakeFirstOrThrow();
+  const total = await countOf(query);
   const rows = await query
     .selectAll()
     .orderBy('id', 'desc')

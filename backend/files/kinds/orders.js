@@ -2,8 +2,8 @@ import { addressText } from '#rules/address';
 import { nzStamp } from '#rules/nzTime';
 import { formatPhone } from '#rules/phone';
 import { inPages } from '../../core/database/paging.js';
+import { placedBetween } from '../../orders/dates.js';
 import { expireUnpaidOrders } from '../../orders/expiry.js';
-import { placedBetween } from '../../orders/jobs.js';
 import { asCell } from '../records.js';
 
 export const COLUMNS = {

@@ -2,8 +2,6 @@
 import { openCsv } from './csv.js';
 import { openWorkbook } from './workbook.js';
 
-export { isBlank, nameKey } from './header.js';
-
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 
 /**

@@ -1,3 +1,4 @@
+import { isEmptyObject } from 'es-toolkit';
 import {
   CategoryTree,
   countProducts,
@@ -9,7 +10,7 @@ import { recentChanges } from '../../core/changeLog.js';
 import { notFound } from '../../core/errors.js';
 import * as cells from '../../values/index.js';
 import { describeEdit } from '../editSummary.js';
-import { choiceOfId, formHandler, idOf, isEmpty, readForm, requireAsShown, rowOf } from '../forms.js';
+import { choiceOfId, formHandler, idOf, readForm, requireAsShown, rowOf } from '../forms.js';
 import { filtered, paged } from '../lists.js';
 import { logged, saveEdit } from '../logged.js';
 import { PICTURE_UPLOAD, savePictures } from '../pictures.js';
@@ -97,7 +98,7 @@ export default function categories(app, store) {
         parentId: { ...FORM.parentId, show: (id) => tree.get(id) && tree.path(id) },
       };
       const fields = readForm(body, columns, { blanks: { ...blanks, sortOrder: 0 }, stored: category });
-      return !isEmpty(fields) && change(tx, category, fields, describeEdit(category, fields, columns));
+      return !isEmptyObject(fields) && change(tx, category, fields, describeEdit(category, fields, columns));
     },
   }));
 

@@ -1,3 +1,4 @@
+import { isEmptyObject } from 'es-toolkit';
 import { formatDate, formatWeekday } from '#rules/nzTime';
 import { cautionsFor } from '../../centres/cautions.js';
 import { centresChanged } from '../../centres/changes.js';
@@ -7,7 +8,7 @@ import { recentChanges } from '../../core/changeLog.js';
 import { notFound } from '../../core/errors.js';
 import { columns } from '../../files/kinds/centres.js';
 import { describeEdit } from '../editSummary.js';
-import { formHandler, idOf, isEmpty, readForm } from '../forms.js';
+import { formHandler, idOf, readForm } from '../forms.js';
 import { filtered, paged } from '../lists.js';
 import { logged, saveEdit } from '../logged.js';
 import { finish, render } from '../render.js';
@@ -76,7 +77,7 @@ export default function centres(app, store) {
         lock: (tx) => centresChanged(tx).then(() => centreOf(tx, request)),
         async save(tx, centre) {
           const fields = readForm(request.body, columns, { blanks, stored: centre });
-          if (isEmpty(fields)) return null;
+          if (isEmptyObject(fields)) return null;
           await saveCentres(tx, [{ id: centre.id, fields }]);
           return {
             subject: `centre:${centre.id}`,

@@ -1,22 +1,17 @@
 import { counted } from '#rules/text';
 import { readLocations } from '../../centres/editing.js';
-import { parseId } from '../../core/ids.js';
+import { countOf } from '../../core/database/paging.js';
 import { MINUTE } from '../../core/time.js';
 import { countCardTroubles } from '../../orders/card/attention.js';
 import { expireUnpaidOrders } from '../../orders/expiry.js';
 import { withFlags } from '../../orders/flags.js';
+import { orderIdOf } from '../../orders/numbers.js';
 import { orderQueues, queuePulse } from '../../orders/queues.js';
 import { likelyMatches, SEARCHED } from '../../orders/search.js';
-import { asked, chosen, countOf, matching, paged, wordsOf } from '../lists.js';
+import { asked, chosen, matching, paged, wordsOf } from '../lists.js';
 import { finish, render } from '../render.js';
 import { ANY_STAFF, isAdministrator } from '../roles.js';
 import { rememberQueue } from '../staff.js';
-
-// The orders table makes each number from its id.
-function orderIdOf(text) {
-  const digits = /^W(\d{7})$/i.exec(text.replaceAll(' ', ''))?.[1];
-  return digits && parseId(digits - 1_000_000);
-}
 
 function search(store, orders, text) {
   if (!text) return orders;

@@ -1,3 +1,4 @@
+import { isEmptyObject } from 'es-toolkit';
 import { counted } from '#rules/text';
 import { CategoryTree } from '../../catalogue/categoryEditing.js';
 import { optionSpeller, spellingsBeside } from '../../catalogue/spellings.js';
@@ -5,7 +6,7 @@ import { isUnpriced, NEEDS_PRICE } from '../../catalogue/unpriced.js';
 import { columns } from '../../files/kinds/catalogueColumns.js';
 import { quantity } from '../../values/index.js';
 import { describeEdit } from '../editSummary.js';
-import { choiceOfId, Form, isEmpty } from '../forms.js';
+import { choiceOfId, Form } from '../forms.js';
 import { markTakenCodes } from './productCodes.js';
 
 const MOST_VARIANTS_DESCRIBED = 50;
@@ -62,7 +63,7 @@ function readVariants(form, stored) {
       const prefix = `v${was.id}.`;
       return { id: was.id, was, prefix, fields: form.read(VARIANT_FORM, { blanks, prefix, stored: was }) };
     })
-    .filter(({ fields }) => !isEmpty(fields));
+    .filter(({ fields }) => !isEmptyObject(fields));
 
   const added = filledRows(form.body).map((row) => {
     const prefix = `new${row}.`;

@@ -1,11 +1,13 @@
+import { isEmptyObject } from 'es-toolkit';
 import { counted } from '#rules/text';
 import { CategoryTree, lockCategories } from '../../catalogue/categoryEditing.js';
 import { changePictures, readProduct, readProducts, saveProducts } from '../../catalogue/editing.js';
 import { unpricedVariants } from '../../catalogue/unpriced.js';
 import { recentChanges } from '../../core/changeLog.js';
+import { countOf } from '../../core/database/paging.js';
 import { parseId } from '../../core/ids.js';
-import { formHandler, idOf, isEmpty, requireAsShown, rowOf } from '../forms.js';
-import { asked, countOf, paged } from '../lists.js';
+import { formHandler, idOf, requireAsShown, rowOf } from '../forms.js';
+import { asked, paged } from '../lists.js';
 import { logged, saveEdit } from '../logged.js';
 import { PICTURE_UPLOAD, savePictures } from '../pictures.js';
 import { finish, render } from '../render.js';
@@ -97,7 +99,7 @@ export default function products(app, store) {
 
   const detailsEdit = (request) => async (tx, product) => {
     const edit = await readProductEdit(tx, request.body, product);
-    if (isEmpty(edit.fields) && edit.variants.length === 0) return null;
+    if (isEmptyObject(edit.fields) && edit.variants.length === 0) return null;
     await saveProducts(tx, [edit]);
     return describeProductEdit(product, edit, await CategoryTree.read(tx));
   };
@@ -126,7 +128,7 @@ export default function products(app, store) {
 
   editForm('/pictures/colours', ({ body }) => (tx, product) => {
     const colours = readColours(body, product);
-    if (isEmpty(colours)) return null;
+    if (isEmptyObject(colours)) return null;
     return picturesEdit(body, "changed the pictures' colours", (ids) => ids, colours)(tx, product);
   });
 

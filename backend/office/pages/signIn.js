@@ -1,5 +1,6 @@
 import { LIMITS } from '#rules/limits';
 import { refused } from '../../core/errors.js';
+import { PUBLIC } from '../../core/http/fields.js';
 import { addressOf, limitFailures } from '../../core/http/limits.js';
 import { formHandler } from '../forms.js';
 import { SESSION_COOKIE } from '../guard.js';
@@ -8,7 +9,7 @@ import { finish, render } from '../render.js';
 import { ANY_STAFF } from '../roles.js';
 import { endSession, SESSION_MS, staffWithEmail, startSession } from '../staff.js';
 
-const PUBLIC = { config: { public: true } };
+const ANYONE = { config: PUBLIC };
 
 /** Where to go once signed in: only ever a page of the back office. */
 const destination = (next) => /^\/office(\/[a-z][\w/.%?=&+-]{0,500})$/.exec(next)?.[1] ?? '/orders';
@@ -21,13 +22,13 @@ export default function signIn(app, store) {
   const show = (request, reply) =>
     showSignIn(reply, `/office${destination(request.body.next ?? request.query.next)}`, keptIn(request.body));
 
-  app.get('/sign-in', PUBLIC, (request, reply) =>
+  app.get('/sign-in', ANYONE, (request, reply) =>
     request.staff ? finish(reply, destination(request.query.next)) : show(request, reply),
   );
 
   app.post(
     '/sign-in',
-    PUBLIC,
+    ANYONE,
     formHandler(show, async (request, reply) => {
       const { email = '', password = '', next } = request.body;
       const member = staffWithEmail(email);

@@ -1,3 +1,4 @@
+import { isEmptyObject } from 'es-toolkit';
 import { accountKey, availableCredit } from '#rules/credit';
 import {
   lockTradingAccount,
@@ -11,7 +12,7 @@ import { columns, newNumberFault, settledThroughFault } from '../../files/kinds/
 import { withFlags } from '../../orders/flags.js';
 import { unsettledOn } from '../../orders/unsettled.js';
 import { describeEdit } from '../editSummary.js';
-import { Form, formHandler, isEmpty } from '../forms.js';
+import { Form, formHandler } from '../forms.js';
 import { asked, paged, searched } from '../lists.js';
 import { saveEdit } from '../logged.js';
 import { render } from '../render.js';
@@ -48,7 +49,7 @@ async function saveAccount(tx, form, account) {
   const fault = settledThroughFault(tx, fields.settledThrough);
   if (fault) form.errors.settled_through = fault;
   form.refuseIfFaulty();
-  if (isEmpty(fields)) return null;
+  if (isEmptyObject(fields)) return null;
 
   await saveTradingAccount(tx, number, fields);
   // The contact may be a buyer too, so the log says only that it changed.
