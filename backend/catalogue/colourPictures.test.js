@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { pictureIdOf } from '../media/pictures.js';
 import { pictureUrl } from '../media/urls.js';
 import { orderRequest } from '../testing/buyers.js';
-import { assertRefused, csv, everything, load, picture } from '../testing/files.js';
+import { assertFileRefused, csv, everything, load, picture } from '../testing/files.js';
 import { startOffice } from '../testing/office.js';
 import { startReleasedServer } from '../testing/released.js';
 
@@ -56,7 +56,7 @@ test('a file without image_colours gives every variant the first picture, and un
 test('a colour that the product lacks, or a picture that it lacks, is refused', async (t) => {
   const { store } = await startOffice(t);
   const refused = (cell, message) =>
-    assertRefused(store, 'catalogue', shirts(cell), message, { readPicture });
+    assertFileRefused(store, 'catalogue', shirts(cell), message, { readPicture });
   await refused('navy.png: Nvy', /"TEE" does not come in "Nvy"/);
   await refused('red.png: Red', /"red.png" is not in this product's images/);
 });

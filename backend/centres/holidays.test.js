@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readDemoCsv } from '../demo/products.js';
-import { assertRefused, csv, exported, load, startSampleShop } from '../testing/files.js';
+import { assertFileRefused, csv, exported, load, startSampleShop } from '../testing/files.js';
 import { shownValues, startOffice } from '../testing/office.js';
 import { readCentres } from './editing.js';
 import { holidaysAt } from './holidays.js';
@@ -90,7 +90,7 @@ test('a date is never both open and closed', async (t) => {
   };
   assert.deepEqual(await after('code,open_dates', 'HBY,1/2/2027'), [['2027-02-01'], []]);
   assert.deepEqual(await after('code,closed_dates', 'HBY,1/2/2027'), [[], ['2027-02-01']]);
-  await assertRefused(
+  await assertFileRefused(
     store,
     'centres',
     csv('code,open_dates,closed_dates', 'HBY,8/2/2027,8/2/2027'),

@@ -3,8 +3,7 @@ import assert from 'node:assert/strict';
 import { groupBy, sortBy, sumBy } from 'es-toolkit';
 import { orderTotals, suppliedTotals } from '#rules/money';
 import { HOLDING_STATUSES } from '#rules/orderStatus';
-
-export const allRows = (store, table) => store.db.selectFrom(table).selectAll().execute();
+import { rowsOf } from '../testing/shop.js';
 
 /** Adds up `[key, amount]` pairs, leaving out keys that come to nothing. */
 export function tally(pairs) {
@@ -14,10 +13,10 @@ export function tally(pairs) {
 }
 
 async function readOrders(store) {
-  const partsIn = async (table) => groupBy(await allRows(store, table), (row) => row.orderId);
+  const partsIn = async (table) => groupBy(await rowsOf(store, table), (row) => row.orderId);
   const [lines, events] = [await partsIn('orderLines'), await partsIn('orderEvents')];
   const [supplies, credits] = [await partsIn('shortSupplies'), await partsIn('credits')];
-  return (await allRows(store, 'orders')).map((order) => ({
+  return (await rowsOf(store, 'orders')).map((order) => ({
     ...order,
     lines: lines[order.id] ?? [],
     statuses: sortBy(events[order.id] ?? [], ['position']).map(({ status }) => status),
@@ -62,7 +61,7 @@ function checkOrdersAreWhole(orders) {
 async function checkHeldStock(store, orders) {
   const holding = orders.filter((order) => HOLDING_STATUSES.includes(order.status));
   assert.deepEqual(
-    tally((await allRows(store, 'stock')).map((row) => [`${row.variantId}@${row.locationId}`, row.held])),
+    tally((await rowsOf(store, 'stock')).map((row) => [`${row.variantId}@${row.locationId}`, row.held])),
     tally(
       holding.flatMap((order) =>
         order.lines.map((line) => [`${line.variantId}@${order.locationId}`, line.qty]),
@@ -78,10 +77,7 @@ async function checkBalances(store, orders) {
   );
   assert.deepEqual(
     tally(
-      (await allRows(store, 'tradingAccounts')).map((account) => [
-        account.accountKey,
-        account.openOrderCents,
-      ]),
+      (await rowsOf(store, 'tradingAccounts')).map((account) => [account.accountKey, account.openOrderCents]),
     ),
     tally(owed.map((order) => [order.accountKey, order.totalCents])),
     'balances are what the unsettled orders come to',
@@ -108,9 +104,9 @@ async function checkRefundsOwed(store, orders) {
 
 async function checkMoneyTaken(store, orders) {
   const orderOf = new Map(
-    (await allRows(store, 'charges')).map((charge) => [charge.reference, charge.orderId]),
+    (await rowsOf(store, 'charges')).map((charge) => [charge.reference, charge.orderId]),
   );
-  const ledger = await allRows(store, 'testProcessorLedger');
+  const ledger = await rowsOf(store, 'testProcessorLedger');
   const taken = ledger.filter((entry) => entry.outcome === 'paid');
   const paid = orders.filter((order) => order.paymentStatus === 'paid' && order.status !== 'cancelled');
   assert.deepEqual(

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { countBy, sumBy } from 'es-toolkit';
 import { buttons, officeClient } from '../testing/office.js';
+import { rowsOf } from '../testing/shop.js';
 import { atOnce } from '../testing/waiting.js';
-import { allRows } from './books.js';
 import { answerTo, unlessUnanswered } from './crew.js';
 
 const HANDS = 3;
@@ -68,7 +68,7 @@ export class Counter {
 
   /** Each answered press made one change, and an unanswered one made at most one. */
   async checkPresses(store) {
-    const logged = countBy(await allRows(store, 'changes'), (change) => change.subject);
+    const logged = countBy(await rowsOf(store, 'changes'), (change) => change.subject);
     for (const { order, done, page } of this.jobs) {
       const made = logged[`order:${order.id}`] ?? 0;
       assert.ok(made === done || (page && made === done + 1), `${order.number}: ${made} changes for ${done}`);

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { orderRequest, submitCard } from '../testing/buyers.js';
+import { rowsOf } from '../testing/shop.js';
 import { eventually } from '../testing/waiting.js';
-import { allRows, checkBooks } from './books.js';
+import { checkBooks } from './books.js';
 import { Crew } from './crew.js';
 import { shopOnDisk, withProcessorThat } from './shop.js';
 
@@ -49,14 +50,14 @@ describe('a kill in the middle of a card payment', () => {
       session: body.paymentSession,
       read: async (server) => (await server.api.as(buyer.token).get(`/orders/${body.order.id}`)).body,
       ledger: async () =>
-        (await shop.look((store) => allRows(store, 'testProcessorLedger'))).map(({ outcome }) => outcome),
+        (await shop.look((store) => rowsOf(store, 'testProcessorLedger'))).map(({ outcome }) => outcome),
     };
   }
 
   test('after the charge: the order is found to be paid, and paying again takes nothing', async (t) => {
     const { shop, session, read, ledger } = await crashWhilePaying(t, 'dies after charging');
     assert.deepEqual(await ledger(), ['paid']);
-    assert.equal((await shop.look((store) => allRows(store, 'orders')))[0].paymentStatus, 'pending');
+    assert.equal((await shop.look((store) => rowsOf(store, 'orders')))[0].paymentStatus, 'pending');
 
     const server = await shop.serve();
     await eventually('the order is paid', async () => (await read(server)).paymentStatus === 'paid');

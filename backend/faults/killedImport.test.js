@@ -3,8 +3,9 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { runCommand, startCommand } from '../testing/processes.js';
+import { rowsOf } from '../testing/shop.js';
 import { eventually } from '../testing/waiting.js';
-import { allRows, tally } from './books.js';
+import { tally } from './books.js';
 import { Crew } from './crew.js';
 import { shopOnDisk } from './shop.js';
 
@@ -57,7 +58,7 @@ test('kill -9 during an import leaves whole records and true books, and running 
     ];
     const added = ({ db }) => countOf(db.selectFrom('products').where('brand', '=', 'Collarbay'));
     async function checkWholeProducts(store) {
-      const variants = (await allRows(store, 'variants')).filter(({ sku }) => sku.startsWith('NEW-'));
+      const variants = (await rowsOf(store, 'variants')).filter(({ sku }) => sku.startsWith('NEW-'));
       const sizesOfEach = Object.values(tally(variants.map(({ productId }) => [productId, 1])));
       assert.deepEqual(sizesOfEach, Array(await added(store)).fill(SIZES.length));
       assert.equal(await countOf(store.db.selectFrom('stock').where('onHand', '=', 5)), variants.length);

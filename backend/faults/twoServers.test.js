@@ -11,9 +11,10 @@ import { addBuyer, orderRequest, submitCard } from '../testing/buyers.js';
 import { addVariant } from '../testing/fixtures.js';
 import { shownValues, signedInStaff } from '../testing/office.js';
 import { runCommand, serveWith } from '../testing/processes.js';
+import { rowsOf } from '../testing/shop.js';
 import { freshEnvironment } from '../testing/store.js';
 import { eventually, atOnce } from '../testing/waiting.js';
-import { allRows, checkBooks, tally } from './books.js';
+import { checkBooks, tally } from './books.js';
 import { shopOnDisk, wellStocked } from './shop.js';
 
 const outcomes = (replies) => tally(replies.map(({ status, body }) => [body.code ?? status, 1]));
@@ -62,7 +63,7 @@ test('two servers on one database', async (t) => {
       assert.deepEqual(outcomes(replies), { 201: 1, payment_pending: 5 });
       const { paymentSession } = replies.find(({ status }) => status === 201).body;
       await atOnce(8, (n) => submitCard(either(n).url, paymentSession));
-      const ledger = await shop.look((store) => allRows(store, 'testProcessorLedger'));
+      const ledger = await shop.look((store) => rowsOf(store, 'testProcessorLedger'));
       assert.deepEqual(
         ledger.map(({ outcome }) => outcome),
         ['paid'],

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { DAY, HOUR } from '../core/time.js';
 import { moveOrder } from '../orders/status.js';
 import { forgetOldDepartures } from '../stock/departures.js';
-import { assertRefused, csv, load, onHand } from '../testing/files.js';
+import { assertFileRefused, csv, load, onHand } from '../testing/files.js';
 import { shownValues, startOffice } from '../testing/office.js';
 import { runCommand } from '../testing/processes.js';
 import { startReleasedServer } from '../testing/released.js';
@@ -145,7 +145,7 @@ test('a count over 31 days old replaces opening stock, but is refused once goods
   await forgetOldDepartures(store);
   const limit = clock.now() - 31 * DAY;
   for (const times of [{ savedAt: limit - 1 }, { countedAt: limit - 1 }])
-    await assertRefused(store, 'stock', countOf(9), /over 31 days ago.*--counted-at now/, times);
+    await assertFileRefused(store, 'stock', countOf(9), /over 31 days ago.*--counted-at now/, times);
   await load(store, 'stock', countOf(9), { savedAt: limit });
   assert.equal(await gloves(), 9);
 });

@@ -60,7 +60,7 @@ export async function everything(store) {
 }
 
 /** Asserts that a file is refused with each of `messages`, and that no table changed. */
-export async function assertRefused(store, kind, file, messages, options) {
+export async function assertFileRefused(store, kind, file, messages, options) {
   const before = await everything(store);
   await assert.rejects(load(store, kind, file, options), (error) => {
     assert.ok(error instanceof FileRefused, error.stack);

@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
-const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
+export const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
 
 /** Starts a command. `ended` resolves with `{ code, signal, output }`. */
 export function startCommand(env, args, { cli = CLI, cwd } = {}) {

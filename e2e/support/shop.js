@@ -13,7 +13,7 @@ export const settingsFor = (folder, env) =>
   readSettings({ ...TEST_SETTINGS, ...DEMO_SUPPLIER, DATA_DIR: folder, WEB_APP: 'on', ...env });
 
 /** A real server on its own copy of the demo store, with the supplier's side of things as helpers. */
-export async function openShop(env) {
+export async function openDemoShop(env) {
   const folder = await mkdtemp(join(tmpdir(), 'supplies-e2e-'));
   await cp(process.env.SEEDED_STORE, folder, { recursive: true });
   let ahead = 0;

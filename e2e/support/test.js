@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { buyerOn } from './buyer.js';
-import { openShop } from './shop.js';
+import { openDemoShop } from './shop.js';
 
 /**
  * `shop` is a real server on a fresh copy of the demo store, and `app` is a buyer's phone.
@@ -11,7 +11,7 @@ export const test = base.extend({
   otherSites: [[], { option: true }],
 
   async shop({ shopSettings }, use) {
-    const shop = await openShop(shopSettings);
+    const shop = await openDemoShop(shopSettings);
     await use(shop);
     await shop.close();
   },

@@ -3,7 +3,14 @@ import { test } from 'node:test';
 import { DAY } from '../../core/time.js';
 import { moveOrder } from '../../orders/status.js';
 import { addBuyer, orderRequest } from '../../testing/buyers.js';
-import { assertRefused, csv, exportedRows, load, startSampleShop, withSamples } from '../../testing/files.js';
+import {
+  assertFileRefused,
+  csv,
+  exportedRows,
+  load,
+  startSampleShop,
+  withSamples,
+} from '../../testing/files.js';
 import { openTestStore } from '../../testing/store.js';
 import { newNumberFault } from './accounts.js';
 
@@ -51,7 +58,7 @@ test('orders fulfilled by the settled-through date are not counted twice', async
 test('a faulty accounts file is refused whole', async (t) => {
   const store = await withSamples(await openTestStore(t), ['accounts']);
   const refuses = (row, message) =>
-    assertRefused(
+    assertFileRefused(
       store,
       'accounts',
       csv('trading_account_no,credit_limit,settled_through', 'TA-100,1,', row),
@@ -69,7 +76,7 @@ test('a number that has lost its leading zeros is refused, unless the file has b
   const file = (...rows) => csv('trading_account_no,credit_limit', ...rows);
   await load(store, 'accounts', file('00417,100'));
   const cause = /"417" is "00417" without its leading zeros, which Excel drops/;
-  await assertRefused(store, 'accounts', file('417,900'), [/Row 2, trading_account_no/, cause]);
+  await assertFileRefused(store, 'accounts', file('417,900'), [/Row 2, trading_account_no/, cause]);
   assert.match(await newNumberFault(store, '4-17'), cause);
   assert.equal(await newNumberFault(store, '4170'), undefined);
 

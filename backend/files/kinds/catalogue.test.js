@@ -3,7 +3,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import {
-  assertRefused,
+  assertFileRefused,
   csv,
   everything,
   exportedRows,
@@ -127,13 +127,13 @@ test('SKUs are text', async (t) => {
     (await exportedRows(store, 'catalogue')).map(({ sku, price }) => [sku, Number(price)]),
     skus.map((sku, at) => [sku, at + 1]),
   );
-  await assertRefused(
+  await assertFileRefused(
     store,
     'catalogue',
     csv(HEADER, '9.42E+12,Q,Bolt,Kauri,Engineering,1,'),
     /Row 2, sku: Excel changed/,
   );
-  await assertRefused(
+  await assertFileRefused(
     store,
     'catalogue',
     await workbook([
@@ -147,7 +147,8 @@ test('SKUs are text', async (t) => {
 test('a bad row refuses the whole file, naming rows, columns and causes', async (t) => {
   const store = await withSamples(await openTestStore(t));
   const good = 'OK,OK,Tape,Kauri,Packaging > Tape,1,';
-  const refuses = (rows, messages) => assertRefused(store, 'catalogue', csv(HEADER, good, ...rows), messages);
+  const refuses = (rows, messages) =>
+    assertFileRefused(store, 'catalogue', csv(HEADER, good, ...rows), messages);
 
   await refuses(
     ['GLV-M,,,,,5,', 'GLV-M,,,,,6,'],

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addBuyer, orderRequest } from '../../testing/buyers.js';
 import {
-  assertRefused,
+  assertFileRefused,
   csv,
   exported,
   exportedRows,
@@ -19,7 +19,7 @@ async function sampleCatalogue(t) {
   const store = await withSamples(await openTestStore(t));
   return {
     loads: (...lines) => load(store, 'catalogue', csv(...lines)),
-    refuses: (lines, message) => assertRefused(store, 'catalogue', csv(...lines), message),
+    refuses: (lines, message) => assertFileRefused(store, 'catalogue', csv(...lines), message),
     column: async (name) =>
       Object.fromEntries((await exportedRows(store, 'catalogue')).map((row) => [row.sku, row[name]])),
   };

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readCentres } from '../../centres/editing.js';
-import { assertRefused, csv, load, withSamples } from '../../testing/files.js';
+import { assertFileRefused, csv, load, withSamples } from '../../testing/files.js';
 import { openTestStore } from '../../testing/store.js';
 
 test('a day never given is closed, and closed dates are replaced, cleared or left', async (t) => {
@@ -26,7 +26,7 @@ test('a name written without its macron keeps it', async (t) => {
 test('a centre that is incomplete, misplaced or named like another is refused', async (t) => {
   const store = await withSamples(await openTestStore(t), ['centres']);
   const refuses = (rows, messages) =>
-    assertRefused(store, 'centres', csv('code,name,region,island,lat,lng,phone', ...rows), messages);
+    assertFileRefused(store, 'centres', csv('code,name,region,island,lat,lng,phone', ...rows), messages);
 
   await refuses(['NEW,Napier,,,,,'], [/Row 2, region/, /Row 2, island/, /Row 2, lat/, /Row 2, lng/]);
   await refuses(

@@ -4,7 +4,7 @@ import { HOUR } from '../../core/time.js';
 import { moveOrder } from '../../orders/status.js';
 import { addBuyer, orderRequest } from '../../testing/buyers.js';
 import {
-  assertRefused,
+  assertFileRefused,
   csv,
   load,
   onHand,
@@ -125,7 +125,7 @@ test('rows for SKUs that we do not sell are skipped whatever they hold, and neve
 
 test('a faulty stock file is refused whole', async (t) => {
   const store = await withSamples(await openTestStore(t));
-  const refuses = (file, messages) => assertRefused(store, 'stock', file, messages);
+  const refuses = (file, messages) => assertFileRefused(store, 'stock', file, messages);
 
   await refuses(stockFile('OLD,HBY,1', 'Total,,1'), /No row matches a SKU/);
   await refuses(stockFile('GLV-M,HBY,1', '9.42E+12,HBY,1'), /Row 3, sku: Excel changed/);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { assertRefused, csv, load, onHand, withSamples, workbook } from '../../testing/files.js';
+import { assertFileRefused, csv, load, onHand, withSamples, workbook } from '../../testing/files.js';
 import { openTestStore } from '../../testing/store.js';
 import { likelyLocation } from './stockPlaces.js';
 
@@ -11,7 +11,7 @@ const messages = ({ items }) => items.map(({ message }) => message);
 async function stockShop(t) {
   const store = await withSamples(await openTestStore(t));
   return {
-    refuses: (file, causes) => assertRefused(store, 'stock', file, causes),
+    refuses: (file, causes) => assertFileRefused(store, 'stock', file, causes),
     /** Imports a file, and gives its report with the medium gloves then at Hornby. */
     async imported(file) {
       const report = await load(store, 'stock', await file);

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
 import {
-  assertRefused,
+  assertFileRefused,
   csv,
   exported,
   load,
@@ -76,7 +76,7 @@ test('each kind gives the same store as a clean file with', async (t) => {
 
 test('a file that cannot be read is refused with its cause', async (t) => {
   const store = await withSamples(await openTestStore(t));
-  const refuses = (file, message, kind = 'stock') => assertRefused(store, kind, file, message);
+  const refuses = (file, message, kind = 'stock') => assertFileRefused(store, kind, file, message);
 
   await refuses(Buffer.from('sku,location,qty\nGLV-M,Café,1\n', 'latin1'), /not UTF-8.*Save As.*CSV UTF-8/);
   await refuses(Buffer.from(`\uFEFF${SAMPLES.stock}`, 'utf16le'), /not UTF-8/);
@@ -107,9 +107,14 @@ test('a file that cannot be read is refused with its cause', async (t) => {
 test('rows are numbered as a spreadsheet shows them', async (t) => {
   const store = await withSamples(await openTestStore(t));
   const lines = ['Price list', '', 'sku,description,price', 'GLV-M,"Two', 'lines",1', '', '0017,,free'];
-  await assertRefused(store, 'catalogue', csv(...lines), /Row 6, price: "free"/);
-  await assertRefused(store, 'catalogue', csv('sep=,', ...lines).replaceAll('\n', '\r\n'), /Row 6, price/);
-  await assertRefused(
+  await assertFileRefused(store, 'catalogue', csv(...lines), /Row 6, price: "free"/);
+  await assertFileRefused(
+    store,
+    'catalogue',
+    csv('sep=,', ...lines).replaceAll('\n', '\r\n'),
+    /Row 6, price/,
+  );
+  await assertFileRefused(
     store,
     'catalogue',
     await workbook([[null], ['sku', 'price'], [null], ['0017', 'free']]),
@@ -124,7 +129,7 @@ test('a file longer than one chunk loses no row, and stops at 200 problems', asy
   assert.deepEqual([report.skipped, report.skips.more, report.changes.items[0].row], [9000, 8500, 9002]);
   assert.equal((await onHand(store))['GLV-M@HBY'], 5);
 
-  await assertRefused(
+  await assertFileRefused(
     store,
     'stock',
     csv('sku,location,qty', ...Array(500).fill('GLV-M,HBY,x')),

@@ -4,7 +4,7 @@ import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import {
-  assertRefused,
+  assertFileRefused,
   csv,
   exportedRows,
   load,
@@ -21,7 +21,7 @@ const LAYOUT = { names: ['sku'], isKey: (key) => key === 'sku', isKnown: (key) =
 
 test('a row that a separator or a quotation mark has spoilt is refused by row', async (t) => {
   const store = await withSamples(await openTestStore(t));
-  const refuses = (message, ...lines) => assertRefused(store, 'catalogue', csv(...lines), message);
+  const refuses = (message, ...lines) => assertFileRefused(store, 'catalogue', csv(...lines), message);
 
   await refuses(/Row 3: This row has more cells/, 'sku,price,note', 'GLV-L,5,', 'GLV-M,1,299.00,');
   const swallowed = /Row 2: A stray quotation mark/;
@@ -43,12 +43,12 @@ test('a description of several lines, with commas, is one cell', async (t) => {
 test('a missing header is refused with the titles found and the one wanted', async (t) => {
   const file = csv('Morning report', 'Thing;Branch;Qty', 'GLV-M;HBY;1');
   const message = /Row 2 has "Thing", "Branch", "Qty"\. .* must name sku/;
-  await assertRefused(await openTestStore(t), 'stock', file, message);
+  await assertFileRefused(await openTestStore(t), 'stock', file, message);
 });
 
 test('a row past the limits is refused', async (t) => {
   const store = await withSamples(await openTestStore(t));
-  const refuses = (message, ...lines) => assertRefused(store, 'catalogue', csv(...lines), message);
+  const refuses = (message, ...lines) => assertFileRefused(store, 'catalogue', csv(...lines), message);
   for (const filler of ['a', ' ', ',']) {
     await refuses(/Row 2: This row is over 256 kB/, 'sku,price', `GLV-M,${filler.repeat(1_000_000)}5`);
     await refuses(/Row 1: This row is over 256 kB/, `sku,${filler.repeat(1_000_000)}price`, 'GLV-M,5');

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import { assertRefused, exportedRows, load, onHand, withSamples, workbook } from '../../testing/files.js';
+import { assertFileRefused, exportedRows, load, onHand, withSamples, workbook } from '../../testing/files.js';
 import { openTestStore } from '../../testing/store.js';
 
 const SHEET = 'xl/worksheets/sheet1.xml';
@@ -47,14 +47,14 @@ test('a formula that shows an error is refused, not taken as "leave it as it is"
   for (const [kind, column, error] of cases) {
     const rows = [['sku', column], STOCK[1]];
     const file = await withCellB2(rows, `<c r="B2" t="e"><f>A1</f><v>${error}</v></c>`);
-    await assertRefused(store, kind, file, new RegExp(`Row 2, ${column}: "${error}"`));
+    await assertFileRefused(store, kind, file, new RegExp(`Row 2, ${column}: "${error}"`));
   }
 });
 
 test('a workbook damaged after it was saved is refused, even if it still parses', async (t) => {
   const file = await withRowsAdded('<row r="3"/>');
   file.write('9', file.indexOf('<v>4321') + 3);
-  await assertRefused(await withSamples(await openTestStore(t)), 'stock', file, /damaged/);
+  await assertFileRefused(await withSamples(await openTestStore(t)), 'stock', file, /damaged/);
 });
 
 test('formatting in the last row of a sheet is passed over', (t) =>
@@ -71,7 +71,7 @@ test('a tab that holds only a chart is passed over', (t) =>
 test('a workbook that unpacks into more cells than memory holds is refused', async (t) => {
   const farCell = (_, at) => `<row r="${at + 3}"><c r="XFD${at + 3}"><v>1</v></c></row>`;
   const file = await withRowsAdded(Array.from({ length: 30_000 }, farCell).join(''));
-  await assertRefused(await openTestStore(t), 'stock', zipSync(unzipSync(file)), /too many cells/);
+  await assertFileRefused(await openTestStore(t), 'stock', zipSync(unzipSync(file)), /too many cells/);
 });
 
 test('prices from formulas are rounded to the cent, past a merged title and a hidden copy of the sheet', async (t) => {
@@ -85,12 +85,17 @@ test('prices from formulas are rounded to the cent, past a merged title and a hi
     ['sku', 'price'],
     ['GLV-M', 20.689],
   ]);
-  await assertRefused(store, 'catalogue', typed, /Row 2, price: .*fraction of a cent/);
+  await assertFileRefused(store, 'catalogue', typed, /Row 2, price: .*fraction of a cent/);
 });
 
 test('a merged cell in an imported column is refused', async (t) => {
   const store = await withSamples(await openTestStore(t));
-  await assertRefused(store, 'catalogue', await savedByLibreOffice('mergedPrice'), /Row 2, price: .*merged/);
+  await assertFileRefused(
+    store,
+    'catalogue',
+    await savedByLibreOffice('mergedPrice'),
+    /Row 2, price: .*merged/,
+  );
 });
 
 test('a formula with no saved result is refused in an imported column, and only there', async (t) => {
@@ -101,7 +106,7 @@ test('a formula with no saved result is refused in an imported column, and only 
   ]) {
     for (const result of ['', '<v/>']) {
       const file = await withCellB2([['sku', column], STOCK[1]], `<c r="B2"><f>1+1</f>${result}</c>`);
-      await assertRefused(
+      await assertFileRefused(
         store,
         kind,
         file,
@@ -110,7 +115,7 @@ test('a formula with no saved result is refused in an imported column, and only 
     }
   }
   const wholeRow = await withRowsAdded('<row r="3"><c r="A3"><f>A2</f></c><c r="B3"><f>B2</f></c></row>');
-  await assertRefused(store, 'stock', wholeRow, /Row 3, sku: This formula has no saved result/);
+  await assertFileRefused(store, 'stock', wholeRow, /Row 3, sku: This formula has no saved result/);
 
   const rows = [
     ['sku', 'Notes', 'warehouse'],
@@ -129,5 +134,5 @@ test('a workbook with one giant cell is refused', async (t) => {
       xml.replace('</sst>', `<si>${'<r><t>a</t></r>'.repeat(100_000)}</si>$&`),
     ),
   ];
-  for (const file of files) await assertRefused(store, 'stock', await file, /holds over 256 kB/);
+  for (const file of files) await assertFileRefused(store, 'stock', await file, /holds over 256 kB/);
 });
