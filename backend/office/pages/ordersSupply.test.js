@@ -163,3 +163,12 @@ test("a branch cannot settle, mark a credit done or touch another location's ord
   assert.equal((await office.get(`${other.path}/receipt`)).status, 403);
   assert.deepEqual(await seenByBuyer(other), before);
 });
+
+test('accepting a cancel request needs no reason, since the app already says that the buyer asked', async (t) => {
+  const { office, buyer, order } = await startOffice(t);
+  const { path } = await order();
+  await buyer.post(`${path}/cancel-request`);
+  await office.press(await office.get(path), 'Accept: cancel', { note: '' });
+  const { status, cancelReason } = (await buyer.get(path)).body;
+  assert.deepEqual([status, cancelReason], ['cancelled', null]);
+});
