@@ -1,11 +1,11 @@
 import { COMMAND_LINE } from '../core/changeLog.js';
-import { withStore } from './withStore.js';
+import { withCardStore } from './withStore.js';
 
 const loadActions = () => import('../orders/staffActions.js');
 
 /** Runs `action(tx, order)` on the order with this number, and prints what it did. */
 const act = (number, action) =>
-  withStore(async (store) => {
+  withCardStore(async (store) => {
     const { actOnOrder } = await loadActions();
     const { id } = await store.db
       .selectFrom('orders')

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import { readdir } from 'node:fs/promises';
+import { readdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { test } from 'node:test';
 import { submitCard } from '../testing/buyers.js';
 import { fails, succeeds } from '../testing/commands.js';
@@ -59,6 +60,18 @@ test('a program may cancel with no note, but only a note unpacks an order', asyn
   await succeeds(env, ...moveTo('cancelled'));
   const { status, cancelReason } = await reread(order);
   assert.deepEqual([status, cancelReason, await available()], ['cancelled', null, [10, 10]]);
+});
+
+test('a card module that keeps a timer does not keep the command running, and no other command loads one', async (t) => {
+  const { place, ...shop } = await openShop(t);
+  const { order } = await place();
+  const env = { ...shop.env, CARD_PROCESSOR: join(shop.env.DATA_DIR, 'bank.mjs') };
+  await succeeds(env, 'export', 'orders');
+
+  const module = 'export default (given) => (setInterval(() => {}, 1000), given.createTestProcessor());';
+  await writeFile(env.CARD_PROCESSOR, module);
+  await succeeds(env, 'order', 'move', order.number, 'processing');
+  await fails(env, ['order', 'move', order.number, 'processing'], /It is "Processing"/);
 });
 
 test('where there is no store, the order command makes none', async (t) => {
