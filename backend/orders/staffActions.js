@@ -54,8 +54,8 @@ export async function takeStep(tx, order, typed, by, { asksWhy = true } = {}) {
   const { status, note, carrier, tracking } = read(stepSchema, typed);
   const unpacking = isUnpacking(order, status);
   requireStep(order, status);
-  const isUnasked = status === 'cancelled' && !hasOpenCancelRequest(order);
-  if (!note && isUnasked && asksWhy) throw askWhy('the order is cancelled');
+  const needsReason = status === 'cancelled' && !hasOpenCancelRequest(order);
+  if (!note && needsReason && asksWhy) throw askWhy('the order is cancelled');
   // Asked of programs too, or a "processing" that was sent again late would unpack a finished order.
   if (!note && unpacking) throw askWhy('the order is being unpacked');
   if ((carrier || tracking) && status !== 'dispatched') {
