@@ -4,10 +4,31 @@ import { refused } from '../core/errors.js';
 const MOST_BYTES = 10 * 1024 * 1024;
 const MOST_PIXELS = 40_000_000;
 const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'tiff', 'heif'];
-// Three device pixels for each point of a list row's picture, and a phone's full width.
-const WIDTHS = { list: 288, detail: 1080 };
+/** A phone's full width. */
+const DETAIL = { side: 1080 };
+/** Three device pixels for each point of a list row's picture. */
+const LIST = { side: 288 };
+/** A page of 24 rows, with its headers and text, then comes to less than 150 kB. */
+const MOST_LIST_BYTES = 5600;
+/** Tried in turn on a busy photograph. Even noise fits as the last. */
+const LIGHTER = [288, 240, 192, 160, 128, 96, 64].map((side) => ({ side, quality: 50, alphaQuality: 50 }));
 
 const badPicture = (message) => refused('bad_picture', message);
+
+async function resize(bytes, { side, ...encoding }) {
+  const { default: sharp } = await import('sharp');
+  return sharp(bytes)
+    .autoOrient()
+    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+    .webp(encoding)
+    .toBuffer();
+}
+
+async function fitForList(best) {
+  let bytes = best;
+  for (const step of LIGHTER) if (bytes.length > MOST_LIST_BYTES) bytes = await resize(best, step);
+  return bytes;
+}
 
 /** The id that these bytes have, or will have, as a picture. */
 export const pictureIdOf = (bytes) => hash('sha256', bytes).slice(0, 32);
@@ -27,15 +48,8 @@ export async function preparePicture(bytes) {
   if (!FORMATS.includes(format)) unreadable();
   if (width * height > MOST_PIXELS) throw badPicture('A picture can be at most 40 megapixels.');
 
-  const resize = (side) =>
-    sharp(bytes)
-      .autoOrient()
-      .resize(side, side, { fit: 'inside', withoutEnlargement: true })
-      .webp()
-      .toBuffer()
-      .catch(unreadable);
-  const [list, detail] = await Promise.all([resize(WIDTHS.list), resize(WIDTHS.detail)]);
-  return { id: pictureIdOf(bytes), list, detail };
+  const [best, detail] = await Promise.all([resize(bytes, LIST), resize(bytes, DETAIL)]).catch(unreadable);
+  return { id: pictureIdOf(bytes), list: await fitForList(best), detail };
 }
 
 export async function storePicture(store, picture) {
@@ -56,5 +70,9 @@ export async function savePicture(store, bytes) {
 
 export async function readPicture(store, id, size) {
   const row = await store.db.selectFrom('pictures').select(size).where('id', '=', id).executeTakeFirst();
-  return row?.[size];
+  if (!row?.list || row.list.length <= MOST_LIST_BYTES) return row?.[size];
+  // One stored by an earlier version is made lighter when first asked for: doing them all would hold up a start.
+  const list = await fitForList(row.list);
+  await store.db.updateTable('pictures').set({ list }).where('id', '=', id).execute();
+  return list;
 }

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
+import { createHash } from 'node:crypto';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { startTestServer } from '../testing/server.js';
-import { preparePicture, savePicture } from './pictures.js';
+import { preparePicture, savePicture, storePicture } from './pictures.js';
 import { pictureUrl } from './urls.js';
 
 const blank = (width, height) => sharp({ create: { width, height, channels: 3, background: 'teal' } });
@@ -20,6 +21,33 @@ test('a picture is served upright in two sizes, cached for good', async (t) => {
     assert.match(response.headers.get('cache-control'), /immutable/);
   }
   assert.equal((await fetch(url + pictureUrl('0'.repeat(32), 'list'))).status, 404);
+});
+
+/** Harder to compress than any photograph. */
+function noise(side, channels) {
+  const pixels = createHash('shake128', { outputLength: side * side * channels }).digest();
+  return sharp(pixels, { raw: { width: side, height: side, channels } });
+}
+
+test('however busy a picture is, 24 of them fit a 150 kB page', async () => {
+  for (const channels of [3, 4]) {
+    const { list, detail } = await preparePicture(await noise(300, channels).png().toBuffer());
+    assert.ok(list.length <= 5600, `${list.length} bytes`);
+    assert.equal((await sharp(detail).metadata()).width, 300);
+  }
+});
+
+test('a heavy list picture that is already stored is served light, and kept so', async (t) => {
+  const { url, store } = await startTestServer(t);
+  const [id, heavy] = ['a'.repeat(32), await noise(288, 3).webp().toBuffer()];
+  await storePicture(store, { id, list: heavy, detail: heavy });
+  const served = async (size) => Buffer.from(await (await fetch(url + pictureUrl(id, size))).arrayBuffer());
+
+  const [first, second] = await Promise.all([served('list'), served('list')]);
+  assert.ok(first.length <= 5600, `${first.length} bytes`);
+  assert.equal((await sharp(first).metadata()).format, 'webp');
+  const { list } = await store.db.selectFrom('pictures').select('list').executeTakeFirst();
+  assert.deepEqual([second, list, await served('detail')], [first, first, heavy]);
 });
 
 test('a file that is too large, damaged or not a picture is refused with the reason', async () => {
