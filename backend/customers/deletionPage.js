@@ -10,7 +10,7 @@ import { invalidInput } from '../core/errors.js';
 import { refusalFor } from '../core/http/failures.js';
 import { PUBLIC } from '../core/http/fields.js';
 import { pageHeaders } from '../core/http/headers.js';
-import { asPage, renderMessage, renderPage, STYLE_SOURCE } from '../orders/card/page/render.js';
+import { asPage, renderMessage, renderPage, STYLE_SOURCE } from '../core/http/page/frame.js';
 import { deleteAccount } from './deletion.js';
 
 const eta = new Eta({ views: import.meta.dirname, cache: true });

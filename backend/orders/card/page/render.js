@@ -1,16 +1,11 @@
-import { hash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import { Eta } from 'eta';
 import { LIMITS } from '#rules/limits';
 import { formatMoney } from '#rules/money';
 import { isAwaitingPayment } from '#rules/orderStatus';
+import { renderMessage, renderPage } from '../../../core/http/page/frame.js';
 import { TEST_CARDS } from '../../../payments/testProcessor.js';
 
 const eta = new Eta({ views: import.meta.dirname, cache: true });
-
-// Inline, so that the page is one round trip on a poor connection.
-const style = readFileSync(new URL('card.css', import.meta.url), 'utf8');
-export const STYLE_SOURCE = `'sha256-${hash('sha256', style, 'base64')}'`;
 
 const FIELDS = [
   {
@@ -33,16 +28,6 @@ const FIELDS = [
 
 const inFours = (number) => number.match(/.{4}/g).join(' ');
 const testCards = { pays: inFours(TEST_CARDS.pays), declined: inFours(TEST_CARDS.declined) };
-
-export const asPage = (reply) => reply.type('text/html; charset=utf-8').header('cache-control', 'no-store');
-
-/** The frame of every page that the server shows a buyer. `body` is HTML. */
-export const renderPage = ({ settings }, heading, body) =>
-  eta.render('frame', { style, supplier: settings.storeName, heading, body });
-
-const render = (store, page) => renderPage(store, page.heading, eta.render('card', page));
-
-export const renderMessage = (store, heading, message) => render(store, { heading, message });
 
 const RETRY = 'To pay, close this page and tap Retry payment.';
 
@@ -79,11 +64,13 @@ export function renderResult(store, order, charge) {
 /** The test processor's form. */
 export function renderTestForm(store, order, { problem, errors = {}, typed } = {}) {
   const kept = (name) => (typeof typed?.[name] === 'string' ? typed[name] : '');
-  return render(store, {
-    heading: `Order ${order.number}`,
+  const heading = `Order ${order.number}`;
+  const body = eta.render('testForm', {
+    heading,
     total: formatMoney(order.totalCents),
     problem,
     fields: FIELDS.map((field) => ({ ...field, value: kept(field.name), error: errors[field.name] })),
     testCards,
   });
+  return renderPage(store, heading, body);
 }
