@@ -43,7 +43,7 @@ function columnsTitled(line) {
       titles.findIndex((title) => form.test(title)),
     );
     if (skuAt >= 0 && qtyAt >= 0 && !/\d/.test(line))
-      return { columnBreak, count: titles.length, skuAt, qtyAt };
+      return { line, columnBreak, count: titles.length, skuAt, qtyAt };
   }
 }
 
@@ -66,7 +66,10 @@ function freeReadings(line) {
 
 const couldBeSku = ({ sku }) => sku !== '' && sku.length <= LIMITS.text && !sku.includes('\t');
 
-/** Each line but blanks and titles, as `{ text, readings: [{ sku, qty }] }`. A `qty` that cannot be ordered is null. */
+/**
+ * Each line but blanks and titles, as `{ text, readings: [{ sku, qty }], titles? }`. A `qty` that cannot be ordered
+ * is null. `titles` is the row that a line of more than two columns cannot be read without.
+ */
 export function parseList(list) {
   const lines = [];
   let columns;
@@ -75,7 +78,8 @@ export function parseList(list) {
     if (titled) columns = titled;
     if (titled || !line.trim()) continue;
     const readings = columns ? readingsUnder(columns, line) : freeReadings(line);
-    lines.push({ text: line, readings: readings.filter(couldBeSku) });
+    const titles = columns?.count > 2 ? columns.line : undefined;
+    lines.push({ text: line, readings: readings.filter(couldBeSku), titles });
   }
   return lines;
 }
@@ -104,4 +108,15 @@ export function placeLines(lines, idOf, chosen = new Map()) {
     else unplaced.push({ text, why: real.length > 0 ? 'quantity' : 'unknown', choices });
   }
   return { wanted: combineLines(wanted), unplaced };
+}
+
+/** What is left of a list, as text that reads the same: its `unplaced` lines, and each `{ sku, qty }` that was `short`. */
+export function listOfRest(lines, unplaced, short) {
+  const left = lines.filter((line) => unplaced.some(({ text }) => text === line.text));
+  const titled = left.filter(({ titles }) => titles);
+  return [
+    ...left.filter(({ titles }) => !titles).map(({ text }) => text),
+    ...short.map(({ sku, qty }) => `${qty} x ${sku}`),
+    ...titled.flatMap(({ text, titles }, at) => (titles === titled[at - 1]?.titles ? text : [titles, text])),
+  ].join('\n');
 }

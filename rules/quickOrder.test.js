@@ -3,7 +3,7 @@ import test from 'node:test';
 import fc from 'fast-check';
 import { combineLines } from './cart.js';
 import { LIMITS } from './limits.js';
-import { parseList, placeLines, skusToFind } from './quickOrder.js';
+import { listOfRest, parseList, placeLines, skusToFind } from './quickOrder.js';
 import { skuFinder } from './skus.js';
 
 const SEEDED = { seed: 17, numRuns: 300 };
@@ -108,4 +108,15 @@ test('any text gives only SKUs that can be asked for, and quantities that can be
     }),
     SEEDED,
   );
+});
+
+test('what is left of a wide spreadsheet keeps its titles, so that a corrected row can be read', () => {
+  const idOf = (sku) => (['GLV-M', 'TAPE-48'].includes(sku) ? sku : undefined);
+  const lines = parseList('SKU\tNote\tQty\nGLV-M\tGloves\t12\nTAPE48\tTape\t3');
+  const rest = listOfRest(lines, placeLines(lines, idOf).unplaced, [{ sku: 'GLV-M', qty: 4 }]);
+  assert.equal(rest, '4 x GLV-M\nSKU\tNote\tQty\nTAPE48\tTape\t3');
+  assert.deepEqual(placeLines(parseList(rest.replace('TAPE48', 'TAPE-48')), idOf).wanted, [
+    { variantId: 'GLV-M', qty: 4 },
+    { variantId: 'TAPE-48', qty: 3 },
+  ]);
 });

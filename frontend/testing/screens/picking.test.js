@@ -4,7 +4,19 @@ import { AccessibilityInfo, Animated } from 'react-native';
 import { EMPTY_CART } from '#rules/cart';
 import { standIn } from '../standIn';
 import { VARIANT } from '../standIn/fixtures';
-import { button, fill, find, gloveLink, launch, launchAs, see, setUpPhone, tap, wait } from './phone';
+import {
+  button,
+  fill,
+  find,
+  gloveLink,
+  launch,
+  launchAs,
+  restart,
+  see,
+  setUpPhone,
+  tap,
+  wait,
+} from './phone';
 
 jest.mock('../../src/services/api', () => require('../standIn'));
 setUpPhone();
@@ -54,4 +66,25 @@ test.each([
   await userEvent.press(await find('button', 'Add to cart'));
   await see('Added 2 to your cart');
   expect(spring.mock.calls.map(([, { toValue }]) => toValue)).toEqual(depths);
+});
+
+describe('three hours after the signal went', () => {
+  const AGE = /You’re offline\. Showing saved information from 3 hours ago/;
+  async function loseSignal() {
+    await wait(1000);
+    standIn.setOffline(true);
+    jest.setSystemTime(Date.now() + 3 * 3_600_000);
+  }
+
+  test.each([
+    ['Several sizes', gloveLink('L')],
+    ['View all', undefined],
+  ])('the sheet behind %s gives the age of its stock', async (name, path) => {
+    await launchAs(FOREMAN, path);
+    await find('button', name);
+    await loseSignal();
+    await restart(path);
+    await tap(name);
+    await see(AGE);
+  });
 });

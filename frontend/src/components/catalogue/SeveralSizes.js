@@ -6,7 +6,6 @@ import { variantTitle } from '#rules/options';
 import { groupThousands } from '#rules/text';
 import { SPACE } from '../../constants/theme';
 import { useSizeSet } from '../../hooks/catalogue/useSizeSet';
-import { useReadAt } from '../../hooks/reads/useReadAt';
 import { showTab } from '../../navigation/moves';
 import { CentreSheet } from '../centres/CentreSheet';
 import { OfflineBanner } from '../layout/OfflineBanner';
@@ -25,7 +24,6 @@ const FIRST_ROWS = 8;
 function SizesSheet({ product, sizeName, buying, set, onCheckCentres, onViewCart, onClose }) {
   const [differs, setDiffers] = useState(false);
   const rows = useSheetSettled() ? set.rows : set.rows.slice(0, FIRST_ROWS);
-  useReadAt(rows.map(({ levels }) => levels.readAt));
   const pricesVary = new Set(set.rows.map(({ variant }) => variant.priceCents)).size > 1;
   const action = set.count > 0 ? `Add ${groupThousands(set.count)} to cart` : 'Enter your quantities';
   const blocked = set.count === 0 || differs || Boolean(set.warning);
@@ -48,7 +46,7 @@ function SizesSheet({ product, sizeName, buying, set, onCheckCentres, onViewCart
   );
   return (
     <Sheet title="Several sizes" tall footer={footer} onClose={onClose}>
-      <OfflineBanner />
+      <OfflineBanner readTimes={rows.map(({ levels }) => levels.readAt)} />
       <Scroller bare>
         <Column gap={null} style={styles.content}>
           <OptionPicker

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { formatAge } from '#rules/nzTime';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { useColours } from '../../context/theme';
-import { useOldestRead } from '../../hooks/reads/useReadAt';
+import { useOldestRead, useReadAt } from '../../hooks/reads/useReadAt';
 import { useSpokenStatus } from '../../hooks/ui/useAnnouncement';
 import { useNow } from '../../hooks/ui/useNow';
 import { connection } from '../../services/network/connection';
@@ -16,8 +16,9 @@ function troubleText({ online, slow, ourFault }) {
   return ourFault ? 'There’s a problem at our end.' : 'You’re offline.';
 }
 
-function Banner({ trouble }) {
+function Banner({ trouble, readTimes }) {
   const backgroundColor = useColours().tones.caution.fill;
+  useReadAt(readTimes);
   const readAt = useOldestRead();
   const now = useNow();
   useSpokenStatus(trouble);
@@ -32,10 +33,13 @@ function Banner({ trouble }) {
   );
 }
 
-/** What is wrong with the connection, and the age of whatever `useReadAt` says is on this screen or sheet. */
-export function OfflineBanner() {
+/**
+ * What is wrong with the connection, and the age of whatever `useReadAt` says is on this screen or sheet.
+ * `readTimes` are for a sheet that shows what its screen has read.
+ */
+export function OfflineBanner({ readTimes = [] }) {
   const trouble = useStore(connection, troubleText);
-  return trouble && <Banner trouble={trouble} />;
+  return trouble && <Banner trouble={trouble} readTimes={readTimes} />;
 }
 
 const styles = StyleSheet.create({

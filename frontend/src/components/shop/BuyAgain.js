@@ -8,6 +8,7 @@ import { useUsual, useViewedLately } from '../../hooks/catalogue/useShelves';
 import { sameData } from '../../utils/changes';
 import { ProductRow } from '../catalogue/ProductRow';
 import { List } from '../layout/List';
+import { OfflineBanner } from '../layout/OfflineBanner';
 import { pageStyles } from '../layout/Scroller';
 import { Skeleton } from '../layout/States';
 import { Sheet, SheetSlot, useSheet } from '../sheet';
@@ -78,7 +79,7 @@ const UsualCard = memo(function UsualCard({ row }) {
 const renderUsual = ({ item }) => <UsualCard row={item} />;
 
 function Usual() {
-  const { rows, isPending } = useUsual();
+  const { rows, isPending, readTimes } = useUsual();
   const sheet = useSheet();
   const open = useOpenRow();
   if (isPending) return <Skeleton shape="rail" />;
@@ -93,6 +94,7 @@ function Usual() {
       />
       <SheetSlot sheet={sheet}>
         <Sheet title="Buy again" tall onClose={sheet.close}>
+          <OfflineBanner readTimes={readTimes} />
           <List
             data={rows}
             keyExtractor={keyOfRow}

@@ -27,7 +27,7 @@ export function useUsual() {
     () => data?.map((row, at) => ({ ...row, qty: qtyFor(levels[at], fulfilment) })) ?? [],
     [data, levels, fulfilment],
   );
-  return { rows, isPending };
+  return { rows, isPending, readTimes: levels.map((read) => read?.readAt) };
 }
 
 const rowsOf = (results) =>
