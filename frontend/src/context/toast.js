@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/ui/Button';
 import { Notice } from '../components/ui/Notice';
 import { RADIUS, SPACE } from '../constants/theme';
+import { session } from '../services/account/session';
 import { successTap } from '../utils/haptics';
 import { themedStyles } from './theme';
 
@@ -30,6 +31,14 @@ export function ToastProvider({ children }) {
     const timer = shown && setTimeout(() => setShown(null), shown.action ? TIME_TO_ACT_MS : SHOWN_FOR_MS);
     return () => clearTimeout(timer);
   }, [shown]);
+  // An Undo would hand one buyer's cart to whoever holds the phone next.
+  useEffect(
+    () =>
+      session.subscribe((now, before) => {
+        if (now.signedIn !== before.signedIn) setShown((last) => (last?.action ? null : last));
+      }),
+    [],
+  );
   function act() {
     setShown(null);
     shown.action.onPress();

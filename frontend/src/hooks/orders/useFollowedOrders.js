@@ -3,6 +3,7 @@ import { useQueries, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { isOpen, newsOf } from '#rules/orderNews';
+import { keys } from '../../services/cache/queries';
 import { checkOrders, followed, markSeen, newestFirst } from '../../services/orders/followedOrders';
 import { useMe, useSignedIn } from '../account/useAccount';
 import { orderQuery } from './useOrders';
@@ -29,9 +30,11 @@ export const useUnseenIds = () => useFollowedOrders().flatMap(({ order, news }) 
 /** While an order is open, checks for changes every so often with the app in front, and on coming back to it. */
 export function useOrderChecks() {
   const me = useMe().data;
-  const hasOpen = useFollowedOrders().some(({ order }) => isOpen(order));
+  const closed = useFollowedOrders().filter(({ order }) => !isOpen(order));
+  // An order whose saved copy has gone, as they do when a session ends, counts as open until it is read again.
+  const hasOpen = useStore(followed, ({ seen }) => Object.keys(seen).length > closed.length);
   useQuery({
-    queryKey: ['orderCheck', me?.id],
+    queryKey: keys.orderCheck(me?.id),
     queryFn: checkOrders,
     enabled: Boolean(me && (hasOpen || me.hasOpenOrders)),
     refetchInterval: CHECK_EVERY_MS,

@@ -100,7 +100,7 @@ export async function startSession({ token, user }) {
 }
 
 /** Leaves nothing of the account on the phone. */
-export function clearPhone() {
+function clearPhone() {
   [...OWNED_STORES, session].forEach((store) => store.reset());
   becomeGuest();
 }
