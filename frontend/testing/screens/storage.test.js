@@ -4,7 +4,19 @@ import * as SecureStore from 'expo-secure-store';
 import { queryClient } from '../../src/services/cache/queryClient';
 import { standIn } from '../standIn';
 import { PRODUCT, VARIANT } from '../standIn/fixtures';
-import { buyThrough, find, gloveLink, launch, launchAs, restart, see, setUpPhone, tap, wait } from './phone';
+import {
+  buyThrough,
+  field,
+  find,
+  gloveLink,
+  launch,
+  launchAs,
+  restart,
+  see,
+  setUpPhone,
+  tap,
+  wait,
+} from './phone';
 import VERSION_1 from './storageVersion1.json';
 
 jest.mock('../../src/services/api', () => require('../standIn'));
@@ -71,4 +83,28 @@ test('version 1 of the device’s storage opens whole', async () => {
   await see('Order placed');
   const { body, key } = VERSION_1['v1/attempts'].unanswered.order;
   expect(standIn.callsOf('placeOrder')).toEqual([[body, key]]);
+});
+
+const storeDraft = (name, values, edits) =>
+  AsyncStorage.setItem(
+    'v1/drafts',
+    JSON.stringify({ forms: { [name]: { base: { values }, values: { ...values, ...edits } } } }),
+  );
+
+test('version 1’s Checkout draft, whose contact has no company, orders with the profile’s', async () => {
+  const { contact } = VERSION_1['v1/attempts'].unanswered.order.body;
+  await storeDraft('checkout', { contact }, { contact: { ...contact, name: 'Site Office' } });
+  await launchAs(FOREMAN, gloveLink('L'));
+  await buyThrough(1);
+  await tap(/^Place order/);
+  const [[order]] = standIn.callsOf('placeOrder');
+  expect(order.contact).toMatchObject({ name: 'Site Office', company: 'Example Builders' });
+});
+
+test('version 1’s unsent enquiry keeps its order’s number', async () => {
+  const begun = { topic: 'order', orderNumber: 'W1000002', message: '' };
+  await storeDraft('enquiry', begun, { message: 'Two boxes were crushed' });
+  await launchAs(FOREMAN, 'contact');
+  expect(await screen.findByDisplayValue('Two boxes were crushed')).toBeOnTheScreen();
+  expect(field('Order number (optional)')).toHaveDisplayValue('W1000002');
 });

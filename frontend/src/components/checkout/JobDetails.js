@@ -1,5 +1,6 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { ScrollView } from 'react-native';
+import { jobKey } from '#rules/jobs';
 import { useOrders } from '../../hooks/orders/useOrders';
 import { Field } from '../forms/Field';
 import { Card } from '../ui/Card';
@@ -11,7 +12,7 @@ const MOST_REFERENCES = 5;
 function RecentReferences({ form }) {
   const orders = useOrders({}).data?.pages[0].items ?? [];
   const used = orders.map(({ reference }) => reference).filter(Boolean);
-  const recent = uniqBy(used, (reference) => reference.toLowerCase()).slice(0, MOST_REFERENCES);
+  const recent = uniqBy(used, jobKey).slice(0, MOST_REFERENCES);
   if (recent.length === 0) return null;
   return (
     <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>

@@ -9,6 +9,7 @@ import { useNow } from '../../hooks/ui/useNow';
 import { showTab } from '../../navigation/moves';
 import { cancelIntoCart, cardSheet, closeCardSheet, retryPayment } from '../../services/orders/orders';
 import { OfflineReason } from '../forms/FormPage';
+import { ActionFailure } from '../forms/Unanswered';
 import { Sheet } from '../sheet';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -84,7 +85,8 @@ export function UnpaidOrder({ query }) {
     <Card>
       <LastAttempt order={order} />
       <TimeLeft seconds={order.paymentSecondsLeft} readAt={query.dataUpdatedAt} />
-      <Failure error={retry.error ?? cancel.error} />
+      <Failure error={retry.error} />
+      <ActionFailure action={cancel} />
       {!online && <OfflineReason action="pay" />}
       <Button
         label="Retry payment"

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, useRoute } from '@react-navigation/native';
 import { flattenObject } from 'es-toolkit/object/flattenObject';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { pick } from 'es-toolkit/object/pick';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 import { useEffect, useState } from 'react';
 import { get, useForm, useWatch } from 'react-hook-form';
 import { useStore } from 'zustand';
@@ -10,7 +11,15 @@ import { attempts, forgetAttempt } from '../../services/device/attempts';
 import { dropDraft, keepDraft, readDraft } from '../../services/device/drafts';
 import { Unconfirmed } from '../../services/network/ApiError';
 import { changedKeys } from '../../utils/changes';
+import { useIsOpen } from '../ui/useIsOpen';
 import { useAction } from './useAction';
+
+/** A draft's edits over `values`. A group of fields may have gained one since the draft was stored. */
+function withDraft(values, draft) {
+  const edits = draft ? pick(draft.values, changedKeys(draft.base.values, draft.values)) : {};
+  const whole = (edit, name) => (isPlainObject(edit) ? { ...values[name], ...edit } : edit);
+  return { ...values, ...mapValues(edits, whole) };
+}
 
 /**
  * A form whose typing is kept under `name` until it is sent or discarded, through a 401 or a restart.
@@ -22,8 +31,7 @@ import { useAction } from './useAction';
  * The fields are `locked` while it is sent, and it is `inDoubt` while the outcome of a send is not known.
  */
 export function useDraftForm({ name, schema, saved, onSubmit }) {
-  const navigation = useNavigation();
-  const route = useRoute();
+  const isOpen = useIsOpen();
   const [draft] = useState(() => (name ? readDraft(name) : undefined));
   const [base, setBase] = useState(draft?.base.revision === undefined ? saved : draft.base);
   const [finished, setFinished] = useState(false);
@@ -31,10 +39,7 @@ export function useDraftForm({ name, schema, saved, onSubmit }) {
   const [fault, setFault] = useState(null);
   const [inputs] = useState(() => new Map());
   const form = useForm({
-    defaultValues: {
-      ...base.values,
-      ...(draft && pick(draft.values, changedKeys(draft.base.values, draft.values))),
-    },
+    defaultValues: withDraft(base.values, draft),
     resolver: (values, ...rest) =>
       zodResolver(typeof schema === 'function' ? schema(values) : schema)(values, ...rest),
     shouldFocusError: false,
@@ -49,7 +54,6 @@ export function useDraftForm({ name, schema, saved, onSubmit }) {
   }, [name, dirty, base, values]);
 
   const editedSince = (earlier) => changedKeys(earlier, form.getValues());
-  const isOpen = () => navigation.getState().routes.some(({ key }) => key === route.key);
 
   /** Moves on to a newer saved version. Fields that the buyer has edited keep their typing. */
   function rebase(newer, edited = editedSince(base.values)) {

@@ -1,31 +1,26 @@
-import { useNavigation } from '@react-navigation/native';
 import { pick } from 'es-toolkit/object/pick';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useStore } from 'zustand';
 import { paymentMethodsFor } from '#rules/credit';
 import { orderTotals } from '#rules/money';
 import { addressSchema, deliveryAddressSchema } from '#rules/schemas/account';
 import { id } from '#rules/schemas/fields';
 import { checkoutSchema } from '#rules/schemas/order';
-import { useToast } from '../../context/toast';
-import { showConfirmation, showTab } from '../../navigation/moves';
 import { addAddress } from '../../services/account/account';
-import { rereadStock, rereadWaysToPay } from '../../services/cache/queries';
-import { cartStore, currentCart } from '../../services/cart/cart';
-import { attempts, forgetAttempt } from '../../services/device/attempts';
+import { currentCart } from '../../services/cart/cart';
 import { Unconfirmed } from '../../services/network/ApiError';
-import { CHECKOUT_FORM, contactValues, TYPED_ADDRESS } from '../../services/orders/checkoutDraft';
-import { placeOrder, resendOrder, withdrawOrder } from '../../services/orders/orders';
+import {
+  ADDRESS_ATTEMPT,
+  CHECKOUT_FORM,
+  contactValues,
+  TYPED_ADDRESS,
+} from '../../services/orders/checkoutDraft';
 import { addressValues } from '../../utils/address';
 import { sameData } from '../../utils/changes';
 import { useFulfilment } from '../cart/useCart';
 import { useLinesToOrder } from '../cart/usePartOfCart';
 import { useDraftForm } from '../forms/useDraftForm';
 
-const ADDRESS_ATTEMPT = 'checkoutAddress';
 const ADDRESS_FIELDS = Object.keys(deliveryAddressSchema.shape);
-
-export const useUnansweredOrder = () => useStore(attempts, (state) => state.unanswered.order?.body);
 
 function startingValues(me) {
   return {
@@ -37,56 +32,6 @@ function startingValues(me) {
     collectedBy: '',
     instructions: '',
     paymentMethod: me.tradingStatus === 'verified' ? 'account' : 'card',
-  };
-}
-
-/**
- * Sends an order, or settles the unanswered one. After a success `sending` stays on while the screen slides away,
- * and `placed` says that the order's lines have left the cart.
- */
-export function useOrderSender() {
-  const navigation = useNavigation();
-  const [changes, setChanges] = useState([]);
-  const [sending, setSending] = useState(null);
-  const lastOrderKey = useStore(cartStore, (state) => state.lastOrderKey);
-  const toast = useToast();
-  const unanswered = useUnansweredOrder();
-  async function run(request, body, rest) {
-    setSending({ lastOrderKey });
-    try {
-      const order = await request(body, rest);
-      forgetAttempt(ADDRESS_ATTEMPT);
-      if (!order || order.status === 'cancelled') return showTab(navigation, 'Cart');
-      if (request === withdrawOrder) toast('That order had already gone through');
-      showConfirmation(navigation, order.id);
-    } catch (error) {
-      setSending(null);
-      if (error.code === 'payment_pending')
-        return navigation.navigate('Order', { orderId: error.body.orderId, unpaidFirst: true });
-      if (error.code === 'lines_changed') {
-        const news = error.body.changedLines.map((change) => ({
-          ...change,
-          sentCents: body.lines.find((line) => line.variantId === change.variantId).unitCents,
-        }));
-        setChanges((earlier) => [
-          ...earlier.filter((old) => !news.some((it) => it.variantId === old.variantId)),
-          ...news,
-        ]);
-        await rereadStock();
-      } else if (error.refused) {
-        // Credit, verification or card payments may have changed since they were read.
-        rereadWaysToPay();
-      }
-      throw error;
-    }
-  }
-  return {
-    send: (body, rest) => run(placeOrder, body, rest),
-    resend: () => run(resendOrder, unanswered),
-    withdraw: () => run(withdrawOrder),
-    sending: Boolean(sending),
-    placed: Boolean(sending) && sending.lastOrderKey !== lastOrderKey,
-    changes,
   };
 }
 

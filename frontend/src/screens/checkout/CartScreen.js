@@ -17,7 +17,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Column, Row } from '../../components/ui/Stack';
 import { SPACE } from '../../constants/theme';
 import { useCartLines, useCartReadOnFocus, useEmptyCart, useNamedFulfilment } from '../../hooks/cart/useCart';
-import { useUnansweredOrder } from '../../hooks/orders/useCheckout';
+import { useUnansweredOrder } from '../../hooks/orders/useOrderSender';
 import { usePullToRefresh } from '../../hooks/reads/usePullToRefresh';
 import { mirrorCart } from '../../services/cart/cartMirror';
 

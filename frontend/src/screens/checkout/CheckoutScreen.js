@@ -7,7 +7,7 @@ import { Loaded, Skeleton } from '../../components/layout/States';
 import { useSupplierQuery } from '../../hooks/account/useAccount';
 import { useCartReadOnFocus } from '../../hooks/cart/useCart';
 import { useAction } from '../../hooks/forms/useAction';
-import { useOrderSender, useUnansweredOrder } from '../../hooks/orders/useCheckout';
+import { useOrderSender, useUnansweredOrder } from '../../hooks/orders/useOrderSender';
 import { cartStore } from '../../services/cart/cart';
 import { draftFitsCart, dropCheckoutDraft, openCheckoutDraft } from '../../services/orders/checkoutDraft';
 
@@ -38,7 +38,9 @@ function Checkout({ me }) {
   if (settling) return <Skeleton />;
   return (
     <Loaded query={supplier}>
-      {(data) => <DraftedForm me={me} supplier={data} sender={sender} earlierError={resend.error} />}
+      {(data) => (
+        <DraftedForm me={me} supplier={data} sender={sender} earlierError={resend.error ?? withdraw.error} />
+      )}
     </Loaded>
   );
 }

@@ -1,14 +1,16 @@
 // Keeps the server's copy of a signed-in buyer's cart in step with the device's.
 // `mirrored` is the server's cart as last seen. `unconfirmed` is a save that we heard nothing about: it is
 // sent again unchanged before anything else, because only the server knows whether its additions were made.
+// `returning` is an order that was sent back to the cart with no reply.
 import { omit } from 'es-toolkit/object/omit';
 import { randomUUID } from 'expo-crypto';
-import { EMPTY_CART, lineChanges, mergeCarts, sameCart } from '#rules/cart';
+import { EMPTY_CART, lineChanges, mergeCarts, qtyInCart, sameCart, withOrderBack } from '#rules/cart';
+import { isAwaitingPayment } from '#rules/orderStatus';
 import { session } from '../account/session';
 import { unansweredAttempt } from '../device/attempts';
 import { server } from '../network/server';
 import { cartStore, currentCart, setCart } from './cart';
-import { newsAfter } from './cartNews';
+import { newsAfter, noteOnCart } from './cartNews';
 
 const PUSH_AFTER_MS = 400;
 
@@ -36,6 +38,29 @@ export function absorb(theirs, expected = currentCart()) {
     news: newsAfter(expected, merged.cart),
     leftOut: [...new Set([...leftOut, ...merged.leftOut.map((line) => line.variantId)])],
   });
+}
+
+/** Takes in the reply to `returnToCart`. The lines go back once, so an earlier read may have brought them already. */
+export function takeBack({ order, cart, leftOut }) {
+  const before = cartStore.getState().mirrored ?? EMPTY_CART;
+  const lines = order.lines.filter(
+    ({ variantId }) => qtyInCart(cart, variantId) > qtyInCart(before, variantId),
+  );
+  absorb(cart, withOrderBack(currentCart(), { ...order, lines }).cart);
+  cartStore.setState((state) => ({ leftOut: [...state.leftOut, ...leftOut], returning: null }));
+  noteOnCart(`Order ${order.number} was cancelled, and its items were put back in your cart.`);
+}
+
+/** Reads the order first, since sending the request again would cancel one that the buyer may now be paying for. */
+async function confirmReturn() {
+  const { returning } = cartStore.getState();
+  if (!isActive() || !returning) return;
+  const order = await server.getOrder(returning).catch((error) => {
+    if (error.status !== 404) throw error;
+    return {};
+  });
+  if (order.status === 'cancelled') takeBack(await server.returnToCart(returning));
+  else if (!isAwaitingPayment(order)) cartStore.setState({ returning: null });
 }
 
 async function startSave() {
@@ -67,6 +92,7 @@ async function confirmSave() {
 
 async function exchange(pull) {
   await confirmSave();
+  await confirmReturn();
   if (isActive() && (pull || !cartStore.getState().mirrored)) absorb(await server.getCart());
   while (isActive() && hasUnsentEdits()) {
     await startSave();

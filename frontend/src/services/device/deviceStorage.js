@@ -18,6 +18,12 @@ const cart = z.looseObject({
 });
 const byName = (shape) => z.record(z.string(), z.looseObject(shape));
 
+/** An enquiry begun from an order may be stored as the general one, whose form has no order number to start from. */
+function keepingOrderNumber(forms) {
+  if (forms.enquiry) forms.enquiry.base.values.orderNumber = '';
+  return forms;
+}
+
 const RECORDS = {
   session: z.object({ ownerId: z.string().nullable().default(null), signedIn: z.boolean().default(false) }),
   cart: z.object({
@@ -36,14 +42,15 @@ const RECORDS = {
       .nullable()
       .default(null),
     restOf: z.string().nullable().default(null),
+    returning: z.string().nullable().default(null),
     news: z
       .looseObject({ changes: z.array(z.looseObject({ variantId: z.string(), from: z.int(), to: z.int() })) })
       .default({ changes: [] }),
   }),
   drafts: z.object({
-    forms: byName({ values: z.looseObject({}), base: z.looseObject({ values: z.looseObject({}) }) }).default(
-      {},
-    ),
+    forms: byName({ values: z.looseObject({}), base: z.looseObject({ values: z.looseObject({}) }) })
+      .transform(keepingOrderNumber)
+      .default({}),
   }),
   attempts: z.object({ unanswered: byName({ key: z.string(), body: z.looseObject({}) }).default({}) }),
   viewed: z.object({ productIds: z.array(z.string()).default([]) }),

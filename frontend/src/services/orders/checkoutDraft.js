@@ -9,6 +9,7 @@ import { cartStore, currentCart, rememberAddress } from '../cart/cart';
 import { dropDraft, keepDraft, readDraft } from '../device/drafts';
 
 export const CHECKOUT_FORM = 'checkout';
+export const ADDRESS_ATTEMPT = 'checkoutAddress';
 export const TYPED_ADDRESS = 'typed';
 
 /** A profile or an order's contact, as the form holds it. */

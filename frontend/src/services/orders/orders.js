@@ -1,8 +1,8 @@
 import { createStore } from 'zustand';
-import { combineLines, fulfilmentOf, lineChanges, sameFulfilment, withOrderBack } from '#rules/cart';
+import { combineLines, fulfilmentOf, lineChanges, sameFulfilment } from '#rules/cart';
 import { rereadOrder, rereadOrderLists, rereadStock } from '../cache/queries';
 import { cartStore, currentCart, takeOrdered } from '../cart/cart';
-import { absorb, mirrorCart, withCartSent } from '../cart/cartMirror';
+import { absorb, mirrorCart, takeBack, withCartSent } from '../cart/cartMirror';
 import { dismissNews, noteOnCart } from '../cart/cartNews';
 import { forgetAttempt, sendOnce, unansweredAttempt } from '../device/attempts';
 import { ApiError, Unconfirmed } from '../network/ApiError';
@@ -29,12 +29,6 @@ function afterOwnChange(order) {
   return order;
 }
 
-function takeBack({ order, cart, leftOut }) {
-  absorb(cart, withOrderBack(currentCart(), order).cart);
-  cartStore.setState((state) => ({ leftOut: [...state.leftOut, ...leftOut] }));
-  noteOnCart(`Order ${order.number} was cancelled, and its items were put back in your cart.`);
-}
-
 /** Brings the cart into line with the order that the attempt made, which may have been cancelled since. */
 async function takeIn({ order, paymentSession }) {
   const returned = order.status === 'cancelled' && (await server.returnToCart(order.id));
@@ -52,11 +46,15 @@ async function takeIn({ order, paymentSession }) {
   return afterOwnChange(order);
 }
 
-const send = (body) =>
-  sendOnce(ATTEMPT, body, server.placeOrder, takeIn).catch((error) => {
+let lastSend;
+
+function send(body) {
+  lastSend = sendOnce(ATTEMPT, body, server.placeOrder, takeIn).catch((error) => {
     if (error.code === 'stale') absorb(error.body.current);
     throw error;
   });
+  return lastSend;
+}
 
 /** Mirroring waits while an order is unanswered, so it catches up afterwards. */
 const changingCart = (work) => withCartSent(work).finally(() => void mirrorCart({ pull: true }));
@@ -77,12 +75,16 @@ export const placeOrder = (body, rest = []) =>
     return send({ ...body, cartRevision: mirrored.revision });
   });
 
-export const resendOrder = () => changingCart(() => send(unansweredAttempt(ATTEMPT).body));
+/** A slow send may be answered while this waits its turn, and then that answer stands. */
+const settling = (work) =>
+  changingCart(() => (unansweredAttempt(ATTEMPT) ? work(unansweredAttempt(ATTEMPT)) : lastSend));
+
+export const resendOrder = () => settling(({ body }) => send(body));
 
 /** Gives up the unanswered order. Resolves with null, or with the order if it had been made after all. */
 export const withdrawOrder = () =>
-  changingCart(async () => {
-    const { order } = await server.withdrawOrder(unansweredAttempt(ATTEMPT).key);
+  settling(async ({ key }) => {
+    const { order } = await server.withdrawOrder(key);
     if (order) await takeIn({ order });
     else noteOnCart('The order was withdrawn. Nothing was ordered or charged.');
     forgetAttempt(ATTEMPT);
@@ -107,8 +109,10 @@ async function cancelBy(request, order, triesLeft = 1) {
   }
 }
 
-export const retryPayment = async (order) =>
+export async function retryPayment(order) {
   openCardSheet(order, await actOn(order, server.openPaymentSession(order.id)));
+  cartStore.setState({ returning: null });
+}
 
 export const requestCancellation = async (order) =>
   afterOwnChange(await cancelBy(server.requestCancellation, order));
@@ -122,6 +126,7 @@ export async function cancelIntoCart(order) {
   // First, so that the details are there even if the reply is lost.
   draftCheckoutFrom(order);
   await withCartSent(async () => {
+    cartStore.setState({ returning: order.id });
     const returned = await cancelBy(server.returnToCart, order);
     if (!unansweredAttempt(ATTEMPT)) takeBack(returned);
     afterOwnChange(returned.order);
