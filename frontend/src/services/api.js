@@ -25,10 +25,10 @@ export const updateAddress = buyerWrite((id, changes) => http.put(`/me/addresses
 export const deleteAddress = buyerWrite((id) => http.delete(`/me/addresses/${segment(id)}`));
 
 export const getCategories = publicRead(() => http.get('/categories'));
-export const getProducts = publicRead((params) => http.get('/products', { params }));
+export const getProducts = publicRead((params, signal) => http.get('/products', { params, signal }));
 export const getProduct = publicRead((id) => http.get(`/products/${segment(id)}`));
 export const getVariants = publicRead((ids) => http.get('/variants', { params: { ids: ids.join(',') } }));
-export const findVariants = publicRead((skus) => http.post('/variants/find', { skus }));
+export const findVariants = publicRead((skus, signal) => http.post('/variants/find', { skus }, { signal }));
 export const getCentres = publicRead(({ variantIds, productId } = {}) =>
   http.get('/centres', { params: { variantIds: variantIds?.join(','), productId } }),
 );
@@ -38,7 +38,7 @@ export const putCart = buyerWrite((cart) => http.put('/cart', cart));
 
 export const placeOrder = buyerWrite((order, key) => http.post('/orders', order, once(key)));
 export const withdrawOrder = buyerWrite((key) => http.post('/orders/withdraw', {}, once(key)));
-export const getOrders = buyerRead((params) => http.get('/orders', { params }));
+export const getOrders = buyerRead((params, signal) => http.get('/orders', { params, signal }));
 export const getUsual = buyerRead(() => http.get('/orders/usual'));
 export const getOrder = buyerRead((id) => http.get(`/orders/${segment(id)}`));
 export const getOrderChanges = buyerRead((known) =>
@@ -47,10 +47,12 @@ export const getOrderChanges = buyerRead((known) =>
   }),
 );
 export const getJobs = buyerRead((params) => http.get('/orders/jobs', { params }));
-export const getUnsettledOrders = buyerRead((params) => http.get('/orders/unsettled', { params }));
+export const getUnsettledOrders = buyerRead((params, signal) =>
+  http.get('/orders/unsettled', { params, signal }),
+);
 export const openPaymentSession = buyerWrite((id) => http.post(`/orders/${segment(id)}/payment-session`, {}));
 export const returnToCart = buyerWrite((id) => http.post(`/orders/${segment(id)}/return-to-cart`, {}));
 export const requestCancellation = buyerWrite((id) => http.post(`/orders/${segment(id)}/cancel-request`, {}));
 
 export const sendEnquiry = buyerWrite((enquiry, key) => http.post('/enquiries', enquiry, once(key)));
-export const getEnquiries = buyerRead((params) => http.get('/enquiries', { params }));
+export const getEnquiries = buyerRead((params, signal) => http.get('/enquiries', { params, signal }));

@@ -37,7 +37,9 @@ export function useQuickOrder() {
   const settled = useDebounced(list, LOOK_UP_AFTER_MS);
   const { data, error, refetch } = useQuery({
     queryKey: keys.skuList(settled),
-    queryFn: () => lookUpList(settled),
+    queryFn: ({ signal }) => lookUpList(settled, signal),
+    enabled: settled !== '',
+    initialData: settled === '' ? NOTHING : undefined,
     placeholderData: keepPreviousData,
     gcTime: 0,
   });

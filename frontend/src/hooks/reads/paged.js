@@ -1,14 +1,17 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useReducer } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { LIMITS } from '#rules/limits';
 import { connection } from '../../services/network/connection';
 
-/** Infinite-query options for a paged list. Each set of params has its own entry, so a late reply cannot replace a newer one. */
+/**
+ * Infinite-query options for a paged list. Each set of params has its own entry, and its request is abandoned once
+ * no screen wants it, as when typing has moved on.
+ */
 export const paged = (keyOf, params, read) => ({
   queryKey: keyOf(params),
-  queryFn: ({ pageParam }) => read({ ...params, page: pageParam }),
+  queryFn: ({ pageParam, signal }) => read({ ...params, page: pageParam }, signal),
   initialPageParam: 1,
   getNextPageParam: (last, pages) =>
     pages.length * LIMITS.pageSize < last.total ? pages.length + 1 : undefined,
@@ -20,7 +23,10 @@ export function useOrSaved(query, params, fromSaved) {
   const unread = query.data === undefined || query.isPlaceholderData;
   const needed = unread && (struggling || (query.isError && !query.error.refused));
   // Another screen may have learnt something, so the page is made again on coming back to this one.
-  const asked = useShallow((value) => value)({ ...params, focused: useIsFocused() });
+  const navigation = useNavigation();
+  const [visit, revisit] = useReducer((count) => count + 1, 0);
+  useEffect(() => (needed ? navigation.addListener('focus', revisit) : undefined), [needed, navigation]);
+  const asked = useShallow((value) => value)({ ...params, visit });
   const saved = useMemo(() => needed && fromSaved(asked), [needed, fromSaved, asked]);
   if (!saved) return query;
   return {

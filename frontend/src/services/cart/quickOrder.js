@@ -17,11 +17,11 @@ export const keepList = (list) =>
 const inBatches = (all, read) => Promise.all(chunk(all, LIMITS.lookupIds).map((batch) => read(batch)));
 
 /** The list's `lines`, the variant `ids` by SKU as typed, and those `variants` and their stock `levels` by id. */
-export async function lookUpList(list) {
+export async function lookUpList(list, signal) {
   const lines = parseList(list);
   if (lines.length > MOST_LINES)
     throw new RangeError(`That is ${lines.length} lines. Enter up to ${MOST_LINES} at a time.`);
-  const replies = await inBatches(skusToFind(lines), server.findVariants);
+  const replies = await inBatches(skusToFind(lines), (skus) => server.findVariants(skus, signal));
   const found = replies.flatMap(({ items }) => items).filter(({ variantId }) => variantId);
   const ids = new Map(found.map(({ sku, variantId }) => [sku, variantId]));
   const distinct = [...new Set(ids.values())];

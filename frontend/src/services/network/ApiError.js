@@ -17,6 +17,13 @@ export class ApiError extends Error {
   }
 }
 
+/** A read that the app gave up on, which says nothing about the connection. */
+export class Abandoned extends ApiError {
+  constructor() {
+    super(0);
+  }
+}
+
 export const NOT_KNOWN = 'We don’t know yet whether this went through.';
 
 /** A write that may have happened. `findOut()` asks again, and resolves with its reply if it did. */

@@ -1,5 +1,6 @@
 // Whether our server can be reached, judged by our own requests.
 import { createStore } from 'zustand';
+import { Abandoned } from './ApiError';
 
 const SLOW_AFTER_MS = 3000;
 
@@ -11,6 +12,13 @@ export const connection = createStore(() => ({ online: true, slow: false, ourFau
 
 let started = 0;
 let newestAnswered = 0;
+let waiting = 0;
+
+/** Offline, or slow with the overdue request abandoned: only another request can show that the trouble is over. */
+export function needsProbing() {
+  const { online, slow } = connection.getState();
+  return !online || (slow && waiting === 0);
+}
 
 export const markOffline = ({ ourFault = false } = {}) =>
   connection.setState({ online: false, slow: false, ourFault });
@@ -25,16 +33,19 @@ export async function watchRequest(send) {
     connection.setState(connection.getInitialState());
   };
   const overdue = setTimeout(() => isNews() && connection.setState({ slow: true }), SLOW_AFTER_MS);
+  waiting++;
   try {
     const reply = await send();
     answered();
     return reply;
   } catch (error) {
+    if (error instanceof Abandoned) throw error;
     if (error.refused) answered();
     else if (error.status >= 500) markOffline({ ourFault: true });
     else if (isNews()) markOffline();
     throw error;
   } finally {
+    waiting--;
     clearTimeout(overdue);
   }
 }

@@ -1,6 +1,6 @@
-import { create } from 'axios';
+import { create, isCancel } from 'axios';
 import { SERVER_URL } from '../../constants/server';
-import { ApiError } from './ApiError';
+import { Abandoned, ApiError } from './ApiError';
 
 /** The one axios instance. Calls resolve with the reply's body and reject with an ApiError. */
 export const http = create({ baseURL: `${SERVER_URL}/api`, timeout: 15_000 });
@@ -16,7 +16,8 @@ http.interceptors.response.use(
     if (typeof data !== 'object') throw new ApiError(0);
     return data;
   },
-  ({ response }) => {
-    throw new ApiError(response?.status ?? 0, response?.data || undefined);
+  (error) => {
+    if (isCancel(error)) throw new Abandoned();
+    throw new ApiError(error.response?.status ?? 0, error.response?.data || undefined);
   },
 );

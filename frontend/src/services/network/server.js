@@ -15,12 +15,14 @@ export function authorise(newToken, whenRejected) {
   setToken(newToken);
 }
 
+const afterNextFrame = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+
 const watched =
   (request) =>
   async (...args) => {
     const { isPublic, isRead } = request;
     // A read starts once the screen that wants it has been drawn from the cache.
-    if (isRead) await new Promise((resolve) => setTimeout(resolve));
+    if (isRead) await afterNextFrame();
     const sentWith = token;
     // A slow reply to someone who has since signed out must not reach whoever holds the phone now.
     const isForSomeoneElse = () => sentWith && sentWith !== token && !(isPublic && isRead);
