@@ -5,3 +5,6 @@ export const InView = createContext(true);
 
 /** True within an open sheet, and within the screens while no sheet covers them. */
 export const InFront = createContext(true);
+
+/** Within a sheet, an id that tells it from any other. */
+export const Layer = createContext(null);

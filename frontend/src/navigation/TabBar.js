@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { counted } from '#rules/text';
 import { CartCount, cartLabel } from '../components/cart/CartCount';
@@ -10,43 +11,50 @@ import { themedStyles } from '../context/theme';
 import { useCartCount } from '../hooks/cart/useCart';
 import { useUnseenIds } from '../hooks/orders/useFollowedOrders';
 
+const Tab = memo(function Tab({ navigation, routeKey, name, title, icon, selected, count, unseen }) {
+  const styles = useStyles();
+  const news = unseen > 0 ? `, ${counted(unseen, 'order')} updated` : '';
+  function press() {
+    const event = navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!selected && !event.defaultPrevented) navigation.navigate(name);
+  }
+  return (
+    <Tap
+      role="tab"
+      label={count === undefined ? title + news : cartLabel(count)}
+      aria-selected={selected}
+      onPress={press}
+      style={[styles.tab, selected && styles.selected]}
+    >
+      <Icon name={selected ? icon : `${icon}-outline`} tone="onBrand" size={22} />
+      <Text kind="label" tone="onBrand" frame>
+        {title}
+      </Text>
+      {count > 0 && <CartCount count={count} style={styles.count} />}
+      {unseen > 0 && <Dot style={styles.dot} />}
+    </Tap>
+  );
+});
+
 /** The floating capsule. It takes its own room below the screen, so it never covers content. */
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
-  const count = useCartCount();
-  const unseen = useUnseenIds().length;
-  const spoken = {
-    Cart: cartLabel(count),
-    Account: unseen > 0 && `Account, ${counted(unseen, 'order')} updated`,
-  };
+  const marks = { Cart: { count: useCartCount() }, Account: { unseen: useUnseenIds().length } };
   return (
     <View style={[styles.room, { paddingBottom: Math.max(insets.bottom, SPACE.sm) }]}>
       <View role="tablist" style={styles.capsule}>
-        {state.routes.map((route, index) => {
-          const { title, icon } = descriptors[route.key].options;
-          const selected = index === state.index;
-          function press() {
-            const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-            if (!selected && !event.defaultPrevented) navigation.navigate(route.name);
-          }
-          return (
-            <Tap
-              key={route.key}
-              role="tab"
-              label={spoken[route.name] || title}
-              aria-selected={selected}
-              onPress={press}
-              style={[styles.tab, selected && styles.selected]}
-            >
-              <Icon name={selected ? icon : `${icon}-outline`} tone="onBrand" size={22} />
-              <Text kind="label" tone="onBrand" frame>
-                {title}
-              </Text>
-              {route.name === 'Cart' && <CartCount count={count} style={styles.count} />}
-              {route.name === 'Account' && unseen > 0 && <Dot style={styles.dot} />}
-            </Tap>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={key}
+            navigation={navigation}
+            routeKey={key}
+            name={name}
+            title={descriptors[key].options.title}
+            icon={descriptors[key].options.icon}
+            selected={index === state.index}
+            {...marks[name]}
+          />
+        ))}
       </View>
     </View>
   );

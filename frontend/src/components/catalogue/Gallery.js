@@ -16,7 +16,7 @@ function leaveVerticalSwipes(gesture) {
 }
 
 /** The first picture shows at once; the carousel, which is slow to mount, follows a moment later. */
-const Slides = memo(function Slides({ name, urls, preview }) {
+export const Slides = memo(function Slides({ name, urls, preview }) {
   const styles = useStyles();
   const settled = useSettled();
   const window = useWindowDimensions();

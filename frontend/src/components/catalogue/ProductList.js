@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { counted } from '#rules/text';
+import { SPACE } from '../../constants/theme';
 import { useProducts } from '../../hooks/catalogue/useCatalogue';
 import { FulfilmentButton } from '../centres/FulfilmentButton';
 import { PagedList } from '../layout/PagedList';
@@ -62,14 +64,14 @@ export function ProductList({ categoryId, q, onRead, onClear }) {
   );
   const renderItem = useCallback(
     ({ item }) => (
-      <Column gap="between">
+      <>
         {item === firstClosest && (
-          <Text kind="section" heading={2}>
+          <Text kind="section" heading={2} style={styles.closest}>
             Closest matches
           </Text>
         )}
         <ProductRow product={item} onOpen={open} onAdd={onRead} />
-      </Column>
+      </>
     ),
     [open, onRead, firstClosest],
   );
@@ -132,3 +134,5 @@ export function ProductList({ categoryId, q, onRead, onClear }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ closest: { marginBottom: SPACE.between } });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useNamedFulfilment } from '../../hooks/cart/useCart';
@@ -6,7 +7,7 @@ import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 
 /** Shows the remembered fulfilment as a button. */
-export function FulfilmentButton({ tone, onPress }) {
+export const FulfilmentButton = memo(function FulfilmentButton({ tone, onPress }) {
   const { deliveryType, closedCentre, ...named } = useNamedFulfilment();
   const label = closedCentre ? `${closedCentre.name} has closed for good` : named.label;
   return (
@@ -18,7 +19,7 @@ export function FulfilmentButton({ tone, onPress }) {
       <Icon name="chevron-down" tone={tone} size={16} />
     </Tap>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -7,6 +7,7 @@ import { IconButton } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Input } from '../ui/Input';
 import { Column, Row } from '../ui/Stack';
+import { steady } from '../ui/steady';
 import { Text } from '../ui/Text';
 
 const exact = { autoCapitalize: 'none', autoCorrect: false };
@@ -55,16 +56,15 @@ export function FieldError({ id, message }) {
   );
 }
 
-/** A labelled input with its hint or error under it. Return moves to the `next` field; on the `last` it submits. */
-export function Field({ form, name, label, kind = 'text', optional, hint, next, last }) {
-  const { field, fieldState } = useController({ control: form.control, name });
+const Labelled = steady('onReturn', function Labelled(props) {
+  const { control, inputs, locked, name, label, kind = 'text', optional, hint, next, onReturn } = props;
+  const { field, fieldState } = useController({ control, name });
   const { secret, ...keyboard } = KINDS[kind];
   const [hidden, setHidden] = useState(true);
   const input = useRef(null);
   const noteId = useId();
   const reveal = useRevealOnFocus();
   const error = fieldState.error?.message;
-  const { inputs } = form;
   useLayoutEffect(() => {
     inputs.set(name, input.current);
     return () => inputs.delete(name);
@@ -87,7 +87,7 @@ export function Field({ form, name, label, kind = 'text', optional, hint, next, 
         aria-describedby={error || hint ? noteId : undefined}
         accessibilityHint={error ?? hint}
         invalid={Boolean(error)}
-        readOnly={form.locked}
+        readOnly={locked}
         value={field.value}
         onChangeText={field.onChange}
         onBlur={field.onBlur}
@@ -95,7 +95,7 @@ export function Field({ form, name, label, kind = 'text', optional, hint, next, 
         {...(!keyboard.multiline && {
           enterKeyHint: next ? 'next' : 'done',
           submitBehavior: next ? 'submit' : 'blurAndSubmit',
-          onSubmitEditing: () => (next ? form.focus(next) : last && form.submit()),
+          onSubmitEditing: onReturn,
         })}
         after={
           secret && (
@@ -118,4 +118,13 @@ export function Field({ form, name, label, kind = 'text', optional, hint, next, 
       )}
     </Column>
   );
+});
+
+/**
+ * A labelled input with its hint or error under it. Return moves to the `next` field; on the `last` it submits.
+ * Typing in one does not draw the others again.
+ */
+export function Field({ form: { control, inputs, locked, focus, submit }, last, ...props }) {
+  const onReturn = () => (props.next ? focus(props.next) : last && submit());
+  return <Labelled {...props} control={control} inputs={inputs} locked={locked} onReturn={onReturn} />;
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE, TOUCH } from '../../constants/theme';
@@ -26,7 +26,7 @@ export function BandTop() {
   return <View style={{ height: useSafeAreaInsets().top, backgroundColor: useColours().brand }} />;
 }
 
-export function TitleBand({ title, root, scrolls, children }) {
+export const TitleBand = memo(function TitleBand({ title, root, scrolls, children }) {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
@@ -43,7 +43,7 @@ export function TitleBand({ title, root, scrolls, children }) {
       {children}
     </Band>
   );
-}
+});
 
 /** The space that the home bar needs below content. The tab bar makes its own. */
 function useBottomInset() {

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { usePullToRefresh } from '../../hooks/reads/usePullToRefresh';
 import { RevealingScrollView } from './RevealingScrollView';
@@ -22,9 +22,9 @@ export function Scroller({ onRefresh, bare, toTopOn, onScrolledTo, children }) {
         top.current = nativeEvent.contentOffset.y;
         onScrolledTo?.(top.current);
       }}
-      contentContainerStyle={styles.fill}
+      contentContainerStyle={bare ? styles.fill : pageStyles.content}
     >
-      <View style={[styles.fill, !bare && pageStyles.content]}>{children}</View>
+      {children}
     </RevealingScrollView>
   );
 }

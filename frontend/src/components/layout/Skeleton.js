@@ -30,6 +30,7 @@ const SHAPES = {
     page(card(line('35%', 22), line('75%', 18), line('30%'), chips(44, 44, 44, 52)), paragraph),
   ),
   // These stand for one part of a page, and have no gutters.
+  options: group('part')(line('15%'), chips(44, 44, 44, 52)),
   lines: group('part')(line('80%', 14), line('50%', 14)),
   tiles: group('part')(times(3, row(times(2, tile(block('100%', 96), words(line('60%', 18))))))),
   rail: group('part')(

@@ -28,15 +28,15 @@ export function EmptyState({ icon, tone, title, message, action, onPress, otherw
 
 /**
  * Shows a query: `children(data)` as soon as there is any, saved or fresh; otherwise the failure, or
- * the shape that `skeleton` names.
+ * while it is read, `meanwhile` or the shape that `skeleton` names.
  * `missing` is the EmptyState for a 404, which outranks saved data. `otherwise` is a second way out of a failure.
  */
-export function Loaded({ query, skeleton, missing, otherwise, children }) {
+export function Loaded({ query, skeleton, meanwhile, missing, otherwise, children }) {
   const isMissing = missing && query.error?.status === 404;
   useReadAt(isMissing || query.data === undefined ? [] : [query.dataUpdatedAt]);
   if (isMissing) return <EmptyState {...missing} />;
   if (query.data !== undefined) return children(query.data);
-  if (!query.isError) return <Skeleton shape={skeleton} />;
+  if (!query.isError) return meanwhile ?? <Skeleton shape={skeleton} />;
   return (
     <EmptyState
       icon="cloud-offline-outline"

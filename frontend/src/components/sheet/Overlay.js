@@ -2,7 +2,10 @@
 import { omit } from 'es-toolkit/object/omit';
 import { createContext, startTransition, useContext, useId, useLayoutEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { InFront } from '../../context/inView';
+import { InFront, Layer } from '../../context/inView';
+
+/** A run of taps on the screen draws an unseen sheet once, after the last. */
+const UNSEEN_WAIT_MS = 150;
 
 const SetLayers = createContext(null);
 
@@ -22,7 +25,9 @@ export function SheetProvider({ children }) {
           collapsable={false}
           style={[StyleSheet.absoluteFill, styles.layer, !shown && styles.unseen]}
         >
-          <InFront value={shown}>{content}</InFront>
+          <Layer value={id}>
+            <InFront value={shown}>{content}</InFront>
+          </Layer>
         </View>
       ))}
     </SetLayers>
@@ -39,8 +44,9 @@ export function Overlay({ shown, covering, children }) {
   const setLayers = useContext(SetLayers);
   useLayoutEffect(() => {
     const draw = () => setLayers((layers) => ({ ...layers, [id]: { shown, covering, content: children } }));
-    if (shown) draw();
-    else startTransition(draw);
+    if (shown) return void draw();
+    const timer = setTimeout(() => startTransition(draw), UNSEEN_WAIT_MS);
+    return () => clearTimeout(timer);
   }, [id, setLayers, shown, covering, children]);
   useLayoutEffect(() => () => setLayers((layers) => omit(layers, [id])), [id, setLayers]);
   return null;

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { InView } from '../../context/inView';
 import { useSettled } from '../../hooks/ui/useSettled';
 
-const DRAW_AHEAD_AFTER_MS = 400;
+const DRAW_AHEAD_AFTER_MS = 250;
 
 /** Undefined outside a slot. */
 export const SheetSettled = createContext();

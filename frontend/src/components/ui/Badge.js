@@ -1,16 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { stockBadge } from '#rules/stock';
 import { RADIUS, SPACE } from '../../constants/theme';
-import { useColours } from '../../context/theme';
+import { themedStyles } from '../../context/theme';
 import { Text } from './Text';
 
 export function Badge({ label, tone }) {
   return (
-    <View style={[styles.badge, { backgroundColor: useColours().tones[tone].fill }]}>
-      <Text kind="label" tone={tone}>
-        {label}
-      </Text>
-    </View>
+    <Text kind="label" tone={tone} style={useStyles()[tone]}>
+      {label}
+    </Text>
   );
 }
 
@@ -21,12 +19,13 @@ export function StockBadge({ qty }) {
   return <Badge label={label} tone={STOCK_TONES[level]} />;
 }
 
-const styles = StyleSheet.create({
-  badge: {
+const useStyles = themedStyles(({ tones }) =>
+  mapValues(tones, ({ fill }) => ({
     alignSelf: 'flex-start',
     maxWidth: '100%',
     paddingHorizontal: SPACE.sm + 2,
     paddingVertical: 3,
     borderRadius: RADIUS.tile,
-  },
-});
+    backgroundColor: fill,
+  })),
+);

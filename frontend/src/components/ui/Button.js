@@ -4,6 +4,7 @@ import { useSingleTap } from '../../context/taps';
 import { themedStyles, useColours } from '../../context/theme';
 import { Icon } from './Icon';
 import { springing } from './springing';
+import { steady } from './steady';
 import { Tap } from './Tap';
 import { colourOfTone, Text } from './Text';
 
@@ -18,62 +19,65 @@ const KeyTop = springing(View);
  * `kind` is 'main' or 'danger' (keys that sink), 'outline' or 'link'. `spoken` replaces the label for screen readers.
  * Make it `wary` if it confirms a change or destroys something, as a 'danger' key always does.
  */
-export function Button({
-  label,
-  spoken,
-  icon,
-  kind = 'main',
-  tone,
-  compact,
-  busy,
-  disabled,
-  wary = kind === 'danger',
-  onPress,
-  style,
-}) {
-  const styles = useStyles();
-  const colours = useColours();
-  const press = useSingleTap({ onPress, disabled: disabled || busy, wary });
-  const isKey = kind === 'main' || kind === 'danger';
-  const ink = disabled ? 'muted' : (tone ?? TONES[kind]);
-  const face = [
-    styles.face,
-    styles[kind],
-    compact && styles.compact,
-    disabled && kind !== 'link' && styles.off,
-  ];
-  const content = (
-    <>
-      {busy ? (
-        <ActivityIndicator color={colourOfTone(colours, ink)} aria-hidden />
-      ) : (
-        icon && <Icon name={icon} tone={ink} size={18} />
-      )}
-      <Text kind={compact || kind === 'link' ? 'strong' : 'button'} tone={ink} centred={kind !== 'link'}>
-        {label}
-      </Text>
-    </>
-  );
-  const key = ({ pressed }) => (
-    <View style={[styles.lip, styles[`${kind}Lip`], disabled && styles.offLip]}>
-      <KeyTop pressed={pressed} motion={SINK} style={[face, compact && styles.compactKey]}>
-        {content}
-      </KeyTop>
-    </View>
-  );
-  const flat = ({ pressed }) => <View style={[face, pressed && styles.dimmed]}>{content}</View>;
-  return (
-    <Pressable
-      role="button"
-      aria-label={spoken ?? label}
-      aria-busy={busy}
-      {...press}
-      style={[styles.slot, style]}
-    >
-      {isKey ? key : flat}
-    </Pressable>
-  );
-}
+export const Button = steady(
+  'onPress',
+  function Button({
+    label,
+    spoken,
+    icon,
+    kind = 'main',
+    tone,
+    compact,
+    busy,
+    disabled,
+    wary = kind === 'danger',
+    onPress,
+    style,
+  }) {
+    const styles = useStyles();
+    const colours = useColours();
+    const press = useSingleTap({ onPress, disabled: disabled || busy, wary });
+    const isKey = kind === 'main' || kind === 'danger';
+    const ink = disabled ? 'muted' : (tone ?? TONES[kind]);
+    const face = [
+      styles.face,
+      styles[kind],
+      compact && styles.compact,
+      disabled && kind !== 'link' && styles.off,
+    ];
+    const content = (
+      <>
+        {busy ? (
+          <ActivityIndicator color={colourOfTone(colours, ink)} aria-hidden />
+        ) : (
+          icon && <Icon name={icon} tone={ink} size={18} />
+        )}
+        <Text kind={compact || kind === 'link' ? 'strong' : 'button'} tone={ink} centred={kind !== 'link'}>
+          {label}
+        </Text>
+      </>
+    );
+    const key = ({ pressed }) => (
+      <View style={[styles.lip, styles[`${kind}Lip`], disabled && styles.offLip]}>
+        <KeyTop pressed={pressed} motion={SINK} style={[face, compact && styles.compactKey]}>
+          {content}
+        </KeyTop>
+      </View>
+    );
+    const flat = ({ pressed }) => [face, styles.slot, style, pressed && styles.dimmed];
+    return (
+      <Pressable
+        role="button"
+        aria-label={spoken ?? label}
+        aria-busy={busy}
+        {...press}
+        style={isKey ? [styles.slot, style] : flat}
+      >
+        {isKey ? key : content}
+      </Pressable>
+    );
+  },
+);
 
 /** An icon alone. `disc` sets it on a dark circle, to stand over a picture. */
 export function IconButton({ icon, label, tone = 'muted', disc, children, style, ...props }) {

@@ -1,4 +1,4 @@
-import { Children, Fragment } from 'react';
+import { Children, Fragment, memo } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../context/theme';
@@ -54,7 +54,7 @@ export function Section({ title, children }) {
 }
 
 /** A name on the left and its value on the right. */
-export function Fact({ name, value, kind = 'row', tone }) {
+export const Fact = memo(function Fact({ name, value, kind = 'row', tone }) {
   const styles = useStyles();
   return (
     <Row spread wrap accessible style={styles.fact}>
@@ -64,7 +64,7 @@ export function Fact({ name, value, kind = 'row', tone }) {
       </Text>
     </Row>
   );
-}
+});
 
 const useStyles = themedStyles((colours) => ({
   card: { backgroundColor: colours.card, borderRadius: RADIUS.card, boxShadow: colours.cardShadow },

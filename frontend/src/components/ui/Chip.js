@@ -1,4 +1,4 @@
-import { memo, useCallback, useId, useLayoutEffect, useRef } from 'react';
+import { memo, useId } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE, TOUCH } from '../../constants/theme';
 import { themedStyles, useColours } from '../../context/theme';
@@ -6,6 +6,7 @@ import { sameData } from '../../utils/changes';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Stack';
+import { steady } from './steady';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -81,27 +82,24 @@ const Option = memo(function Option({
  * One of several `{ value, label, icon?, disabled?, tag? }`, where a null `tag` keeps room for one.
  * With `fill` they share the whole width.
  */
-export function ChipGroup({ label, options, value, onChange, wrap = true, fill }) {
-  // One lasting handler, so that a tap draws only the chips that it changes.
-  const latest = useRef(onChange);
-  useLayoutEffect(() => {
-    latest.current = onChange;
-  });
-  const choose = useCallback((chosen) => latest.current(chosen), []);
-  return (
-    <Row role="radiogroup" aria-label={label} wrap={wrap}>
-      {options.map((option) => (
-        <Option
-          key={option.value}
-          option={option}
-          checked={option.value === value}
-          fill={fill}
-          onChoose={choose}
-        />
-      ))}
-    </Row>
-  );
-}
+export const ChipGroup = steady(
+  'onChange',
+  function ChipGroup({ label, options, value, onChange, wrap = true, fill }) {
+    return (
+      <Row role="radiogroup" aria-label={label} wrap={wrap}>
+        {options.map((option) => (
+          <Option
+            key={option.value}
+            option={option}
+            checked={option.value === value}
+            fill={fill}
+            onChoose={onChange}
+          />
+        ))}
+      </Row>
+    );
+  },
+);
 
 const useStyles = themedStyles((colours) => ({
   chip: {

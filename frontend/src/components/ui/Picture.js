@@ -16,35 +16,42 @@ export const Picture = memo(function Picture({
   style,
 }) {
   const styles = useStyles();
+  const frame = [styles.frame, style];
+  if (!url) {
+    return (
+      <View style={frame}>
+        <Icon name={icon} tone="brand" size={iconSize} />
+      </View>
+    );
+  }
+  const fills = fit !== 'contain';
+  const image = (
+    <Image
+      source={{ uri: onServer(url) }}
+      placeholder={preview && { uri: onServer(preview) }}
+      placeholderContentFit={fit}
+      contentFit={fit}
+      alt={label}
+      accessibilityLabel={label}
+      cachePolicy="memory-disk"
+      recyclingKey={url}
+      draggable={false}
+      style={fills ? frame : styles.image}
+    />
+  );
+  if (fills) return image;
   return (
-    <View style={[styles.frame, style]}>
-      {url && fit === 'contain' && (
-        <View style={styles.ground} aria-hidden>
-          <Image
-            source={{ uri: onServer(preview ?? url) }}
-            contentFit="fill"
-            alt=""
-            accessibilityLabel=""
-            style={styles.image}
-          />
-        </View>
-      )}
-      {url ? (
+    <View style={frame}>
+      <View style={styles.ground} aria-hidden>
         <Image
-          source={{ uri: onServer(url) }}
-          placeholder={preview && { uri: onServer(preview) }}
-          placeholderContentFit={fit}
-          contentFit={fit}
-          alt={label}
-          accessibilityLabel={label}
-          cachePolicy="memory-disk"
-          recyclingKey={url}
-          draggable={false}
+          source={{ uri: onServer(preview ?? url) }}
+          contentFit="fill"
+          alt=""
+          accessibilityLabel=""
           style={styles.image}
         />
-      ) : (
-        <Icon name={icon} tone="brand" size={iconSize} />
-      )}
+      </View>
+      {image}
     </View>
   );
 });

@@ -1,4 +1,4 @@
-import { Children } from 'react';
+import { Children, memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { typeStyle } from '../../constants/fonts';
 import { TYPE } from '../../constants/theme';
@@ -23,7 +23,16 @@ function LiveText(props) {
 }
 
 /** `kind` is a key of TYPE; `tone` is 'text', 'muted', 'onBrand', 'onHighlight' or a status tone. */
-export function Text({ kind = 'body', tone = 'text', centred, grow, frame, heading, style, ...props }) {
+export const Text = memo(function Text({
+  kind = 'body',
+  tone = 'text',
+  centred,
+  grow,
+  frame,
+  heading,
+  style,
+  ...props
+}) {
   const tones = useTones();
   const Words = props['aria-live'] ? LiveText : NativeText;
   return (
@@ -42,7 +51,7 @@ export function Text({ kind = 'body', tone = 'text', centred, grow, frame, headi
       ]}
     />
   );
-}
+});
 
 const sheetOf = (maxScale) =>
   StyleSheet.create(Object.fromEntries(Object.keys(TYPE).map((kind) => [kind, typeStyle(kind, maxScale)])));

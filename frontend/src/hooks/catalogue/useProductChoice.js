@@ -7,7 +7,7 @@ import { addToCart, currentCart } from '../../services/cart/cart';
 import { listed } from '../../utils/format';
 import { successTap } from '../../utils/haptics';
 import { useNamedFulfilment, useQtyInCart } from '../cart/useCart';
-import { useLevels } from '../centres/useStock';
+import { useVariantLevels } from '../centres/useStock';
 import { useCappedQuantities } from './useCappedQuantities';
 
 // A product may have a thousand variants, so they are looked up and not each watched. Every read of stock
@@ -30,8 +30,7 @@ export function useProductChoice(product, firstVariantId) {
   const stillSold = Object.entries(picked).filter(([name, value]) => canChoose(product, {}, name, value));
   const choice = withLoneValues(product, Object.fromEntries(stillSold));
   const variant = chosenVariant(product, choice);
-  const [read] = useLevels(variant ? [variant.id] : []);
-  const levels = read ?? (variant && levelsOf(variant));
+  const levels = useVariantLevels(variant?.id) ?? (variant && levelsOf(variant));
   const available = qtyFor(levels, fulfilment);
   const inCart = useQtyInCart(variant?.id);
   const room = roomFor(available, inCart);

@@ -21,21 +21,21 @@ export const useStockRead = (scope, live = true) =>
     }),
   );
 
+const levelsQuery = (id) => ({ queryKey: keys.stock(id), queryFn: skipToken, notifyOnChangeProps: ['data'] });
 const dataOf = (results) => results.map((result) => result.data);
 
 /** Each variant's stock as last read, or undefined where it never has been. */
 export function useLevels(variantIds) {
-  const queries = useMemo(
-    () =>
-      variantIds.map((id) => ({
-        queryKey: keys.stock(id),
-        queryFn: skipToken,
-        notifyOnChangeProps: ['data'],
-      })),
-    [variantIds],
-  );
+  const queries = useMemo(() => variantIds.map(levelsQuery), [variantIds]);
   // The library's `combine` would compare every variant's figures again for each one that a reply holds.
   const levels = useShallow(dataOf)(useQueries({ queries }));
   useReadAt(levels.map((read) => read?.readAt));
   return levels;
+}
+
+/** The same for one variant, or none. Unlike `useLevels`, a change of variant does not draw the screen twice. */
+export function useVariantLevels(variantId = null) {
+  const { data } = useQuery(levelsQuery(variantId));
+  useReadAt([data?.readAt]);
+  return data;
 }

@@ -2,19 +2,22 @@
 import { NavigationRouteContext } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { createStore, useStore } from 'zustand';
-import { InView } from '../../context/inView';
+import { Layer } from '../../context/inView';
 
 const showing = createStore(() => ({ reads: [] }));
 
-const usePlace = () => useContext(NavigationRouteContext)?.key ?? 'sheet';
+function usePlace() {
+  const layer = useContext(Layer);
+  return useContext(NavigationRouteContext)?.key ?? layer;
+}
 
 /** Infinity when nothing has been read. */
 const oldest = (times) => Math.min(...times.filter(Boolean));
 
-/** Records that this screen, or the open sheet, shows information that was read at these times. */
+/** Records that this screen or sheet shows information that was read at these times. */
 export function useReadAt(times) {
   const place = usePlace();
-  const at = oldest(useContext(InView) ? times : []);
+  const at = oldest(times);
   useEffect(() => {
     const read = { place, at };
     showing.setState(({ reads }) => ({ reads: [...reads, read] }));

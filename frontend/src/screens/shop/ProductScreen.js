@@ -3,13 +3,14 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { formatPrice } from '#rules/money';
 import { sizeOption } from '#rules/sizes';
 import { AddToCartBar } from '../../components/catalogue/AddToCartBar';
 import { Gallery } from '../../components/catalogue/Gallery';
 import { OptionPicker } from '../../components/catalogue/OptionPicker';
 import { DISC_BAND_HEIGHT, DiscBand, Discs } from '../../components/catalogue/ProductDiscs';
 import { ProductFacts } from '../../components/catalogue/ProductFacts';
+import { ProductHeading } from '../../components/catalogue/ProductHeading';
+import { ProductPreview } from '../../components/catalogue/ProductPreview';
 import { ProductStockSheet } from '../../components/catalogue/ProductStockSheet';
 import { SeveralSizes } from '../../components/catalogue/SeveralSizes';
 import { StockPanel } from '../../components/catalogue/StockPanel';
@@ -19,7 +20,7 @@ import { EmptyState, Loaded } from '../../components/layout/States';
 import { SheetSlot, useSheet } from '../../components/sheet';
 import { StockBadge } from '../../components/ui/Badge';
 import { Card } from '../../components/ui/Card';
-import { Column, Row } from '../../components/ui/Stack';
+import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useProduct } from '../../hooks/catalogue/useCatalogue';
 import { useProductChoice } from '../../hooks/catalogue/useProductChoice';
@@ -32,21 +33,13 @@ function Heading({ product, buying: { variant, available, fulfilment } }) {
   const prices = (variant ? [variant] : product.variants).map(({ priceCents }) => priceCents);
   const lowest = Math.min(...prices);
   return (
-    <Column gap="xs">
-      <Text kind="hero" tone="brand">
-        {prices.some((price) => price > lowest) && 'From '}
-        {formatPrice(lowest)}
-        <Text kind="note" tone="muted">
-          {' incl. GST'}
-        </Text>
-      </Text>
-      <Text kind="title" heading={1}>
-        {product.name}
-      </Text>
-      <Text tone="muted" selectable>
-        {product.brand}
-        {variant && ` · SKU ${variant.sku}`}
-      </Text>
+    <ProductHeading
+      name={product.name}
+      brand={product.brand}
+      sku={variant?.sku}
+      priceCents={lowest}
+      from={prices.some((price) => price > lowest)}
+    >
       {variant && (
         <Row wrap gap="xs">
           <StockBadge qty={available} />
@@ -55,7 +48,7 @@ function Heading({ product, buying: { variant, available, fulfilment } }) {
           </Text>
         </Row>
       )}
-    </Column>
+    </ProductHeading>
   );
 }
 
@@ -131,7 +124,7 @@ export function ProductScreen({ navigation, route }) {
   return (
     <Screen header={<StatusBarSpace />}>
       <Discs navigation={navigation} />
-      <Loaded query={query} skeleton="product">
+      <Loaded query={query} meanwhile={<ProductPreview productId={productId} variantId={variantId} />}>
         {(product) =>
           product.variants.length === 0 ? (
             <EmptyState {...missing} />

@@ -70,6 +70,15 @@ export function savedProducts(wanted) {
   return { ...pageOf(items, [...rows, ...same], unfiltered.some(isWhole)), brands };
 }
 
+/** The row that a list last showed for this product, or for this one variant of it. */
+export function listedRow(productId, variantId) {
+  const rows = savedReads(keys.products())
+    .sort((a, b) => b.readAt - a.readAt)
+    .flatMap(({ data }) => data.pages.flatMap(({ items, closest = [] }) => [...items, ...closest]))
+    .concat(cached(keys.usual()) ?? []);
+  return rows.find((row) => row.id === productId && (row.matchedVariantId ?? undefined) === variantId);
+}
+
 export function savedOrders(wanted) {
   const lists = savedReads(keys.orders());
   const opened = savedReads(keys.order()).map(({ data, readAt }) => ({ ...data, readAt }));
