@@ -1,5 +1,6 @@
 // A glove bounces, and a hurried buyer taps again. Every control's press passes through here.
 import { createContext, useContext, useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { TOUCH } from '../constants/theme';
 import { useSettled } from '../hooks/ui/useSettled';
 
@@ -38,29 +39,51 @@ function isSameTap(touch, control, repeats) {
   return !before || apart(before, placeOf(control)) > NUDGE;
 }
 
+/** A `ref` for a control's view, and the function that tells whether a tap on it `counts`. */
+function useControl(repeats) {
+  const controls = useContext(Controls);
+  const ref = useRef(null);
+  useEffect(() => {
+    controls.add(ref);
+    return () => void controls.delete(ref);
+  }, [controls]);
+  function counts(event) {
+    const touch = touchOf(event);
+    if (!touch) return true;
+    if (isSameTap(touch, ref, repeats)) return false;
+    const drawn = [...controls].filter((control) => control.current);
+    last = { ...touch, control: ref, places: new Map(drawn.map((each) => [each, placeOf(each)])) };
+    return true;
+  }
+  return { ref, counts };
+}
+
 /**
  * Props for a Pressable that takes a double tap as one tap, even when the first was on something else.
  * One that `repeats` counts each of its own taps. A `wary` one takes none just after appearing or turning wary.
  */
 export function useSingleTap({ onPress, disabled, repeats, wary }) {
-  const controls = useContext(Controls);
-  const ref = useRef(null);
+  const { ref, counts } = useControl(repeats);
   const seen = useSettled(Boolean(wary), SAME_TAP_MS);
-  useEffect(() => {
-    controls.add(ref);
-    return () => void controls.delete(ref);
-  }, [controls]);
   return {
     ref,
     disabled: Boolean(disabled || (wary && !seen)),
     onPress(event) {
-      const touch = touchOf(event);
-      if (touch) {
-        if (isSameTap(touch, ref, repeats)) return;
-        const drawn = [...controls].filter((control) => control.current);
-        last = { ...touch, control: ref, places: new Map(drawn.map((each) => [each, placeOf(each)])) };
-      }
-      onPress?.(event);
+      if (counts(event)) onPress?.(event);
     },
   };
+}
+
+/**
+ * The same for a text box: `boxRef` goes on the view round it, and `handlers` on the TextInput. A phone cannot
+ * be kept from giving it focus, so the box gives that back if it `isStray()`.
+ */
+export function useTapToType() {
+  const { ref, counts } = useControl(true);
+  const strayUntil = useRef(0);
+  const handlers =
+    Platform.OS === 'web'
+      ? { onMouseDown: (event) => counts(event) || event.preventDefault() }
+      : { onPressIn: (event) => (strayUntil.current = counts(event) ? 0 : Date.now() + SAME_TAP_MS) };
+  return { boxRef: ref, handlers, isStray: () => Date.now() < strayUntil.current };
 }

@@ -43,7 +43,7 @@ const KINDS = {
   reference: { autoComplete: 'off', autoCapitalize: 'characters', autoCorrect: false },
 };
 
-export function FieldError({ id, message }) {
+function FieldError({ id, message }) {
   const live = useAnnouncement(message);
   if (!message) return null;
   return (

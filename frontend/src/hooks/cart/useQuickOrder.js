@@ -2,16 +2,17 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { reorderInto } from '#rules/cart';
-import { placeLines } from '#rules/quickOrder';
+import { listOfRest, placeLines } from '#rules/quickOrder';
 import { qtyFor } from '#rules/stock';
 import { keys } from '../../services/cache/queries';
 import { addSeveral, cartStore } from '../../services/cart/cart';
 import { keepList, listIn, lookUpList } from '../../services/cart/quickOrder';
 import { drafts } from '../../services/device/drafts';
+import { useReadAt } from '../reads/useReadAt';
 import { useDebounced } from '../ui/useDebounced';
 
 const LOOK_UP_AFTER_MS = 400;
-const NOTHING = { lines: [] };
+const NOTHING = { lines: [], levels: {} };
 
 /** What adding a looked-up list would do to the cart. A line that reads two ways stays in `doubts` once chosen. */
 function previewOf({ lines, ids, variants, levels }, cart, chosen) {
@@ -46,15 +47,16 @@ export function useQuickOrder() {
   const found = list && data && data !== spent ? data : NOTHING;
   const preview = useMemo(() => previewOf(found, cart, chosen), [found, cart, chosen]);
   const upToDate = !list || found.list === list;
+  useReadAt(Object.values(found.levels).map(({ readAt }) => readAt));
 
   function add() {
     const short = addSeveral(preview.rows)
       .filter(({ reason }) => reason)
-      .map(({ line, added }) => `${line.qty - added} x ${found.variants[line.variantId].sku}`);
-    const rest = [...preview.unplaced.map(({ text }) => text), ...short];
+      .map(({ line, added }) => ({ sku: found.variants[line.variantId].sku, qty: line.qty - added }));
+    const rest = listOfRest(found.lines, preview.unplaced, short);
     setSpent(found);
-    keepList(rest.join('\n'));
-    return { finished: rest.length === 0 };
+    keepList(rest);
+    return { finished: rest === '' };
   }
   return {
     ...preview,
