@@ -1,7 +1,19 @@
 // Orders and cancellations whose replies come late or never, while the buyer moves on.
 import { screen } from '@testing-library/react-native';
 import { standIn } from '../standIn';
-import { buyThrough, field, fill, gloveLink, launchAs, restart, see, setUpPhone, tap, wait } from './phone';
+import {
+  buyThrough,
+  field,
+  fill,
+  find,
+  gloveLink,
+  launchAs,
+  restart,
+  see,
+  setUpPhone,
+  tap,
+  wait,
+} from './phone';
 
 jest.mock('../../src/services/api', () => require('../standIn'));
 setUpPhone();
@@ -90,4 +102,26 @@ test('an address that gets no reply holds the order back, and is then saved once
   const { addresses } = await standIn.onAnotherPhone(FOREMAN, 'getMe');
   expect(addresses.filter(({ label }) => label === 'Farm')).toHaveLength(1);
   expect((await newestOrder()).address.line1).toBe('1180 Test Road');
+});
+
+test('while an order is on its way, Checkout keeps showing the choices that were sent', async () => {
+  await tap('Change address');
+  const release = standIn.holdReply('placeOrder');
+  await tap(/^Place order/);
+  await tap(/^Credit card/, 'radio');
+  await tap(/^School site/, 'radio');
+  expect(await find('radio', /^Trading account/)).toBeChecked();
+  expect(await find('radio', /^Yard/)).toBeChecked();
+  release();
+  await see('Order placed');
+});
+
+test('a slow read of an order does not undo the request to cancel that overtook it', async () => {
+  await tap(/^Place order/);
+  const release = standIn.holdReply('getOrder');
+  for (const name of ['View order', 'Request cancellation', 'Send the request']) await tap(name);
+  await see(/Cancellation requested/);
+  release();
+  await wait(500);
+  expect(screen.getByText(/Cancellation requested/)).toBeOnTheScreen();
 });

@@ -35,7 +35,7 @@ export function AddressChoice({ form, addresses, gone }) {
 
   function choose(id) {
     form.setValue('addressId', id);
-    rememberAddress(id === TYPED_ADDRESS ? null : id);
+    if (!form.locked) rememberAddress(id === TYPED_ADDRESS ? null : id);
   }
   function editChosen() {
     form.setValue('address', { ...addressValues(chosen), label: '' });

@@ -24,7 +24,7 @@ function RecentReferences({ form }) {
             label={reference}
             spoken={`Reference ${reference}`}
             checked={reference === form.values.reference}
-            onPress={() => form.locked || form.setValue('reference', reference, { shouldValidate: true })}
+            onPress={() => form.setValue('reference', reference, { shouldValidate: true })}
           />
         ))}
       </Row>

@@ -4,7 +4,7 @@ import { needOf, NEEDS, shortLinesOf } from '#rules/orderNews';
 import { counted } from '#rules/text';
 import { useCentreHours } from '../../hooks/centres/useCentreHours';
 import { useFollowedOrders } from '../../hooks/orders/useFollowedOrders';
-import { useNow } from '../../hooks/ui/useNow';
+import { useSecondsToPay } from '../../hooks/orders/useOrders';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { MenuRow } from '../ui/MenuRow';
@@ -36,7 +36,7 @@ function Ready(props) {
 }
 
 function Unpaid(props) {
-  const seconds = props.order.paymentSecondsLeft - Math.max(0, useNow() - props.readAt) / 1000;
+  const seconds = useSecondsToPay(props.order, props.readAt);
   const left = seconds > 0 ? `${counted(Math.ceil(seconds / 60), 'minute')} left` : 'out of time';
   return <OrderCard {...props} title={`Awaiting payment, ${left}`} />;
 }

@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 import { formatMoney } from '#rules/money';
 import { onServer } from '../../constants/server';
 import { useAction } from '../../hooks/forms/useAction';
+import { useSecondsToPay } from '../../hooks/orders/useOrders';
 import { useOnline } from '../../hooks/reads/useOnline';
-import { useNow } from '../../hooks/ui/useNow';
 import { showTab } from '../../navigation/moves';
 import { cancelIntoCart, cardSheet, closeCardSheet, retryPayment } from '../../services/orders/orders';
 import { OfflineReason } from '../forms/FormPage';
@@ -58,9 +58,8 @@ function LastAttempt({ order: { unresolved, refundedCents, declinedAttempts } })
   return <Notice tone="bad" message="Your card was declined. Nothing has been charged." announce />;
 }
 
-/** Counts down from the server's figure, so the phone's own clock need not be right. */
-function TimeLeft({ seconds, readAt }) {
-  const left = Math.max(0, Math.round(seconds - Math.max(0, useNow(1000) - readAt) / 1000));
+function TimeLeft({ order, readAt }) {
+  const left = useSecondsToPay(order, readAt, 1000);
   const clock = `${Math.floor(left / 60)}:${String(left % 60).padStart(2, '0')}`;
   return (
     <Text kind="row">
@@ -84,7 +83,7 @@ export function UnpaidOrder({ query }) {
   return (
     <Card>
       <LastAttempt order={order} />
-      <TimeLeft seconds={order.paymentSecondsLeft} readAt={query.dataUpdatedAt} />
+      <TimeLeft order={order} readAt={query.dataUpdatedAt} />
       <Failure error={retry.error} />
       <ActionFailure action={cancel} />
       {!online && <OfflineReason action="pay" />}

@@ -1,7 +1,7 @@
 import { useConfirm } from '../../context/confirm';
 import { signOut } from '../../services/account/session';
 import { hasUnsentEdits } from '../../services/cart/cartMirror';
-import { unansweredAttempt } from '../../services/device/attempts';
+import { unansweredOrder } from '../../services/device/attempts';
 
 /** Asks first, and says what would be lost. */
 export function useSignOut() {
@@ -11,7 +11,7 @@ export function useSignOut() {
       hasUnsentEdits() &&
         'Your latest cart changes have not reached us, and will be lost if you sign out now.',
       'Your details, orders and cart are removed from this phone.',
-      unansweredAttempt('order') &&
+      unansweredOrder() &&
         'We haven’t heard back about your last order, so check My Orders before ordering it again.',
     ]
       .filter(Boolean)

@@ -28,9 +28,9 @@ function withDraft(values, draft) {
  * editing, which stays put while there are edits so that the server can tell when another phone got in first.
  * `schema` is a zod schema, or a function from values to one.
  *
- * The fields are `locked` while it is sent, and it is `inDoubt` while the outcome of a send is not known.
+ * One that `locks` takes no change while it is sent. It is `inDoubt` while the outcome of a send is not known.
  */
-export function useDraftForm({ name, schema, saved, onSubmit }) {
+export function useDraftForm({ name, schema, saved, onSubmit, locks = true }) {
   const isOpen = useIsOpen();
   const [draft] = useState(() => (name ? readDraft(name) : undefined));
   const [base, setBase] = useState(draft?.base.revision === undefined ? saved : draft.base);
@@ -94,15 +94,17 @@ export function useDraftForm({ name, schema, saved, onSubmit }) {
   );
   const unanswered = useStore(attempts, () => isInDoubt(name)) || action.error instanceof Unconfirmed;
 
+  const locked = locks && Boolean(sending);
   return {
-    ...pick(form, ['control', 'setValue']),
+    control: form.control,
+    setValue: (...change) => locked || form.setValue(...change),
     ...pick(action, ['busy', 'error']),
     submit: action.run,
     values,
     base,
     dirty,
     unsent: dirty && (!action.busy || changedKeys(sending ?? values, values).length > 0),
-    locked: Boolean(sending),
+    locked,
     inDoubt: unanswered && !action.busy && !finished,
     restored: dirty && Boolean(draft),
     finished,

@@ -75,7 +75,7 @@ export function useEditForm({ name, schema, record, toValues, save, done, sendsU
       throw error;
     }
   }
-  const form = useDraftForm({ name, schema, saved, onSubmit });
+  const form = useDraftForm({ name, schema, saved, onSubmit, locks: false });
 
   const isOlder = (saved.revision ?? 0) < form.base.revision;
   const isAtRest = !form.dirty && !form.busy && !form.inDoubt && !form.finished;
@@ -106,5 +106,5 @@ export function useEditForm({ name, schema, record, toValues, save, done, sendsU
   }, [form.finished]);
 
   const canSubmit = form.inDoubt || (online && !form.finished && (form.dirty || Boolean(sendsUnchanged)));
-  return { ...form, news, canSubmit, locked: false, submit: () => canSubmit && form.submit() };
+  return { ...form, news, canSubmit, submit: () => canSubmit && form.submit() };
 }

@@ -7,12 +7,12 @@ import { session } from '../../services/account/session';
 import { rereadStock, rereadWaysToPay } from '../../services/cache/queries';
 import { cartStore } from '../../services/cart/cart';
 import { noteOnCart } from '../../services/cart/cartNews';
-import { attempts, forgetAttempt, unansweredAttempt } from '../../services/device/attempts';
+import { attempts, forgetAttempt, unansweredOrder } from '../../services/device/attempts';
 import { ADDRESS_ATTEMPT } from '../../services/orders/checkoutDraft';
 import { placeOrder, resendOrder, withdrawOrder } from '../../services/orders/orders';
 import { useIsOpen } from '../ui/useIsOpen';
 
-export const useUnansweredOrder = () => useStore(attempts, (state) => state.unanswered.order?.body);
+export const useUnansweredOrder = () => useStore(attempts, () => unansweredOrder()?.body);
 
 /**
  * Sends an order, or settles the unanswered one. After a success `sending` stays on while the screen slides away,
@@ -37,7 +37,7 @@ export function useOrderSender() {
     } catch (error) {
       setSending(null);
       // The buyer went back while it was on its way, and would otherwise take it as placed.
-      if (!isOpen() && !unansweredAttempt('order') && session.getState().signedIn)
+      if (!isOpen() && !unansweredOrder() && session.getState().signedIn)
         noteOnCart('Your order did not go through. Check out again to place it.');
       if (error.code === 'payment_pending')
         return navigation.navigate('Order', { orderId: error.body.orderId, unpaidFirst: true });

@@ -2,7 +2,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { useEffect } from 'react';
 import { periodDates } from '#rules/jobs';
 import { isAwaitingPayment } from '#rules/orderStatus';
-import { keys, savedReads } from '../../services/cache/queries';
+import { keys, latestOrder, savedReads } from '../../services/cache/queries';
 import { savedOrders } from '../../services/cache/savedLists';
 import { server } from '../../services/network/server';
 import { paged, useOrSaved } from '../reads/paged';
@@ -33,7 +33,10 @@ export function useUnsettledOrders(owingCents) {
   return query;
 }
 
-export const orderQuery = (id) => ({ queryKey: keys.order(id), queryFn: () => server.getOrder(id) });
+export const orderQuery = (id) => ({
+  queryKey: keys.order(id),
+  queryFn: () => server.getOrder(id).then(latestOrder),
+});
 
 /** One order. A payment's result is learnt by reading the order, so an unpaid one is read every few seconds. */
 export function useOrder(id) {
@@ -50,3 +53,7 @@ export function useOrder(id) {
     }),
   );
 }
+
+/** Counts down from the server's figure, so the phone's own clock need not be right. */
+export const useSecondsToPay = (order, readAt, everyMs) =>
+  Math.max(0, Math.round(order.paymentSecondsLeft - Math.max(0, useNow(everyMs) - readAt) / 1000));

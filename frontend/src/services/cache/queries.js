@@ -83,10 +83,14 @@ export const rereadOrderLists = () =>
   reread(keys.orders(), keys.usual(), keys.jobs(), keys.unsettled(), keys.me());
 
 /** Replies can arrive out of order, so a later revision stays. */
-export const showOrder = (order) =>
-  queryClient.setQueryData(keys.order(order.id), (held) =>
-    held?.revision > order.revision ? undefined : order,
-  );
+export function latestOrder(order) {
+  const held = cached(keys.order(order.id));
+  return held?.revision > order.revision ? held : order;
+}
+
+export function showOrder(order) {
+  if (latestOrder(order) === order) queryClient.setQueryData(keys.order(order.id), order);
+}
 
 export const showCentres = (directory) => queryClient.setQueryData(keys.centres(), directory);
 

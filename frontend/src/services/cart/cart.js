@@ -13,7 +13,7 @@ import {
   withQty,
 } from '#rules/cart';
 import { forgetWithdrawn } from '../cache/queries';
-import { unansweredAttempt } from '../device/attempts';
+import { unansweredOrder } from '../device/attempts';
 import { deviceStore } from '../device/deviceStorage';
 import { server } from '../network/server';
 
@@ -31,7 +31,7 @@ export const currentCart = () => cartStore.getState().cart;
 export function setCart(cart, variants = [], others = {}) {
   const known = { ...cartStore.getState().details };
   for (const variant of variants) known[variant.id] = pick(variant, DETAIL_FIELDS);
-  const lines = [...cart.lines, ...(unansweredAttempt('order')?.body.lines ?? [])];
+  const lines = [...cart.lines, ...(unansweredOrder()?.body.lines ?? [])];
   const ids = lines.map((line) => line.variantId).filter((id) => known[id]);
   cartStore.setState({ cart, details: pick(known, ids), ...others });
 }

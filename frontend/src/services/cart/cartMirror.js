@@ -7,7 +7,7 @@ import { randomUUID } from 'expo-crypto';
 import { EMPTY_CART, lineChanges, mergeCarts, qtyInCart, sameCart, withOrderBack } from '#rules/cart';
 import { isAwaitingPayment } from '#rules/orderStatus';
 import { session } from '../account/session';
-import { unansweredAttempt } from '../device/attempts';
+import { unansweredOrder } from '../device/attempts';
 import { server } from '../network/server';
 import { cartStore, currentCart, setCart } from './cart';
 import { newsAfter, noteOnCart } from './cartNews';
@@ -17,7 +17,7 @@ const PUSH_AFTER_MS = 400;
 let queue = Promise.resolve();
 
 // While an order is unanswered the server may have emptied its copy. The buyer's stays until they know why.
-const isActive = () => session.getState().signedIn && !unansweredAttempt('order');
+const isActive = () => session.getState().signedIn && !unansweredOrder();
 
 export function hasUnsentEdits() {
   const { cart, mirrored, unconfirmed } = cartStore.getState();

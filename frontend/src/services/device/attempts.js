@@ -7,6 +7,10 @@ export const attempts = deviceStore('attempts');
 
 export const unansweredAttempt = (name) => attempts.getState().unanswered[name];
 
+export const ORDER_ATTEMPT = 'order';
+
+export const unansweredOrder = () => unansweredAttempt(ORDER_ATTEMPT);
+
 export const noteAttempt = (name, attempt) =>
   attempts.setState(({ unanswered }) => ({ unanswered: { ...unanswered, [name]: attempt } }));
 

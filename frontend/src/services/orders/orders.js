@@ -4,13 +4,11 @@ import { rereadOrder, rereadOrderLists, rereadStock } from '../cache/queries';
 import { cartStore, currentCart, takeOrdered } from '../cart/cart';
 import { absorb, mirrorCart, takeBack, withCartSent } from '../cart/cartMirror';
 import { dismissNews, noteOnCart } from '../cart/cartNews';
-import { forgetAttempt, sendOnce, unansweredAttempt } from '../device/attempts';
+import { forgetAttempt, ORDER_ATTEMPT, sendOnce, unansweredOrder } from '../device/attempts';
 import { ApiError, Unconfirmed } from '../network/ApiError';
 import { server } from '../network/server';
 import { draftCheckoutForRest, draftCheckoutFrom, dropCheckoutDraft } from './checkoutDraft';
 import { keepOrder, markSeen } from './followedOrders';
-
-const ATTEMPT = 'order';
 
 /** The open card sheet. Its address is a secret, so it stays out of navigation state and links. */
 export const cardSheet = createStore(() => ({ open: null }));
@@ -32,7 +30,7 @@ function afterOwnChange(order) {
 /** Brings the cart into line with the order that the attempt made, which may have been cancelled since. */
 async function takeIn({ order, paymentSession }) {
   const returned = order.status === 'cancelled' && (await server.returnToCart(order.id));
-  takeOrdered(unansweredAttempt(ATTEMPT));
+  takeOrdered(unansweredOrder());
   dropCheckoutDraft();
   dismissNews();
   if (returned) {
@@ -49,7 +47,7 @@ async function takeIn({ order, paymentSession }) {
 let lastSend;
 
 function send(body) {
-  lastSend = sendOnce(ATTEMPT, body, server.placeOrder, takeIn).catch((error) => {
+  lastSend = sendOnce(ORDER_ATTEMPT, body, server.placeOrder, takeIn).catch((error) => {
     if (error.code === 'stale') absorb(error.body.current);
     throw error;
   });
@@ -76,8 +74,7 @@ export const placeOrder = (body, rest = []) =>
   });
 
 /** A slow send may be answered while this waits its turn, and then that answer stands. */
-const settling = (work) =>
-  changingCart(() => (unansweredAttempt(ATTEMPT) ? work(unansweredAttempt(ATTEMPT)) : lastSend));
+const settling = (work) => changingCart(() => (unansweredOrder() ? work(unansweredOrder()) : lastSend));
 
 export const resendOrder = () => settling(({ body }) => send(body));
 
@@ -87,7 +84,7 @@ export const withdrawOrder = () =>
     const { order } = await server.withdrawOrder(key);
     if (order) await takeIn({ order });
     else noteOnCart('The order was withdrawn. Nothing was ordered or charged.');
-    forgetAttempt(ATTEMPT);
+    forgetAttempt(ORDER_ATTEMPT);
     return order;
   });
 
@@ -120,7 +117,7 @@ export const requestCancellation = async (order) =>
 /** Cancels an unpaid order and puts its lines back whole; the cart flags any that have since run short. */
 export async function cancelIntoCart(order) {
   // Reached through My Orders, it may be the very order that this phone never heard back about.
-  const waiting = unansweredAttempt(ATTEMPT);
+  const waiting = unansweredOrder();
   const made = waiting && sameGoods(waiting.body, order) && (await withdrawOrder());
   if (made?.id === order.id && made.status === 'cancelled') return;
   // First, so that the details are there even if the reply is lost.
@@ -128,7 +125,7 @@ export async function cancelIntoCart(order) {
   await withCartSent(async () => {
     cartStore.setState({ returning: order.id });
     const returned = await cancelBy(server.returnToCart, order);
-    if (!unansweredAttempt(ATTEMPT)) takeBack(returned);
+    if (!unansweredOrder()) takeBack(returned);
     afterOwnChange(returned.order);
   });
 }
