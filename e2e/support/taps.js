@@ -7,10 +7,12 @@ export const tapDeliberately = (page) =>
   page.addInitScript((pauseMs) => {
     let time = 0;
     const stamp = (event) => {
-      time += window.nextTapAfterMs ?? pauseMs;
-      Object.defineProperty(event, 'timeStamp', { value: time });
+      const value = time + (window.nextTapAfterMs ?? pauseMs);
+      Object.defineProperty(event, 'timeStamp', { value });
+      if (event.type === 'click') time = value;
     };
-    if (!window.tapsAreTimed) window.addEventListener('click', stamp, true);
+    if (!window.tapsAreTimed)
+      for (const type of ['mousedown', 'click']) window.addEventListener(type, stamp, true);
     window.tapsAreTimed = true;
   }, PAUSE_MS);
 

@@ -89,9 +89,9 @@ export const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toB
 let touchedAt = 0;
 
 /** One touch, timed `afterMs` from the last. Nothing is laid out here, so all land on one spot unless moved by `x`. */
-export function touch(control, { afterMs = 1000, x = 0 } = {}) {
+export function touch(control, { afterMs = 1000, x = 0, event = 'press' } = {}) {
   touchedAt += afterMs;
-  fireEvent.press(control, { nativeEvent: { pageX: x, pageY: 0, timestamp: touchedAt } });
+  fireEvent(control, event, { nativeEvent: { pageX: x, pageY: 0, timestamp: touchedAt } });
 }
 
 async function touchWhenReady(name, role) {

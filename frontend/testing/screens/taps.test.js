@@ -1,7 +1,20 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { Button } from '../../src/components/ui/Button';
 import { LookProvider } from '../../src/context/theme';
-import { button, doubleTap, field, fill, gloveLink, launch, see, setUpPhone, touch, wait } from './phone';
+import {
+  button,
+  doubleTap,
+  field,
+  fill,
+  gloveLink,
+  launch,
+  see,
+  setUpPhone,
+  tap,
+  touch,
+  wait,
+} from './phone';
 
 jest.mock('../../src/services/api', () => require('../standIn'));
 setUpPhone();
@@ -65,3 +78,20 @@ test('a stepper counts both taps, and the link that Add to cart brings up takes 
   await doubleTap('Add to cart', { landsOn: () => button('View cart') });
   await see('Added 3 to your cart');
 });
+
+test.each([
+  [200, 1],
+  [1000, 0],
+])(
+  'a text box that appeared %i ms before it was touched gives back its focus %i times',
+  async (afterMs, times) => {
+    await launch('search');
+    await fill({ 'Name, brand or SKU': 'BOLT-M10' });
+    await tap('Add 1 M10 Hex Bolt to cart');
+    const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+    const box = field('Quantity of M10 Hex Bolt in cart');
+    touch(box, { afterMs, event: 'pressIn' });
+    fireEvent(box, 'focus');
+    expect(dismiss).toHaveBeenCalledTimes(times);
+  },
+);

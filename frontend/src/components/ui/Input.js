@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { LIMITS } from '#rules/limits';
 import { typeStyle } from '../../constants/fonts';
 import { RADIUS, SPACE, TOUCH } from '../../constants/theme';
+import { useTapToType } from '../../context/taps';
 import { themedStyles, useColours } from '../../context/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -12,13 +13,16 @@ export function Input({ invalid, onBrand, before, after, boxStyle, style, onFocu
   const styles = useStyles();
   const colours = useColours();
   const [focused, setFocused] = useState(false);
+  const { boxRef, handlers, isStray } = useTapToType();
   const track = (isFocused, handler) => (event) => {
+    if (isFocused && isStray()) return Keyboard.dismiss();
     setFocused(isFocused);
     handler?.(event);
   };
   const focusRing = onBrand ? styles.focusedOnBrand : styles.focused;
   return (
     <View
+      ref={boxRef}
       style={[
         styles.box,
         onBrand && styles.boxOnBrand,
@@ -30,6 +34,7 @@ export function Input({ invalid, onBrand, before, after, boxStyle, style, onFocu
       {before}
       <TextInput
         {...props}
+        {...handlers}
         aria-invalid={invalid}
         placeholderTextColor={onBrand ? colours.onBrand : colours.muted}
         cursorColor={onBrand ? colours.onBrand : colours.brandText}
