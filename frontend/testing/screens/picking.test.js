@@ -6,6 +6,7 @@ import { standIn } from '../standIn';
 import { VARIANT } from '../standIn/fixtures';
 import {
   button,
+  comeBackToApp,
   fill,
   find,
   gloveLink,
@@ -85,6 +86,15 @@ describe('three hours after the signal went', () => {
     await loseSignal();
     await restart(path);
     await tap(name);
+    await see(AGE);
+  });
+
+  test('Quick order gives the age of its preview', async () => {
+    await launch('quick-order');
+    await fill({ 'SKUs and quantities': 'GLOVE-L 2' });
+    await find('button', 'Add 1 item to cart');
+    await loseSignal();
+    await comeBackToApp();
     await see(AGE);
   });
 });
