@@ -14,10 +14,8 @@ export function ContactDetails({ form }) {
     return (
       <FoldedRow icon="person-outline" action={edit}>
         <Column gap={null} grow accessible>
-          <Text kind="strong" numberOfLines={1}>
-            {[contact.name, contact.company].filter(Boolean).join(', ')}
-          </Text>
-          <Text kind="note" tone="muted" numberOfLines={1}>
+          <Text kind="strong">{[contact.name, contact.company].filter(Boolean).join(', ')}</Text>
+          <Text kind="note" tone="muted">
             {`${contact.phone} · ${contact.email}`}
           </Text>
         </Column>
