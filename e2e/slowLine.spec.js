@@ -10,6 +10,13 @@ async function hold(page, url) {
   return release;
 }
 
+/** With the reads that follow a launch out of the way, since any reply says that the connection is good. */
+async function openSearchAtRest(app) {
+  await app.open();
+  for (const kind of ['store', 'categories', 'centres']) await app.saved(`["${kind}"]`);
+  await app.tab('Search').click();
+}
+
 test('a product shows its row’s name, picture and price before it has been read', async ({ app, page }) => {
   await app.open('/search');
   await searchBox(app).fill('WOR-10010-S-NVY');
@@ -31,11 +38,10 @@ test('a product shows its row’s name, picture and price before it has been rea
 });
 
 test('typing on abandons the last search, which does not read as offline', async ({ app, page }) => {
-  await app.open('/search');
+  await openSearchAtRest(app);
   const release = await hold(page, '**/api/products?*');
   // Nothing else may answer, or it would put a wrong "offline" right.
   await hold(page, '**/api/health');
-  await page.waitForLoadState('networkidle');
   const search = (q) => Promise.all([page.waitForRequest(new RegExp(`q=${q}&`)), searchBox(app).fill(q)]);
   const [outrun] = await search('glo');
   await search('glove');
@@ -47,9 +53,8 @@ test('typing on abandons the last search, which does not read as offline', async
 });
 
 test('"Slow connection" clears by itself when the overdue search is abandoned', async ({ app, page }) => {
-  await app.open('/search');
+  await openSearchAtRest(app);
   await hold(page, '**/api/products?*');
-  await page.waitForLoadState('networkidle');
   await searchBox(app).fill('glove');
   await app.see('Slow connection.');
   await app.tap('Clear search');
