@@ -125,3 +125,16 @@ test('a slow read of an order does not undo the request to cancel that overtook 
   await wait(500);
   expect(screen.getByText(/Cancellation requested/)).toBeOnTheScreen();
 });
+
+test('an order is in My Orders even if the signal goes as its reply arrives', async () => {
+  await find('radio', 'Reference Job 18');
+  const release = standIn.holdReply('placeOrder');
+  await tap(/^Place order/);
+  standIn.setOffline(true);
+  release();
+  await see('Order placed');
+  await wait(1000);
+  await restart('orders');
+  const [first] = await screen.findAllByRole('button', { name: /^Order W/ });
+  expect(first).toHaveAccessibleName(new RegExp(`^Order ${(await newestOrder()).number}`));
+});

@@ -88,8 +88,22 @@ export function latestOrder(order) {
   return held?.revision > order.revision ? held : order;
 }
 
+export const isUnfiltered = ({ params }) => Object.values(params).every((value) => value === undefined);
+
+/** My Orders has it too, so that a new order is there even if the signal goes before the list is read again. */
 export function showOrder(order) {
-  if (latestOrder(order) === order) queryClient.setQueryData(keys.order(order.id), order);
+  if (latestOrder(order) !== order) return;
+  queryClient.setQueryData(keys.order(order.id), order);
+  const list = savedReads(keys.orders()).find(isUnfiltered);
+  if (!list) return;
+  const added = list.data.pages[0].items.every(({ id }) => id - order.id < 0) ? [order] : [];
+  const updated = (row) => (row.id === order.id && row.revision < order.revision ? order : row);
+  const pages = list.data.pages.map((page, at) => ({
+    ...page,
+    items: [...(at === 0 ? added : []), ...page.items.map(updated)],
+    total: page.total + added.length,
+  }));
+  queryClient.setQueryData(list.queryKey, { ...list.data, pages }, { updatedAt: list.readAt });
 }
 
 export const showCentres = (directory) => queryClient.setQueryData(keys.centres(), directory);
