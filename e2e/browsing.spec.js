@@ -49,8 +49,8 @@ test('option values that make no variant are disabled, and a lone value is prese
   await app.see('SKU G1');
 });
 
-test('the carousel swipes to the next picture', async ({ app }) => {
-  await app.openSku('SAF-20160-WHT');
+test('the carousel swipes to the next picture', async ({ app, shop }) => {
+  await app.open(`/product/${(await shop.find('SAF-20160-WHT')).productId}`);
   const second = app.page.getByRole('img', { name: /picture 2 of/ });
   await expect(async () => {
     await app.page.mouse.move(330, 170);

@@ -18,7 +18,9 @@ const mainButtons = (app) =>
     .evaluateAll(
       (buttons, fill) =>
         buttons
-          .filter((button) => getComputedStyle(button.firstChild).backgroundColor === fill)
+          .filter((button) =>
+            [...button.querySelectorAll('*')].some((part) => getComputedStyle(part).backgroundColor === fill),
+          )
           .map((button) => button.ariaLabel),
       BRAND_FILL,
     );

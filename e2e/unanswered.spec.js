@@ -25,7 +25,7 @@ test('an order that never arrived names its lines, and can be withdrawn', async 
   await app.tap('View cart');
   await app.tap('Remove Rigger Glove L');
   await app.tap('Checkout');
-  await expect(app.heading('Items').locator('..')).toContainText(/Rigger Glove.*2 × /);
+  await expect(app.heading('Items').locator('..')).toContainText(/Rigger Glove.*2 × /s);
   await app.tap('Withdraw it');
   await app.see('The order was withdrawn');
   await app.placeOrder();

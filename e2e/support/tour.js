@@ -74,6 +74,7 @@ export async function tour(app, look) {
   await at('confirmation', 'Order placed');
 
   await visit('/orders', 'orders', 'Job 2240');
+  await app.scrollTo(app.button(/Job 2214/));
   await app.tap(/Job 2214/);
   await at('order', 'Progress');
   await app.tap('Reorder');
