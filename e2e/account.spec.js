@@ -1,7 +1,8 @@
 import { issueResetCode } from '../backend/accounts/resetCodes.js';
 import { rejectTradingAccount } from '../backend/accounts/trading.js';
 import { DEMO_PASSWORD } from '../backend/demo/people.js';
-import { FARM, FOREMAN, meOf, openFromAccount, storedOn } from './support/account.js';
+import { FARM, meOf, openFromAccount, storedOn } from './support/account.js';
+import { FOREMAN } from './support/demo.js';
 import { expect, test } from './support/test.js';
 
 test('details save once changed, and show everywhere at once', async ({ app, shop }) => {

@@ -1,7 +1,8 @@
 // What a form shows when the account changes elsewhere, or the buyer comes back to it.
 import { verifyTradingAccount } from '../backend/accounts/trading.js';
 import { DEMO_PASSWORD } from '../backend/demo/people.js';
-import { FOREMAN, meOf, openFromAccount } from './support/account.js';
+import { meOf, openFromAccount } from './support/account.js';
+import { FOREMAN } from './support/demo.js';
 import { expect, test } from './support/test.js';
 
 const NUMBER = 'Trading account number';

@@ -1,15 +1,8 @@
 // Account changes whose reply is lost or slow.
 import { issueResetCode } from '../backend/accounts/resetCodes.js';
 import { DEMO_PASSWORD } from '../backend/demo/people.js';
-import {
-  FARM,
-  FOREMAN,
-  holdReplies,
-  loseSignalAfter,
-  meOf,
-  openFromAccount,
-  storedOn,
-} from './support/account.js';
+import { FARM, holdReplies, loseSignalAfter, meOf, openFromAccount, storedOn } from './support/account.js';
+import { FOREMAN } from './support/demo.js';
 import { expect, test } from './support/test.js';
 
 const NOT_KNOWN = 'We don’t know yet whether this went through';

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { DEMO_PASSWORD } from '../backend/demo/people.js';
-import { FOREMAN, storedOn } from './support/account.js';
+import { storedOn } from './support/account.js';
+import { FOREMAN } from './support/demo.js';
 import { expect, test } from './support/test.js';
 
 test.use({

@@ -1,4 +1,5 @@
-import { GLOVE, names, setTime, stockOnlyAt, typePlace, WELLINGTON } from './support/centres.js';
+import { names, setTime, stockOnlyAt, typePlace, WELLINGTON } from './support/centres.js';
+import { GLOVE } from './support/demo.js';
 import { expect, test } from './support/test.js';
 
 const CARTERTON = { latitude: -41.0245, longitude: 175.5277 };

@@ -1,4 +1,5 @@
-import { GLOVE, names, setTime, typePlace } from './support/centres.js';
+import { names, setTime, typePlace } from './support/centres.js';
+import { GLOVE } from './support/demo.js';
 import { test } from './support/staff.js';
 import { expect } from './support/test.js';
 

@@ -1,7 +1,6 @@
+import { FOREMAN, GLOVE } from './support/demo.js';
 import { expect, test } from './support/test.js';
 
-const GLOVE = 'SAF-20010-L';
-const FOREMAN = 'verified@example.com';
 const SITE = {
   'Street address': '9 Test Lane',
   'Suburb or RD number': 'RD 1',

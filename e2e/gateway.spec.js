@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { TEST_CARDS } from '../backend/payments/testProcessor.js';
 import { startGateway } from '../backend/testing/gateway.js';
-import { FOREMAN, GLOVE } from './support/phones.js';
+import { FOREMAN, GLOVE } from './support/demo.js';
 import { expect, test as base } from './support/staff.js';
 
 const MODULE = fileURLToPath(new URL('../backend/testing/gatewayProcessor.js', import.meta.url));

@@ -1,5 +1,6 @@
 // Nothing is bought, removed or redirected without the buyer seeing it.
-import { expect, FOREMAN, GLOVE, test } from './support/phones.js';
+import { FOREMAN, GLOVE } from './support/demo.js';
+import { expect, test } from './support/phones.js';
 
 const REFERENCE = 'Order reference (optional)';
 const JOB = {

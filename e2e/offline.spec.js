@@ -1,8 +1,6 @@
 import { DEMO_PASSWORD } from '../backend/demo/people.js';
+import { FOREMAN, GLOVE } from './support/demo.js';
 import { expect, test } from './support/test.js';
-
-const GLOVE = 'SAF-20010-L';
-const FOREMAN = 'verified@example.com';
 
 const savedLines = async (phone) => (await phone.get('/cart')).body.lines.map(({ qty }) => qty);
 

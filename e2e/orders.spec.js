@@ -1,8 +1,8 @@
 import { moveOrder } from '../backend/orders/status.js';
 import { orderRequest } from '../backend/testing/buyers.js';
+import { FOREMAN } from './support/demo.js';
 import { expect, test } from './support/test.js';
 
-const FOREMAN = 'verified@example.com';
 const rows = (app) => app.button(/^Order W/);
 
 test('My Orders filters by status, finds a reference, and pages', async ({ app, shop }) => {

@@ -1,4 +1,5 @@
-import { expect, FOREMAN, test } from './support/phones.js';
+import { FOREMAN } from './support/demo.js';
+import { expect, test } from './support/phones.js';
 
 const REFERENCE = 'Order reference (optional)';
 const OFFER = 'Order the 1 that Hornby has, and part of 1 more';

@@ -1,4 +1,5 @@
-import { expect, FOREMAN, GLOVE, test } from './support/phones.js';
+import { FOREMAN, GLOVE } from './support/demo.js';
+import { expect, test } from './support/phones.js';
 
 const LIST = 'SKUs and quantities';
 const row = (app, name) => app.page.getByRole('group', { name, exact: true });

@@ -1,4 +1,5 @@
-import { expect, FOREMAN, GLOVE, test } from './support/phones.js';
+import { FOREMAN, GLOVE } from './support/demo.js';
+import { expect, test } from './support/phones.js';
 
 test('the second tap of a double tap does not focus the text box that appears under it', async ({ app }) => {
   await app.open();

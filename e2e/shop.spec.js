@@ -1,6 +1,5 @@
+import { FOREMAN } from './support/demo.js';
 import { expect, test } from './support/test.js';
-
-const FOREMAN = 'verified@example.com';
 
 test('a row that is one variant is added, counted and taken out without opening it', async ({
   app,

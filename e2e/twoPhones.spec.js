@@ -1,4 +1,5 @@
-import { expect, FOREMAN, GLOVE, test } from './support/phones.js';
+import { FOREMAN, GLOVE } from './support/demo.js';
+import { expect, test } from './support/phones.js';
 
 const gloves = (phone) => phone.field('Quantity of Rigger Glove L');
 

@@ -1,5 +1,6 @@
 import { TEST_CARDS } from '../backend/payments/testProcessor.js';
-import { expect, FOREMAN, GLOVE, test } from './support/phones.js';
+import { FOREMAN, GLOVE } from './support/demo.js';
+import { expect, test } from './support/phones.js';
 
 const gloves = (app) => app.field('Quantity of Rigger Glove L');
 

@@ -1,4 +1,5 @@
-export const FOREMAN = 'verified@example.com';
+import { FOREMAN } from './demo.js';
+
 export const FARM = {
   Label: 'Farm',
   'Street address': '1180 Test Road',

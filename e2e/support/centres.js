@@ -1,5 +1,4 @@
 export const WELLINGTON = { latitude: -41.28664, longitude: 174.77557 };
-export const GLOVE = 'SAF-20010-L';
 
 export const names = (app) =>
   app.centreRows().evaluateAll((rows) => rows.map((row) => row.ariaLabel.split(',')[0]));

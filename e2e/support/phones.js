@@ -1,9 +1,7 @@
 import { PHONE } from './browser.js';
 import { buyerOn } from './buyer.js';
+import { FOREMAN } from './demo.js';
 import { test as base, expect } from './test.js';
-
-export const FOREMAN = 'verified@example.com';
-export const GLOVE = 'SAF-20010-L';
 
 /** `other` is a second phone, and `books` is what the server holds for the foreman. */
 export const test = base.extend({
