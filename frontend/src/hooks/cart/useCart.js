@@ -44,6 +44,7 @@ export function useLeftOut() {
   return { ids, variants: data?.items };
 }
 
+const variantIdsOf = (cart) => cart.lines.map((line) => line.variantId);
 const pullCart = () => void mirrorCart({ pull: true });
 
 /** Reads the server's cart whenever the screen comes into view, in case another phone has changed it. */
@@ -102,12 +103,13 @@ export function useCartLines({ live = true } = {}) {
     cartStore,
     useShallow(({ cart, details }) => ({ cart, details })),
   );
-  const variantIds = useMemo(() => cart.lines.map((line) => line.variantId), [cart.lines]);
+  const variantIds = useShallow(variantIdsOf)(cart);
   const variants = useRefetchOnFocus(
     useQuery({
       queryKey: keys.variants(variantIds),
       queryFn: () => readVariants(variantIds),
       enabled: live && variantIds.length > 0,
+      notifyOnChangeProps: [],
       gcTime: 0,
     }),
   );

@@ -17,6 +17,7 @@ export const useStockRead = (scope, live = true) =>
       queryKey: keys.stockRead(scope),
       queryFn: async () => Boolean(await readStock(scope)),
       enabled: live && scope.variantIds?.length !== 0,
+      notifyOnChangeProps: ['dataUpdatedAt'],
       gcTime: 0,
     }),
   );
