@@ -4,7 +4,7 @@ import { uniq } from 'es-toolkit/array/uniq';
 import { sum } from 'es-toolkit/math/sum';
 import { arrangeOrders, arrangeProducts, hasEveryWord } from '#rules/savedRows';
 import { qtyFor } from '#rules/stock';
-import { cached, keys, savedReads } from './queries';
+import { cached, isUnfiltered, keys, savedReads } from './queries';
 
 const rowsOf = ({ data, readAt }) =>
   data.pages.flatMap(({ items }) => items.map((row) => ({ ...row, readAt })));
@@ -84,7 +84,6 @@ export function savedOrders(wanted) {
   const opened = savedReads(keys.order()).map(({ data, readAt }) => ({ ...data, readAt }));
   if (lists.length === 0 && opened.length === 0) return null;
   const orders = [...newestOf([...lists.flatMap(rowsOf), ...opened]).values()];
-  const isUnfiltered = ({ params }) => Object.values(params).every((value) => value === undefined);
   const complete = lists.filter(isUnfiltered).some(isWhole);
   return pageOf(arrangeOrders(orders, wanted), [...lists, ...opened], complete);
 }
