@@ -47,8 +47,11 @@ function namePhrase(name) {
   ];
 }
 
+/** A part that spells an option, as in VEST-L-ORANGE, is left to the variants that have it. */
 function skuPhrases(variants) {
   const parts = new Set(fold(variants.map(({ sku }) => sku).join(' ')).match(/\p{L}+|\d+/gu));
+  const values = new Set(variants.flatMap(({ options }) => Object.values(options)));
+  for (const { word } of [...values].flatMap(optionPhrases).flat()) parts.delete(word);
   return [...parts]
     .filter((part) => part.length >= SHORTEST_SKU_PART)
     .map((word) => [{ word, weight: WEIGHTS.sku }]);

@@ -75,6 +75,14 @@ test('words that settle on one variant open it', () => {
   opens(['orange vest', 'vest', 'drill', 'm10 hex bolt'], undefined);
 });
 
+test('words settle on a variant whose SKU spells its options out', () => {
+  const variants = ['Black', 'Orange'].flatMap((Colour) =>
+    ['M', 'XXL'].map((Size) => ({ sku: `HOOD-${Size}-${Colour}`, options: { Size, Colour } })),
+  );
+  const found = indexOf([{ id: 1, name: 'Fleece Top', brand: 'Kea', variants }]).find('orange fleece xxl');
+  assert.equal(found.variants.get(found.products[0]).sku, 'HOOD-XXL-Orange');
+});
+
 test('a size is found however it is written', () => {
   opens(['1/2 inch', '1/2"', '1/2in', '1/2” socket', '½ in. socket'], '1/2"');
   opens(['1-1/2 inch', '1.5"', '1½"'], '1 1/2"');
