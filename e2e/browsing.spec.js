@@ -92,7 +92,7 @@ test('a slow earlier search never replaces a later one', async ({ app, page }) =
   await expect(rows(app).first()).toHaveAccessibleName(/^Rigger Glove/);
   const shown = await labels(rows(app));
   await held[0].continue();
-  await app.saved('"q":"boot"');
+  await expect.poll(() => held[0].request().failure()?.errorText).toBe('net::ERR_ABORTED');
   expect(await labels(rows(app))).toEqual(shown);
 });
 

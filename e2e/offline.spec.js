@@ -96,6 +96,8 @@ test('a 401 returns to Sign in and keeps the cart; the next person sees nothing 
   await app.fill({ Name: 'Unsaved Foreman' });
   await app.open('/orders');
   await app.saved('Job 2240');
+  // Closed, or a read that is still under way would take the 401.
+  await page.goto('about:blank');
   await (
     await shop.as(FOREMAN)
   ).put('/me/password', { currentPassword: DEMO_PASSWORD, newPassword: 'another password' });
