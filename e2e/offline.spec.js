@@ -20,7 +20,7 @@ test('days later and with no signal, what was viewed opens, and the cart is mirr
   await browseToGlove(app);
   await app.saved('"stock"');
   await app.open('/orders');
-  await app.saved('Job 2240');
+  await app.savedOrders();
 
   await app.loseSignal();
   await page.clock.setSystemTime(Date.now() + 5 * 86_400_000);
@@ -95,7 +95,7 @@ test('a 401 returns to Sign in and keeps the cart; the next person sees nothing 
   await app.open('/account/details');
   await app.fill({ Name: 'Unsaved Foreman' });
   await app.open('/orders');
-  await app.saved('Job 2240');
+  await app.savedOrders();
   // Closed, or a read that is still under way would take the 401.
   await page.goto('about:blank');
   await (

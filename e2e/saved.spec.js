@@ -74,7 +74,7 @@ test('offline, My Orders is searched and filtered as the server would', async ({
   };
   await app.signIn('verified@example.com');
   await app.open('/orders');
-  await app.saved('Job 2240');
+  await app.savedOrders();
   await app.loseSignal();
   await app.open('/orders');
 
@@ -99,11 +99,11 @@ test('each screen’s banner gives the age of what it shows, and claims nothing 
   await app.saved('"stock"');
   const product = page.url();
   await app.open('/orders');
-  await app.saved('Job 2240');
+  await app.savedOrders();
 
   await page.clock.setSystemTime(Date.now() + 3.5 * HOUR);
   await app.openSku('MASK-1');
-  await app.saved('MASK-1');
+  await app.savedProduct('MASK-1');
   await app.loseSignal();
   await page.reload();
   await expect(banner(app)).toHaveText(
@@ -138,7 +138,7 @@ test('a product seen as no longer sold stays so offline, in the list and the car
   await openRange(app);
   const list = page.url();
   await app.tap(/^Rope,/);
-  await app.saved('ROPE-1');
+  await app.savedProduct('ROPE-1');
   await app.tap('Add to cart');
   await withdraw(shop, 'ROPE-1');
   await page.reload();

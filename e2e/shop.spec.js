@@ -57,6 +57,7 @@ test('a guest sees what they viewed lately, and nothing of the buyer before them
   const view = async (sku) => {
     await app.openSku(sku);
     await app.see('Specifications');
+    await app.savedProduct(sku);
   };
   await app.signIn(FOREMAN);
   await view('SAF-20030-9');

@@ -134,6 +134,9 @@ export function buyerOn(page, shop) {
     /** Waits until the device holds an entry whose key or value has this text. */
     saved: (text) =>
       page.waitForFunction((wanted) => Object.entries(localStorage).flat().join().includes(wanted), text),
+    // These go by key, because lists and Shop's cards save the same names and SKUs sooner.
+    savedProduct: async (sku) => app.saved(`["product","${(await shop.find(sku)).productId}"]`),
+    savedOrders: () => app.saved('["orders",'),
   };
   return app;
 }
