@@ -18,7 +18,7 @@ test('days later and with no signal, what was viewed opens, and the cart is mirr
 }) => {
   await app.signIn(FOREMAN);
   await browseToGlove(app);
-  await app.saved('"stock"');
+  await app.savedProduct(GLOVE);
   await app.open('/orders');
   await app.savedOrders();
 

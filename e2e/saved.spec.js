@@ -27,7 +27,7 @@ async function openRange(app) {
 test('offline, a list sorts, filters and changes centre, with unread stock unknown', async ({ app }) => {
   await openRange(app);
   await app.tap(/^Rope,/);
-  await app.saved('"stock"');
+  await app.savedProduct('ROPE-1');
   await app.tap('Back');
   await app.loseSignal();
 
@@ -96,7 +96,7 @@ test('each screen’s banner gives the age of what it shows, and claims nothing 
   await app.saved('"Mask"');
   const list = page.url();
   await app.addToCart('ROPE-1');
-  await app.saved('"stock"');
+  await app.savedProduct('ROPE-1');
   const product = page.url();
   await app.open('/orders');
   await app.savedOrders();

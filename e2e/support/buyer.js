@@ -134,8 +134,12 @@ export function buyerOn(page, shop) {
     /** Waits until the device holds an entry whose key or value has this text. */
     saved: (text) =>
       page.waitForFunction((wanted) => Object.entries(localStorage).flat().join().includes(wanted), text),
-    // These go by key, because lists and Shop's cards save the same names and SKUs sooner.
-    savedProduct: async (sku) => app.saved(`["product","${(await shop.find(sku)).productId}"]`),
+    // These go by key, because lists and Shop's cards save the same words sooner.
+    async savedProduct(sku) {
+      const { productId, variantId } = await shop.find(sku);
+      await app.saved(`["product","${productId}"]`);
+      await app.saved(`["stock","${variantId}"]`);
+    },
     savedOrders: () => app.saved('["orders",'),
   };
   return app;
