@@ -3,9 +3,9 @@ import { test } from 'node:test';
 import { issueResetCode } from '../accounts/resetCodes.js';
 import { likelyMatches } from '../orders/search.js';
 import { settleOrder } from '../orders/settlement.js';
-import { addBuyer, ADDRESS, PASSWORD, submitCard } from '../testing/buyers.js';
+import { addBuyer, ADDRESS, orderRequest, PASSWORD, submitCard } from '../testing/buyers.js';
 import { signedInStaff } from '../testing/office.js';
-import { assertInvalid, openShop, rowsOf, TO_DELIVERED } from '../testing/shop.js';
+import { assertInvalid, indexAtNextOrder, openShop, rowsOf, TO_DELIVERED } from '../testing/shop.js';
 
 const PERSON = {
   name: 'Departing Foreman',
@@ -106,16 +106,21 @@ test('the log of profile changes goes with the account', async (t) => {
   assert.deepEqual(await rowsOf(store, 'profileChanges'), []);
 });
 
-test("the order search's index forgets a deleted buyer", async (t) => {
-  const { store, place, move, leave } = await withLeaver(t);
-  const { order } = await place();
-  await move(order, 'cancelled');
-  const words = ['Departing', 'Vanishing', PERSON.phone, NOTES.reference, order.number];
+test("the order search's index forgets a deleted buyer, and never learns their newest order", async (t) => {
+  const { store, buyer, item, place, move, leave } = await withLeaver(t);
+  const placeAndCancel = async () => move((await place()).order, 'cancelled');
+  const words = ['Departing', 'Vanishing', PERSON.phone, NOTES.reference, 'W1000'];
   const count = async (word) =>
     (await likelyMatches(store, store.db.selectFrom('orders').select('id'), [word]).execute()).length;
-  assert.deepEqual(await Promise.all(words.map(count)), [1, 1, 1, 1, 1]);
+  await placeAndCancel();
+  await indexAtNextOrder(store);
+  await placeAndCancel();
+  assert.deepEqual(await Promise.all([...words, 'Stranger'].map(count)), [2, 2, 2, 2, 2, 0]);
+  await placeAndCancel();
   await leave();
-  assert.deepEqual(await Promise.all(words.map(count)), [0, 0, 0, 0, 1]);
+  await indexAtNextOrder(store);
+  await buyer.order(orderRequest([[item, 1]]));
+  assert.deepEqual(await Promise.all(words.map(count)), [0, 0, 0, 0, 4]);
 });
 
 test("who collected, staff's notes and tracking go too, even those written after the account has gone", async (t) => {

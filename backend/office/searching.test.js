@@ -7,6 +7,7 @@ import { addBuyer, orderRequest } from '../testing/buyers.js';
 import { csv, load } from '../testing/files.js';
 import { listed, signedInStaff, startOffice } from '../testing/office.js';
 import { startReleasedServer } from '../testing/released.js';
+import { indexAtNextOrder } from '../testing/shop.js';
 import { openTestStore } from '../testing/store.js';
 
 const search = (office, path, q) => office.get(`${path}?${new URLSearchParams({ q })}`);
@@ -27,6 +28,7 @@ test('account numbers, phones and companies are found however they are typed', a
     csv('trading_account_no,name,phone', 'KR4821,Wanted Kōwhai Roofing,(027) 555-0199'),
   );
   await shop.order();
+  await indexAtNextOrder(store);
   const { order } = (await buyer.order(orderRequest([[variants['GLV-M'], 1]]))).body;
   for (const sender of [buyer, shop.buyer])
     await sender.post('/enquiries', { topic: 'other', message: 'Please ring me.' });
@@ -41,14 +43,16 @@ test('account numbers, phones and companies are found however they are typed', a
       assert.doesNotMatch(text, /Test Buyer|TA-100/, `${path} ${q}`);
     }
   }
-  assert.deepEqual(listed(await search(office, '/orders', 'W 100 0002')), [order.number]);
-  assert.deepEqual(listed(await search(office, '/orders', '00002')), [order.number]);
+  assert.deepEqual(listed(await search(office, '/orders', `W 100 ${order.number.slice(4)}`)), [order.number]);
+  assert.deepEqual(listed(await search(office, '/orders', order.number.slice(3))), [order.number]);
   assert.deepEqual(listed(await search(office, '/orders', 'KR 100')), []);
 });
 
-test('any part of a reference finds its order', async (t) => {
+test('any part of a reference finds its orders, indexed yet or not', async (t) => {
   const { office, store, order } = await startOffice(t);
-  const { number } = await order();
+  const numbers = [(await order()).number];
+  await indexAtNextOrder(store);
+  while (numbers.length < 3) numbers.push((await order()).number);
   const reference = fc.string({
     unit: fc.constantFrom(...'abcXYZ019āŌéß漢 -%_!"*\'()'),
     minLength: 8,
@@ -56,7 +60,8 @@ test('any part of a reference finds its order', async (t) => {
   });
   const found = fc.asyncProperty(reference, fc.nat(7), fc.nat(12), async (reference, from, length) => {
     await store.db.updateTable('orders').set({ reference }).execute();
-    assert.deepEqual(listed(await search(office, '/orders', reference.slice(from, from + length))), [number]);
+    const page = await search(office, '/orders', reference.slice(from, from + length));
+    assert.deepEqual(listed(page).sort(), numbers);
   });
   await fc.assert(found, { numRuns: 100, seed: 12 });
 });

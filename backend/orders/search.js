@@ -19,9 +19,12 @@ export function likelyMatches({ engine }, orders, words) {
     .matchAll(/(?=([a-z\d]{3}))/g);
   const trigrams = [...new Set(Array.from(runs, ([, trigram]) => trigram))];
   if (trigrams.length === 0) return orders;
-  const hasAll =
+  // SQLite indexes orders in batches, so there the newest few are always candidates.
+  const candidates =
     engine === 'sqlite'
-      ? sql`"orderSearch" match ${trigrams.map((trigram) => `"${trigram}"`).join(' ')}`
-      : sql`trigrams @> ${sql.val(trigrams)}`;
-  return orders.where('id', 'in', (eb) => eb.selectFrom('orderSearch').select('rowid').where(hasAll));
+      ? sql`(select rowid from "orderSearch"(${trigrams.map((trigram) => `"${trigram}"`).join(' ')})
+          union all select id from orders
+          where id > coalesce((select rowid from "orderSearch" order by rowid desc limit 1), 0))`
+      : sql`(select rowid from "orderSearch" where trigrams @> ${sql.val(trigrams)})`;
+  return orders.where('id', 'in', candidates);
 }

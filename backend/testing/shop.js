@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { sql } from 'kysely';
 import { moveOrder } from '../orders/status.js';
 import { WAREHOUSE } from '../stock/locations.js';
 import { addBuyer, orderRequest } from './buyers.js';
@@ -47,6 +48,12 @@ export const TO_COLLECTED = ['processing', 'ready_for_pickup', 'collected'];
 export const TO_DELIVERED = ['processing', 'dispatched', 'delivered'];
 
 export const rowsOf = (store, table) => store.db.selectFrom(table).selectAll().execute();
+
+/** Makes the next order the last of a batch, so that it and all before it are in the order search's index. */
+export async function indexAtNextOrder({ db, engine }) {
+  if (engine === 'sqlite')
+    await sql`update sqlite_sequence set seq = seq | 63 where name = 'orders'`.execute(db);
+}
 
 /** Asserts a refusal's status and code, and with `field`, that it has a message for that field. */
 export function assertRefused({ status, body }, expectedStatus, code, field) {

@@ -50,6 +50,7 @@ const SEARCHED = [
 
 const EDITABLE = SEARCHED.slice(1).join(', ');
 const textOf = (row) => `concat_ws(' ', ${SEARCHED.map((column) => `${row}.${column}`).join(', ')})`;
+const LAST_INDEXED = 'coalesce((select rowid from "orderSearch" order by rowid desc limit 1), 0)';
 
 // `orderSearch` indexes every run of three characters in an order's text. Triggers keep it, so an order that
 // is anonymised leaves it too.
@@ -59,10 +60,11 @@ const ORDER_SEARCH = {
        text, content = '', detail = none, tokenize = 'trigram remove_diacritics 1')`,
     `insert into "orderSearch" ("orderSearch", rank) values ('secure-delete', 1)`,
     `insert into "orderSearch" (rowid, text) select id, ${textOf('orders')} from orders`,
-    `create trigger "orderSearch_add" after insert on orders begin
-       insert into "orderSearch" (rowid, text) values (new.id, ${textOf('new')});
+    // Indexed one at a time, an order would cost a sixth more. A search reads those that are still waiting.
+    `create trigger "orderSearch_add" after insert on orders when new.id % 64 = 0 begin
+       insert into "orderSearch" (rowid, text) select id, ${textOf('orders')} from orders where id > ${LAST_INDEXED};
      end`,
-    `create trigger "orderSearch_change" after update of ${EDITABLE} on orders begin
+    `create trigger "orderSearch_change" after update of ${EDITABLE} on orders when old.id <= ${LAST_INDEXED} begin
        insert into "orderSearch" ("orderSearch", rowid, text) values ('delete', old.id, ${textOf('old')});
        insert into "orderSearch" (rowid, text) values (new.id, ${textOf('new')});
      end`,
