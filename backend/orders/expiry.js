@@ -1,9 +1,11 @@
 import { prepared } from '../core/database/prepared.js';
+import { remembered } from '../core/store.js';
+import { SECOND } from '../core/time.js';
 import { lockOrder, updateOrder } from './rows.js';
 import { transition } from './transition.js';
 
-const selectOverdue = prepared((db, slot) =>
-  db.selectFrom('orders').select('id').where('paymentExpiresAt', '<=', slot('now')),
+const selectDue = prepared((db, slot) =>
+  db.selectFrom('orders').select(['id', 'paymentExpiresAt']).where('paymentExpiresAt', '<=', slot('by')),
 );
 
 /** Locks an order, first cancelling it if its time to pay has run out. */
@@ -18,7 +20,13 @@ export async function lockUnexpired(tx, orderId, ownerId) {
 
 /** Runs at start-up, every second, and before orders are read or placed. */
 export async function expireUnpaidOrders(store) {
-  for (const { id } of await selectOverdue(store, { now: store.clock.now() })) {
-    await store.transact((tx) => lockUnexpired(tx, id));
+  const now = store.clock.now();
+  // A new deadline is always far off, so finding none in the next second holds good whatever other processes do.
+  const quiet = remembered(store, 'no payment due', () => ({ at: -Infinity }));
+  if (Math.abs(now - quiet.at) < SECOND) return;
+  const due = await selectDue(store, { by: now + SECOND });
+  if (due.length === 0) quiet.at = now;
+  for (const { id, paymentExpiresAt } of due) {
+    if (paymentExpiresAt <= now) await store.transact((tx) => lockUnexpired(tx, id));
   }
 }

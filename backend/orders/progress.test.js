@@ -43,6 +43,19 @@ test('an expired order says why', async (t) => {
   );
 });
 
+test('an order expires on the millisecond, however lately it was read, and after the clock goes back', async (t) => {
+  const { clock, place, reread } = await openShop(t);
+  await place();
+  clock.advance(-2 * HOUR);
+  const { order } = await place(1, { paymentMethod: 'card' });
+  const statuses = [];
+  for (const step of [30 * MINUTE - 1001, 999, 1, 1]) {
+    clock.advance(step);
+    statuses.push((await reread(order)).status);
+  }
+  assert.deepEqual(statuses, ['placed', 'placed', 'placed', 'cancelled']);
+});
+
 test('a declined request keeps its answer until the buyer asks again', async (t) => {
   const { store, buyer, place, reread } = await openShop(t);
   const { order } = await place();
