@@ -13,6 +13,7 @@ export const LIMITS = {
   addresses: 50,
   cartLines: 100,
   qty: 9999,
+  cents: 999_999_999,
   lookupIds: 100,
   pageSize: 24,
 };

@@ -53,7 +53,8 @@ const updateOpenOrders = prepared((db, slot) =>
   db
     .updateTable('tradingAccounts')
     .set((eb) => ({ openOrderCents: eb('openOrderCents', '+', slot('cents')) }))
-    .where('accountKey', '=', slot('key')),
+    .where('accountKey', '=', slot('key'))
+    .returning(['accountKey', 'number', 'creditLimitCents', 'openOrderCents', 'otherBalanceCents']),
 );
 
 export const readTradingAccount = async (store, key) => (await selectAccount(store, { key }))[0];
@@ -63,5 +64,5 @@ export const lockTradingAccount = async (tx, key) => (await selectAccountLocked(
 
 export const owingOn = (account) => account.openOrderCents + account.otherBalanceCents;
 
-/** Adds an order's total to what an account owes, or takes it off with a negative amount. */
-export const addToBalance = (tx, key, cents) => updateOpenOrders(tx, { key, cents });
+/** Adds an order's total to what an account owes, or takes it off with a negative amount. Gives the account. */
+export const addToBalance = async (tx, key, cents) => (await updateOpenOrders(tx, { key, cents }))[0];

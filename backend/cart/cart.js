@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { combineLines, EMPTY_CART, withOrderBack, withoutOrdered } from '#rules/cart';
 import { lockUser } from '../accounts/users.js';
 import { prepared } from '../core/database/prepared.js';
@@ -10,12 +11,25 @@ import { showTime } from '../core/time.js';
 
 const PHONES_REMEMBERED = 50;
 
+const COLUMNS = ['lines', 'deliveryType', 'centreId', 'addressId', 'revision'];
+
 const selectCart = prepared((db, slot) =>
   db
     .selectFrom('carts')
-    .select(['lines', 'deliveryType', 'centreId', 'addressId', 'revision', 'lastSaves'])
+    .select([...COLUMNS, 'lastSaves'])
     .where('userId', '=', slot('userId')),
 );
+
+const upsertCart = prepared((db, slot) => {
+  const row = Object.fromEntries(COLUMNS.map((column) => [column, slot(column)]));
+  const savesOr = (otherwise) => db.fn.coalesce(slot('lastSaves'), otherwise);
+  return db
+    .insertInto('carts')
+    .values({ ...row, userId: slot('userId'), lastSaves: savesOr(sql.lit('[]')) })
+    .onConflict((clash) =>
+      clash.column('userId').doUpdateSet({ ...row, lastSaves: savesOr('carts.lastSaves') }),
+    );
+});
 
 async function readStored(store, userId) {
   const [row] = await selectCart(store, { userId });
@@ -26,14 +40,10 @@ async function readStored(store, userId) {
 
 export const readCart = async (store, userId) => (await readStored(store, userId)).cart;
 
-async function writeNextRevision(tx, userId, cart, columns) {
+/** Without `lastSaves`, those already stored are kept. */
+async function writeNextRevision(tx, userId, cart, lastSaves = null) {
   const next = { ...cart, revision: cart.revision + 1 };
-  const row = { ...next, lines: JSON.stringify(next.lines), ...columns };
-  await tx.db
-    .insertInto('carts')
-    .values({ userId, ...row })
-    .onConflict((clash) => clash.column('userId').doUpdateSet(row))
-    .execute();
+  await upsertCart(tx, { ...next, lines: JSON.stringify(next.lines), userId, lastSaves });
   return next;
 }
 
@@ -55,18 +65,12 @@ export const saveCart = (store, userId, request) =>
     if (revision !== current.revision) throw stale('cart', current);
     const others = lastSaves.filter((save) => save.writerId !== writerId);
     const saves = writerId ? [{ writerId, hash }, ...others].slice(0, PHONES_REMEMBERED) : others;
-    return writeNextRevision(tx, userId, cart, { lastSaves: JSON.stringify(saves) });
+    return writeNextRevision(tx, userId, cart, JSON.stringify(saves));
   });
 
 // The rest are for an order's transaction, which already holds the user's lock.
 
-export async function requireRevision(tx, userId, revision) {
-  const current = await readCart(tx, userId);
-  if (revision !== current.revision) throw stale('cart', current);
-}
-
-export async function removeOrdered(tx, userId, orderLines) {
-  const cart = await readCart(tx, userId);
+export async function removeOrdered(tx, userId, cart, orderLines) {
   if (cart.revision > 0) await writeNextRevision(tx, userId, withoutOrdered(cart, orderLines));
 }
 

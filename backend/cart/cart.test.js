@@ -44,9 +44,10 @@ test('phones that order one cart at once make one order, and its key still finds
 });
 
 test('a phone that sends its save again learns that it was made, and changes nothing', async (t) => {
-  const { save, inCart } = await shopWithCart(t, 1);
+  const { save, place, inCart } = await shopWithCart(t, 1);
   await save(2, 1, 'first');
-  await save(7, 2, 'second');
+  await save(8, 2, 'second');
+  await place(1);
   const again = await save(2, 1, 'first');
   assert.deepEqual([again.status, again.body.revision, await inCart()], [200, 2, 7]);
   assertRefused(await save(2, 1, 'third'), 409, 'stale');

@@ -6,4 +6,4 @@ export const DAY = 24 * HOUR;
 /** Times are stored, and passed around the server, as milliseconds since 1970. */
 export const systemClock = { now: () => Date.now() };
 
-export const showTime = (time) => (time === null ? null : new Date(time).toISOString());
+export const showTime = (time = null) => (time === null ? null : new Date(time).toISOString());

@@ -2,17 +2,20 @@ import { combineLines } from '#rules/cart';
 import { changeReason } from '#rules/stock';
 import { readVariants } from '../catalogue/variants.js';
 import { conflict } from '../core/errors.js';
-import { parseIds } from '../core/ids.js';
-import { lockStock } from '../stock/holds.js';
+import { parseId } from '../core/ids.js';
+import { holdStock } from '../stock/holds.js';
 
 /**
- * Checks the lines that a buyer saw against today's catalogue and stock, which it locks.
+ * Holds the lines that a buyer saw, and checks them against today's catalogue and stock.
  * Gives the order's snapshot of them, or refuses with every line that changed.
  */
-export async function confirmLines(tx, locationId, sentLines) {
+export async function holdLines(tx, locationId, sentLines) {
   const lines = combineLines(sentLines);
-  const ids = parseIds(lines.map((line) => line.variantId));
-  const stock = await lockStock(tx, locationId, ids);
+  const holds = lines
+    .map(({ variantId, qty }) => ({ variantId: parseId(variantId), qty }))
+    .filter((hold) => hold.variantId);
+  const stock = await holdStock(tx, locationId, holds);
+  const ids = holds.map((hold) => hold.variantId);
   const variants = new Map((await readVariants(tx, ids)).map((variant) => [String(variant.id), variant]));
 
   const changedLines = lines.flatMap(({ variantId, qty, unitCents }) => {

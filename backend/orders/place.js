@@ -1,20 +1,18 @@
 import { orderTotals } from '#rules/money';
 import { isAwaitingPayment, PAYMENT_WINDOW_MS } from '#rules/orderStatus';
 import { squash } from '#rules/text';
-import { addToBalance } from '../accounts/trading.js';
 import { lockUser } from '../accounts/users.js';
-import { removeOrdered, requireRevision } from '../cart/cart.js';
+import { readCart, removeOrdered } from '../cart/cart.js';
 import { requireCentre } from '../centres/centres.js';
-import { refused } from '../core/errors.js';
+import { refused, stale } from '../core/errors.js';
 import { requestDigest } from '../core/secrets.js';
-import { holdStock } from '../stock/holds.js';
 import { WAREHOUSE } from '../stock/locations.js';
 import { openPaymentSession } from './card/sessions.js';
 import { expireUnpaidOrders } from './expiry.js';
 import { fateOfKey } from './keys.js';
-import { confirmLines } from './lines.js';
+import { holdLines } from './lines.js';
 import { insertEvent, insertLines, insertOrder } from './rows.js';
-import { requireAccountTerms, requireCardTerms, requireCredit } from './terms.js';
+import { chargeAccount, requireCardTerms, requireCredit } from './terms.js';
 import { showOrder, showOrders } from './views.js';
 
 /**
@@ -32,28 +30,26 @@ export async function placeOrder(store, userId, { cartRevision = null, ...reques
       throw refused('key_reused', `That checkout already made order ${earlier.number}. Start a new one.`);
     }
     if (isWithdrawn) throw refused('key_reused', 'That checkout was withdrawn. Start a new one.');
-    if (!earlier && cartRevision !== null) await requireRevision(tx, userId, cartRevision);
     const order = earlier
       ? (await showOrders(tx, [earlier]))[0]
-      : await createOrder(tx, user, request, attempt);
+      : await createOrder(tx, user, request, attempt, cartRevision);
     if (!isAwaitingPayment(order) || !tx.processor) return { order };
     return { order, paymentSession: await openPaymentSession(tx, Number(order.id)) };
   });
 }
 
-async function createOrder(tx, user, request, attempt) {
+/** Credit and stock are taken first and checked afterwards, since a refusal undoes the whole transaction. */
+async function createOrder(tx, user, request, attempt, cartRevision) {
+  const cart = await readCart(tx, user.id);
+  if (cartRevision !== null && cartRevision !== cart.revision) throw stale('cart', cart);
   const centre = request.deliveryType === 'pickup' ? await requireCentre(tx, request.centreId) : null;
   const locationId = centre ? centre.id : WAREHOUSE;
-  const account = request.paymentMethod === 'account' ? await requireAccountTerms(tx, user) : null;
+  const totals = orderTotals(request.lines, request.deliveryType);
+  const account =
+    request.paymentMethod === 'account' ? await chargeAccount(tx, user, totals.totalCents) : null;
   if (!account) await requireCardTerms(tx, user);
-
-  const lines = await confirmLines(tx, locationId, request.lines);
-  const totals = orderTotals(lines, request.deliveryType);
-  if (account) {
-    requireCredit(account, totals.totalCents);
-    await addToBalance(tx, account.accountKey, totals.totalCents);
-  }
-  await holdStock(tx, locationId, lines);
+  const lines = await holdLines(tx, locationId, request.lines);
+  if (account) requireCredit(account);
 
   const now = tx.clock.now();
   const order = await insertOrder(tx, {
@@ -74,7 +70,7 @@ async function createOrder(tx, user, request, attempt) {
   const placed = { orderId: order.id, position: 0, status: 'placed', at: now, by: 'buyer', note: null };
   await insertEvent(tx, placed);
   await insertLines(tx, ...lines.map((line) => ({ orderId: order.id, ...line })));
-  await removeOrdered(tx, user.id, request.lines);
+  await removeOrdered(tx, user.id, cart, request.lines);
   return showOrder(tx, order, { lines, events: [placed] });
 }
 

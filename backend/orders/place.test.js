@@ -101,8 +101,10 @@ test('a changed price, an inactive line or a shortfall is a 409 that creates not
     [String(ofWithdrawn.id), 'inactive', 1000, 5],
     ['gone', 'inactive', 7, 0],
   ]);
+  assertRefused(await buyer.order(orderRequest([[sent.at(-1), 1]])), 409, 'lines_changed');
   assert.deepEqual(await rowsOf(store, 'orders'), []);
   assert.deepEqual(await available(), [10, 10]);
+  assert.equal((await rowsOf(store, 'tradingAccounts'))[0].openOrderCents, 0);
 });
 
 test('50 buyers racing for 10 units get exactly 10', async (t) => {
@@ -192,6 +194,10 @@ test('bad input is refused by field and stores nothing', async (t) => {
   ]) {
     assertInvalid(await buyer.order({ ...good, ...change }), field);
   }
+  assertInvalid(
+    await buyer.order(orderRequest([[{ ...item, priceCents: 1e15 }, 9999]])),
+    'lines.0.unitCents',
+  );
   assertInvalid(await buyer.post('/orders', good), 'idempotency-key');
   assert.deepEqual(await rowsOf(store, 'orders'), []);
 });

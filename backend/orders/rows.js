@@ -16,7 +16,7 @@ function partsIn(table, sequence) {
   return async (store, orderIds) => (orderIds.length > 0 ? select(store, { orderIds }) : []);
 }
 
-export const insertOrder = preparedInsert(
+const insertOrderRow = preparedInsert(
   'orders',
   [
     'userId',
@@ -47,8 +47,12 @@ export const insertOrder = preparedInsert(
     'accountKey',
     'tradingAccountNo',
   ],
-  { returning: true },
+  { returning: ['id', 'number', 'revision', 'declinedAttempts', 'refundedCents'] },
 );
+
+/** Gives the new row, less the columns that start blank. Reading those back costs a tenth of an order on PostgreSQL. */
+export const insertOrder = async (tx, order) => Object.assign(order, await insertOrderRow(tx, order));
+
 export const insertLines = preparedInsert('orderLines', [
   'orderId',
   'position',

@@ -1,7 +1,7 @@
 // Whether a buyer may pay the way that they asked to.
 import { sumBy } from 'es-toolkit';
 import { CREDIT_REFUSAL, withinCredit } from '#rules/credit';
-import { lockTradingAccount, owingOn } from '../accounts/trading.js';
+import { addToBalance, owingOn } from '../accounts/trading.js';
 import { refused } from '../core/errors.js';
 import { DAY, MINUTE } from '../core/time.js';
 
@@ -22,14 +22,14 @@ export function requireVerified(user) {
   return user;
 }
 
-/** Gives the buyer's trading account, locked. */
-export async function requireAccountTerms(tx, user) {
+/** Puts an order's total on the buyer's trading account, and gives the account as it then stands. */
+export async function chargeAccount(tx, user, totalCents) {
   requireUnblocked(tx, user);
-  return lockTradingAccount(tx, requireVerified(user).accountKey);
+  return addToBalance(tx, requireVerified(user).accountKey, totalCents);
 }
 
-export function requireCredit(account, totalCents) {
-  if (!withinCredit(totalCents, account.creditLimitCents, owingOn(account))) {
+export function requireCredit(charged) {
+  if (!withinCredit(0, charged.creditLimitCents, owingOn(charged))) {
     throw refused('credit_exceeded', CREDIT_REFUSAL);
   }
 }

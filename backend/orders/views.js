@@ -29,7 +29,7 @@ const showShortSupply = (supply) => ({
 });
 
 function cancelReasonOf(order, events) {
-  if (order.expiredAt !== null) return EXPIRY_REASON;
+  if (order.expiredAt) return EXPIRY_REASON;
   return events.find(({ status }) => status === 'cancelled')?.note ?? null;
 }
 
@@ -74,7 +74,7 @@ export function showOrder(store, order, { lines = [], events = [], shortSupplies
     createdAt: showTime(order.createdAt),
     cancelRequestedAt: showTime(order.cancelRequestedAt),
     cancelDeclinedAt: showTime(order.cancelDeclinedAt),
-    cancelDeclinedNote: order.cancelDeclinedNote,
+    cancelDeclinedNote: order.cancelDeclinedNote ?? null,
     cancelReason: cancelReasonOf(order, events),
     expiredAt: showTime(order.expiredAt),
     refundedAt: showTime(order.refundedAt),

@@ -4,25 +4,29 @@ import { availableQty } from '#rules/stock';
 import { prepared, preparedForRows } from '../core/database/prepared.js';
 import { recordDeparture } from './departures.js';
 
-const selectLocked = prepared((db, slot, oneOf) =>
+// Always locking in this order is what keeps two carts from deadlocking.
+const lockedAt = (db, locationId) =>
   db
     .selectFrom('stock')
-    .select(['variantId', 'onHand', 'held'])
-    .where(oneOf('variantId', 'variantIds', { fewIds: true }))
-    .where('locationId', '=', slot('locationId'))
-    // Always locking in this order is what keeps two carts from deadlocking.
+    .select('variantId')
+    .where('locationId', '=', locationId)
     .orderBy('variantId')
-    .forUpdate(),
+    .forUpdate();
+
+const selectLocked = prepared((db, slot, oneOf) =>
+  lockedAt(db, slot('locationId')).where(oneOf('variantId', 'variantIds', { fewIds: true })),
 );
 
 const addHolds = preparedForRows((db, lines) => {
-  const quantities = lines.map((slot) => sql`when ${slot('variantId')} then held + ${slot('qty')}`);
+  const locationId = lines[0]('locationId');
   const variantIds = lines.map((slot) => slot('variantId'));
+  const quantities = lines.map((slot) => sql`when ${slot('variantId')} then held + ${slot('qty')}`);
   return db
     .updateTable('stock')
     .set({ held: sql`case "variantId" ${sql.join(quantities, sql` `)} end` })
-    .where('variantId', 'in', variantIds)
-    .where('locationId', '=', lines[0]('locationId'));
+    .where('variantId', 'in', lockedAt(db, locationId).where('variantId', 'in', variantIds))
+    .where('locationId', '=', locationId)
+    .returning(['variantId', 'onHand', 'held']);
 });
 
 const removeHold = prepared((db, slot) =>
@@ -36,16 +40,22 @@ const removeHold = prepared((db, slot) =>
     .where('locationId', '=', slot('locationId')),
 );
 
-/** Locks these variants' stock until the transaction ends, and gives what is available of each. */
-export async function lockStock(tx, locationId, variantIds) {
-  const rows = await selectLocked(tx, { locationId, variantIds });
-  return new Map(rows.map((row) => [row.variantId, availableQty(row.onHand, row.held)]));
-}
+/** Locks these variants' stock until the transaction ends. */
+export const lockStock = (tx, locationId, variantIds) => selectLocked(tx, { locationId, variantIds });
 
-/** Call after `lockStock` has shown that there is enough. */
+/**
+ * Holds these lines, and gives what was available of each until then. If that was too little, the caller must
+ * refuse the order, which undoes the hold.
+ */
 export async function holdStock(tx, locationId, lines) {
+  if (lines.length === 0) return new Map();
+  const wanted = new Map(lines.map(({ variantId, qty }) => [variantId, qty]));
   const holds = lines.map(({ variantId, qty }) => ({ variantId, locationId, qty }));
-  await addHolds(tx, holds);
+  const before = ({ variantId, onHand, held }) => [
+    variantId,
+    availableQty(onHand, held - wanted.get(variantId)),
+  ];
+  return new Map((await addHolds(tx, holds)).map(before));
 }
 
 /** Ends an order's hold. Goods that `left` come off the shelf too, and are noted for later counts. */

@@ -1,3 +1,4 @@
+import { LIMITS } from '#rules/limits';
 import { BadValue, quoted } from './badValue.js';
 
 // Excel keeps 15 significant digits; anything past them is floating-point noise.
@@ -47,9 +48,8 @@ function scaled(cell, places, { example, tooFine }) {
   return sign * Number(match[1].replace(/\D/g, '') + fraction.slice(0, places)) || 0;
 }
 
-// Both keep every sum that the store makes of them inside a safe integer.
+// This and `LIMITS.cents` keep every sum that the store makes of them inside a safe integer.
 const MOST_UNITS = 9_999_999;
-const MOST_CENTS = 999_999_999;
 
 /** A whole number, which may be negative. */
 export function wholeNumber(cell) {
@@ -66,7 +66,7 @@ export function signedMoney(cell) {
   refuseIfLong(cell);
   const bare = typeof cell === 'string' ? cell.replace(CURRENCY, '$1').trim() : cell;
   const cents = scaled(bare, 2, { example: '19.99', tooFine: 'has a fraction of a cent' });
-  if (Math.abs(cents) > MOST_CENTS) throw new BadValue(`${quoted(cell)} is ten million dollars or more.`);
+  if (Math.abs(cents) > LIMITS.cents) throw new BadValue(`${quoted(cell)} is ten million dollars or more.`);
   return cents;
 }
 

@@ -8,6 +8,7 @@ export const ENQUIRY_TOPICS = ['order', 'product', 'account', 'other'];
 
 const QTY_RANGE = `Enter a whole number from 1 to ${LIMITS.qty}`;
 const qty = z.int(QTY_RANGE).min(1, QTY_RANGE).max(LIMITS.qty, QTY_RANGE);
+const unitCents = z.int('Send the price in whole cents').min(0).max(LIMITS.cents, 'No price is this high');
 const deliveryType = z.enum(['pickup', 'courier'], 'Choose pickup or courier');
 const optionalId = z
   .union([id, z.literal('').transform(() => null), z.null()], 'Choose one from the list')
@@ -46,7 +47,11 @@ export const checkoutSchema = z.object({
 export const orderSchema = checkoutSchema
   .extend({
     lines: linesOf(
-      z.object({ variantId: id, qty, unitCents: z.int('Send the price in whole cents').min(0) }),
+      z.object({
+        variantId: id,
+        qty,
+        unitCents,
+      }),
     ).min(1, 'Add at least one item'),
     deliveryType,
     centreId: optionalId,

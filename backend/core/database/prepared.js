@@ -12,7 +12,8 @@ export const preparedSql = new Set();
 
 /**
  * A query that is built once and run many times, for paths where building would cost more than running.
- * `build(db, slot, oneOf)` marks a value with `slot('name')`, and a list with `oneOf('column', 'name')`.
+ * `build(db, slot, oneOf, eachId)` marks a value with `slot('name')`, and a list with `oneOf('column', 'name')`.
+ * `eachId('name')` is a list of ids as a table, whose column is `value`.
  * The result is called as `(store, { name: value })` and gives the rows.
  */
 export function prepared(build) {
@@ -20,13 +21,15 @@ export function prepared(build) {
   const slot = (name, row) => sql.val(new Slot(name, row));
 
   function compile(db, sqlite) {
+    // PostgreSQL plans afresh for a list whose length it can see, which costs more than finding a few rows.
+    const unseen = (name) => sql`(select ${slot(name)}::integer[])::integer[]`;
+    const eachId = (name) =>
+      (sqlite ? sql`json_each(${slot(name)})` : sql`unnest(${unseen(name)})`).as('value');
     function oneOf(column, name, { fewIds = false } = {}) {
-      if (sqlite) return sql`${sql.ref(column)} in (select value from json_each(${slot(name)}))`;
-      // PostgreSQL plans afresh for a list whose length it can see, which costs more than finding a few rows.
-      const list = fewIds ? sql`(select ${slot(name)}::integer[])::integer[]` : slot(name);
-      return sql`${sql.ref(column)} = any(${list})`;
+      if (sqlite) return sql`${sql.ref(column)} in (select value from ${eachId(name)})`;
+      return sql`${sql.ref(column)} = any(${fewIds ? unseen(name) : slot(name)})`;
     }
-    const query = build(db, slot, oneOf).compile();
+    const query = build(db, slot, oneOf, eachId).compile();
     preparedSql.add(query.sql);
     return query;
   }
@@ -58,15 +61,15 @@ export function preparedForRows(build) {
 
 /**
  * A prepared insert, called as `(store, ...rows)`. A column that a row lacks is null, and one not declared here
- * throws. With `returning` it gives the first row as stored.
+ * throws. It gives the first row's `returning` columns as stored.
  */
-export function preparedInsert(table, columns, { returning = false } = {}) {
+export function preparedInsert(table, columns, { returning = [] } = {}) {
   const declared = new Set(columns);
   const insert = preparedForRows((db, rows) =>
     db
       .insertInto(table)
       .values(rows.map((slot) => Object.fromEntries(columns.map((column) => [column, slot(column)]))))
-      .$if(returning, (query) => query.returningAll()),
+      .$if(returning.length > 0, (query) => query.returning(returning)),
   );
   return async (store, ...rows) => {
     for (const row of rows) {
