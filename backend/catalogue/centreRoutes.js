@@ -3,6 +3,7 @@ import { id } from '#rules/schemas/fields';
 import { centreListReply } from '../centres/replies.js';
 import { centreStockJson } from '../centres/stockList.js';
 import { idListParam, optionalParam, PUBLIC } from '../core/http/fields.js';
+import { JSON_TYPE } from '../core/http/json.js';
 import { parseId } from '../core/ids.js';
 import { activeVariantIds } from './variants.js';
 
@@ -19,7 +20,7 @@ export default async function centreRoutes(app, { store }) {
     },
     async handler({ query: { variantIds = [], productId } }, reply) {
       const ofProduct = productId ? await activeVariantIds(store, parseId(productId) ?? 0) : [];
-      reply.type('application/json; charset=utf-8');
+      reply.type(JSON_TYPE);
       return centreStockJson(store, [...new Set([...variantIds, ...ofProduct])]);
     },
   });

@@ -1,28 +1,32 @@
 // A product's page. Its text and prices are kept until the product's version moves; its stock is read every time.
+import { sumBy } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import { inOptionOrder } from '#rules/optionOrder';
 import { picturesFor } from '#rules/pictures';
 import { prepared } from '../core/database/prepared.js';
 import { notFound } from '../core/errors.js';
+import { openJson } from '../core/http/json.js';
 import { remembered } from '../core/store.js';
 import { pictureUrl } from '../media/urls.js';
+import { productStockAt, unpacked } from '../stock/levels.js';
 import { WAREHOUSE } from '../stock/locations.js';
 import { withoutHtml } from '../values/html.js';
 import { picturesOf } from './colourPictures.js';
-import { activeVariantsOf, showVariant, warehouseQtyOf } from './variants.js';
+import { activeVariantsOf, showVariant } from './variants.js';
 
-const MOST_CHARACTERS_KEPT = 16_000_000;
+const MOST_CHARACTERS_KEPT = 32_000_000;
 
 const emptyCache = () =>
-  new LRUCache({ maxSize: MOST_CHARACTERS_KEPT, sizeCalculation: (kept) => JSON.stringify(kept).length });
+  new LRUCache({
+    maxSize: MOST_CHARACTERS_KEPT,
+    sizeCalculation: (page) => sumBy([page, ...page.variants], ({ opening }) => opening.length),
+  });
 
 const activeProduct = (db, slot) =>
   db.selectFrom('products').where('id', '=', slot('id')).where('active', '=', 1);
 const selectProduct = prepared((db, slot) => activeProduct(db, slot).selectAll());
 const selectVersionAndStock = prepared((db, slot) =>
-  activeProduct(db, slot)
-    .leftJoin('stock', (join) => join.onRef('productId', '=', 'id').on('locationId', '=', WAREHOUSE))
-    .select(['version', 'variantId', 'onHand', 'held']),
+  activeProduct(db, slot).select(['version', productStockAt(db, WAREHOUSE)]),
 );
 
 async function readAfresh(store, id) {
@@ -31,7 +35,11 @@ async function readAfresh(store, id) {
   const optionNames = JSON.parse(product.optionNames);
   const pictures = picturesOf(product);
   const withPicture = (row) => showVariant(row, picturesFor(pictures, JSON.parse(row.options))[0]?.id);
-  const detail = {
+  const { variants, optionValues } = inOptionOrder(
+    optionNames,
+    (await activeVariantsOf(store, id)).map(withPicture),
+  );
+  const opening = openJson({
     id: String(product.id),
     categoryId: String(product.categoryId),
     name: product.name,
@@ -44,25 +52,30 @@ async function readAfresh(store, id) {
     imageColours: pictures.map((picture) => picture.colour),
     optionNames,
     active: true,
-    ...inOptionOrder(optionNames, (await activeVariantsOf(store, id)).map(withPicture)),
-  };
-  return { version: product.version, detail };
+    optionValues,
+  });
+  const quantities = new Map();
+  const kept = variants.map(({ warehouseQty, ...variant }) => {
+    quantities.set(Number(variant.id), warehouseQty);
+    return { id: Number(variant.id), opening: openJson(variant) };
+  });
+  return { page: { version: product.version, opening, variants: kept }, quantities };
 }
 
-/** A kept page with the stock as it is now, or null if the product has changed. */
-async function restocked(store, id, { version, detail }) {
-  const rows = await selectVersionAndStock(store, { id });
-  if (rows[0]?.version !== version) return null;
-  const quantities = new Map(rows.map((row) => [row.variantId, warehouseQtyOf(row)]));
-  const withStock = (variant) => ({ ...variant, warehouseQty: quantities.get(Number(variant.id)) ?? 0 });
-  return { ...detail, variants: detail.variants.map(withStock) };
+function pageJson(page, quantities) {
+  const withStock = ({ id, opening }) => `${opening}"warehouseQty":${quantities.get(id) ?? 0}}`;
+  return `${page.opening}"variants":[${page.variants.map(withStock).join()}]}`;
 }
 
-export async function readDetail(store, id) {
+/** The JSON of `GET /products/:id`. */
+export async function productJson(store, id) {
   const cache = remembered(store, 'product details', emptyCache);
-  const current = cache.has(id) && (await restocked(store, id, cache.get(id)));
-  if (current) return current;
-  const fresh = await readAfresh(store, id);
-  cache.set(id, fresh);
-  return fresh.detail;
+  const kept = cache.get(id);
+  if (kept) {
+    const rows = await selectVersionAndStock(store, { id });
+    if (rows[0]?.version === kept.version) return pageJson(kept, new Map(unpacked(rows)));
+  }
+  const { page, quantities } = await readAfresh(store, id);
+  cache.set(id, page);
+  return pageJson(page, quantities);
 }

@@ -1,6 +1,7 @@
 import { LIMITS } from '#rules/limits';
 import { compareText } from '#rules/text';
 import { shelvesOf } from '../centres/centres.js';
+import { openJson } from '../core/http/json.js';
 import { parseId } from '../core/ids.js';
 import { readVersions } from '../core/versions.js';
 import { pictureUrl } from '../media/urls.js';
@@ -18,7 +19,8 @@ const byPrice = (a, b) => a.fromPriceCents - b.fromPriceCents || byName(a, b);
 // With no search text, relevance is the supplier's own order.
 const ORDERINGS = { relevance: byId, name: byName, price: byPrice };
 
-const brandsOf = (products) => [...new Set(products.map((product) => product.brand))].sort(compareText);
+const brandsJson = (products) =>
+  JSON.stringify([...new Set(products.map((product) => product.brand))].sort(compareText));
 
 // In the cache, an entry narrowed to one variant takes the room of about this many that are only listed.
 const NARROWED_SIZE = 30;
@@ -37,7 +39,7 @@ function matching(catalogue, { categoryId = '', q = '', sort = 'relevance' }) {
     if (!q || sort !== 'relevance') products.sort(ORDERINGS[sort]);
     const closest = inBranch(found.closest);
     const size = products.length + closest.length + variants.size * NARROWED_SIZE;
-    return { products, closest, searchedFor, brands: brandsOf(products), size };
+    return { products, closest, searchedFor, brands: brandsJson(products), size };
   });
 }
 
@@ -68,8 +70,8 @@ const openings = new WeakMap();
 
 /** A row as JSON. All but its quantity lasts as long as the entry does, so that much is written out once. */
 function rowJson(entry, qty) {
-  if (!openings.has(entry)) openings.set(entry, JSON.stringify(rowOf(entry)).slice(0, -1));
-  return `${openings.get(entry)},"qty":${qty}}`;
+  if (!openings.has(entry)) openings.set(entry, openJson(rowOf(entry)));
+  return `${openings.get(entry)}"qty":${qty}}`;
 }
 
 /** The JSON of `GET /products`. */
@@ -93,12 +95,7 @@ export async function productListJson(store, query) {
 
   const totals = await productTotals(store, shown.concat(closest), locationId);
   const rowsOf = (entries) => entries.map((entry) => rowJson(entry, totals.get(entry.id) ?? 0)).join();
-  const rest = JSON.stringify({
-    total: products.length,
-    searchedFor: found.searchedFor,
-    brands: inStock ? brandsOf(stocked) : found.brands,
-    page,
-    pageSize,
-  });
-  return `{"items":[${rowsOf(shown)}],"closest":[${rowsOf(closest)}],${rest.slice(1)}`;
+  const facts = openJson({ total: products.length, searchedFor: found.searchedFor, page, pageSize });
+  const brands = inStock ? brandsJson(stocked) : found.brands;
+  return `${facts}"brands":${brands},"items":[${rowsOf(shown)}],"closest":[${rowsOf(closest)}]}`;
 }

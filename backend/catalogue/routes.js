@@ -11,7 +11,8 @@ import {
   PUBLIC,
   searchText,
 } from '../core/http/fields.js';
-import { readDetail } from './detail.js';
+import { JSON_TYPE } from '../core/http/json.js';
+import { productJson } from './detail.js';
 import { productListJson } from './listing.js';
 import { listCategories } from './tree.js';
 import { listVariants } from './variants.js';
@@ -112,7 +113,7 @@ export default async function catalogueRoutes(app, { store }) {
       response: { 200: listReply },
     },
     handler({ query }, reply) {
-      reply.type('application/json; charset=utf-8');
+      reply.type(JSON_TYPE);
       return productListJson(store, query);
     },
   });
@@ -124,7 +125,10 @@ export default async function catalogueRoutes(app, { store }) {
       params: idInPath,
       response: { 200: productReply },
     },
-    handler: ({ params }) => readDetail(store, params.id),
+    handler({ params }, reply) {
+      reply.type(JSON_TYPE);
+      return productJson(store, params.id);
+    },
   });
 
   app.get('/variants', {

@@ -46,15 +46,13 @@ export async function readVariants(store, ids) {
   return rows;
 }
 
-export const warehouseQtyOf = (row) => availableQty(row.onHand ?? 0, row.held ?? 0);
-
 export const showVariant = (row, pictureId) => ({
   id: String(row.id),
   productId: String(row.productId),
   sku: row.sku,
   options: JSON.parse(row.options),
   priceCents: row.priceCents,
-  warehouseQty: warehouseQtyOf(row),
+  warehouseQty: availableQty(row.onHand ?? 0, row.held ?? 0),
   active: row.active === 1,
   imageUrl: pictureUrl(pictureId, 'list'),
 });

@@ -1,4 +1,5 @@
 import { nzDayNumber } from '#rules/nzTime';
+import { openJson } from '../core/http/json.js';
 import { showTime } from '../core/time.js';
 import { stockEverywhere } from '../stock/levels.js';
 import { WAREHOUSE } from '../stock/locations.js';
@@ -34,8 +35,8 @@ function jsonOpenings(centres, now) {
     const periodsOf = openPeriodsFrom(now);
     const trading = [...centres.values()].filter((centre) => centre.active);
     const parts = trading.map((centre, at) => {
-      const json = JSON.stringify(showCentre(centre, periodsOf(centre)));
-      return { id: centre.id, bytes: Buffer.from(`${at ? ',' : ''}${json.slice(0, -1)},"stock":`) };
+      const opening = openJson(showCentre(centre, periodsOf(centre)));
+      return { id: centre.id, bytes: Buffer.from(`${at ? ',' : ''}${opening}"stock":`) };
     });
     const closedForGood = [...centres.values()]
       .filter((centre) => !centre.active)

@@ -8,7 +8,7 @@ const hasSome = sql`"onHand" > held`;
 // These queries answer in one row of text, because rows cost about as much to hand over as to find.
 const packed = (...numbers) =>
   sql`string_agg('[' || ${sql.join(numbers, sql` || ',' || `)} || ']', ',')`.as('packed');
-const unpacked = ([row]) => JSON.parse(`[${row.packed ?? ''}]`);
+export const unpacked = ([row]) => JSON.parse(`[${row.packed ?? ''}]`);
 
 const selectEverywhere = prepared((db, _slot, oneOf) =>
   db
@@ -22,19 +22,29 @@ const selectEverywhere = prepared((db, _slot, oneOf) =>
 export const stockEverywhere = async (store, variantIds) =>
   unpacked(await selectEverywhere(store, { variantIds }));
 
+/** A column for a query of one product, which `unpacked` gives as `[variantId, qty]` for each variant with any. */
+export const productStockAt = (db, locationId) =>
+  db
+    .selectFrom('stock')
+    .select(packed(sql.ref('variantId'), available))
+    .where('locationId', '=', locationId)
+    .whereRef('productId', '=', 'products.id')
+    .where(hasSome)
+    .as('packed');
+
 /**
  * A prepared query about catalogue entries' stock at a location. `build` is given the rows of active
  * variants that have any. Few lists include a withdrawn variant, and the rest run faster without the test.
  */
 function productStockQuery(build) {
   const [anyVariant, activeOnly] = [false, true].map((leaveOutWithdrawn) =>
-    prepared((db, slot, oneOf) => {
+    prepared((db, slot, oneOf, eachId) => {
       const rows = db
         .selectFrom('stock')
         .where('locationId', '=', slot('locationId'))
         .where(hasSome)
         .$if(leaveOutWithdrawn, (query) => query.where((eb) => eb.not(oneOf('variantId', 'withdrawnIds'))));
-      return build(rows, db, oneOf);
+      return build(rows, db, oneOf, eachId);
     }),
   );
   return (store, products, locationId) => {
@@ -47,12 +57,9 @@ function productStockQuery(build) {
   };
 }
 
-const selectTotals = productStockQuery((rows, db, oneOf) => {
-  const totals = rows
-    .select((eb) => ['productId', eb.fn.sum(available).as('qty')])
-    .where(oneOf('productId', 'productIds', { fewIds: true }))
-    .groupBy('productId');
-  return db.selectFrom(totals.as('totals')).select(packed(sql.ref('productId'), sql.ref('qty')));
+const selectTotals = productStockQuery((rows, db, _oneOf, eachId) => {
+  const total = rows.select((eb) => eb.fn.sum(available).as('qty')).whereRef('productId', '=', 'value');
+  return db.selectFrom(eachId('productIds')).select(packed(sql.ref('value'), total));
 });
 
 /** Each catalogue entry's quantity at a location, summed over its active variants. Zeros are left out. */
