@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { prepared } from './database/prepared.js';
 import { remembered } from './store.js';
 
@@ -22,13 +21,13 @@ async function readNow(store) {
 }
 
 /**
- * `{ catalogue, centres }`. Callers in one turn of the event loop share a read, which begins after the last of
+ * `{ catalogue, centres }`. Callers that ask together share a read, which begins after the last of
  * them has asked, so none can miss a change made before it asked.
  */
 export function readVersions(store) {
   if (store.db.isTransaction) return readNow(store);
   const shared = remembered(store, 'versions', () => ({ next: null }));
-  return (shared.next ??= nextTurn().then(() => {
+  return (shared.next ??= Promise.resolve().then(() => {
     shared.next = null;
     return readNow(store);
   }));

@@ -31,11 +31,12 @@ export const loggerOptions = (level, stream = standardOutput()) => ({
 
 /** One line a request. It names the route, never the URL, which can hold a payment token or a search. */
 export function logRequest(request, reply, done) {
+  const { config, url } = request.routeOptions;
   // A page that asks every few seconds would drown the log.
-  if (request.routeOptions.config?.inBackground && reply.statusCode < 400) return done();
+  if (config?.inBackground && reply.statusCode < 400) return done();
   request.server.log.info({
     method: request.method,
-    route: request.routeOptions.url,
+    route: url,
     status: reply.statusCode,
     ms: Math.round(reply.elapsedTime),
   });
