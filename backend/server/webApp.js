@@ -13,6 +13,12 @@ const SERVER_PATHS = /^\/(api|media|pay|office)(\/|\?|$)/;
 // A provider's page may go on to any bank's. Plain HTTP is for a gateway being tried on this machine.
 const CARD_PAGES = ['https:', 'http://127.0.0.1:*', 'http://localhost:*'];
 
+function cachingOf(path) {
+  if (HASHED_NAME.test(path)) return 'public, max-age=31536000, immutable';
+  // A browser asks for the icon again on every screen, ahead of that screen's own reads.
+  return path.endsWith('favicon.ico') ? 'public, max-age=86400' : 'no-cache';
+}
+
 /** The phone app's web build, for trying it in a browser. */
 export default async function webApp(app, { store, root = BUILD_DIR }) {
   if (!existsSync(join(root, 'index.html'))) {
@@ -33,11 +39,7 @@ export default async function webApp(app, { store, root = BUILD_DIR }) {
     preCompressed: true,
     cacheControl: false,
     suppressWarning: true,
-    setHeaders: (reply, path) =>
-      reply.header(
-        'cache-control',
-        HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
-      ),
+    setHeaders: (reply, path) => reply.header('cache-control', cachingOf(path)),
   });
 
   // The app has links of its own, such as /product/12.
