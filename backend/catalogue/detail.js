@@ -72,8 +72,8 @@ export async function productJson(store, id) {
   const cache = remembered(store, 'product details', emptyCache);
   const kept = cache.get(id);
   if (kept) {
-    const rows = await selectVersionAndStock(store, { id });
-    if (rows[0]?.version === kept.version) return pageJson(kept, new Map(unpacked(rows)));
+    const [row] = await selectVersionAndStock(store, { id });
+    if (row?.version === kept.version) return pageJson(kept, new Map(unpacked(row.packed)));
   }
   const { page, quantities } = await readAfresh(store, id);
   cache.set(id, page);

@@ -1,5 +1,5 @@
 import { prepared } from './database/prepared.js';
-import { remembered } from './store.js';
+import { together } from './database/together.js';
 
 /** Tells every process that what it remembers under this name is out of date. */
 export async function bumpVersion(store, name) {
@@ -14,21 +14,9 @@ export async function bumpVersion(store, name) {
 
 const selectVersions = prepared((db) => db.selectFrom('versions').selectAll());
 
-async function readNow(store) {
+/** `{ catalogue, centres }`. */
+export const readVersions = together(async (store, asks) => {
   const versions = {};
   for (const { name, version } of await selectVersions(store)) versions[name] = version;
-  return versions;
-}
-
-/**
- * `{ catalogue, centres }`. Callers that ask together share a read, which begins after the last of
- * them has asked, so none can miss a change made before it asked.
- */
-export function readVersions(store) {
-  if (store.db.isTransaction) return readNow(store);
-  const shared = remembered(store, 'versions', () => ({ next: null }));
-  return (shared.next ??= Promise.resolve().then(() => {
-    shared.next = null;
-    return readNow(store);
-  }));
-}
+  return asks.map(() => versions);
+});

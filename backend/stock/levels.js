@@ -1,16 +1,16 @@
 // What buyers can have: on hand less held. Always read from the database, never remembered.
 import { sql } from 'kysely';
-import { prepared } from '../core/database/prepared.js';
+import { preparedValue } from '../core/database/prepared.js';
 
 const available = sql`("onHand" - held)`;
 const hasSome = sql`"onHand" > held`;
 
-// These queries answer in one row of text, because rows cost about as much to hand over as to find.
+// These queries answer in one piece of text, because rows cost about as much to hand over as to find.
 const packed = (...numbers) =>
   sql`string_agg('[' || ${sql.join(numbers, sql` || ',' || `)} || ']', ',')`.as('packed');
-export const unpacked = ([row]) => JSON.parse(`[${row.packed ?? ''}]`);
+export const unpacked = (text) => JSON.parse(`[${text ?? ''}]`);
 
-const selectEverywhere = prepared((db, _slot, oneOf) =>
+const selectEverywhere = preparedValue((db, _slot, oneOf) =>
   db
     .selectFrom('stock')
     .select(packed(sql.ref('variantId'), sql.ref('locationId'), available))
@@ -38,7 +38,7 @@ export const productStockAt = (db, locationId) =>
  */
 function productStockQuery(build) {
   const [anyVariant, activeOnly] = [false, true].map((leaveOutWithdrawn) =>
-    prepared((db, slot, oneOf, eachId) => {
+    preparedValue((db, slot, oneOf, eachId) => {
       const rows = db
         .selectFrom('stock')
         .where('locationId', '=', slot('locationId'))

@@ -1,5 +1,6 @@
 import { memoize, range } from 'es-toolkit';
 import { sql } from 'kysely';
+import { together } from './together.js';
 
 class Slot {
   constructor(name, row) {
@@ -10,26 +11,24 @@ class Slot {
 /** The SQL of every query made here so far, which is worth PostgreSQL's keeping a plan for. */
 export const preparedSql = new Set();
 
-/**
- * A query that is built once and run many times, for paths where building would cost more than running.
- * `build(db, slot, oneOf, eachId)` marks a value with `slot('name')`, and a list with `oneOf('column', 'name')`.
- * `eachId('name')` is a list of ids as a table, whose column is `value`.
- * The result is called as `(store, { name: value })` and gives the rows.
- */
-export function prepared(build) {
-  const compiled = {};
-  const slot = (name, row) => sql.val(new Slot(name, row));
+/** What a query marks its values with. In a statement about several rows, they are those of one `row`. */
+function markers(sqlite, row) {
+  const slot = (name) => sql.val(new Slot(name, row));
+  // PostgreSQL plans afresh for a list whose length it can see, which costs more than finding a few rows.
+  const unseen = (name) => sql`(select ${slot(name)}::integer[])::integer[]`;
+  const eachId = (name) =>
+    (sqlite ? sql`json_each(${slot(name)})` : sql`unnest(${unseen(name)})`).as('value');
+  function oneOf(column, name, { fewIds = false } = {}) {
+    if (sqlite) return sql`${sql.ref(column)} in (select value from ${eachId(name)})`;
+    return sql`${sql.ref(column)} = any(${fewIds ? unseen(name) : slot(name)})`;
+  }
+  return [slot, oneOf, eachId];
+}
 
+function compiledOnce(build) {
+  const compiled = {};
   function compile(db, sqlite) {
-    // PostgreSQL plans afresh for a list whose length it can see, which costs more than finding a few rows.
-    const unseen = (name) => sql`(select ${slot(name)}::integer[])::integer[]`;
-    const eachId = (name) =>
-      (sqlite ? sql`json_each(${slot(name)})` : sql`unnest(${unseen(name)})`).as('value');
-    function oneOf(column, name, { fewIds = false } = {}) {
-      if (sqlite) return sql`${sql.ref(column)} in (select value from ${eachId(name)})`;
-      return sql`${sql.ref(column)} = any(${fewIds ? unseen(name) : slot(name)})`;
-    }
-    const query = build(db, slot, oneOf, eachId).compile();
+    const query = build(db, (row) => markers(sqlite, row)).compile();
     preparedSql.add(query.sql);
     return query;
   }
@@ -46,17 +45,39 @@ export function prepared(build) {
 }
 
 /**
+ * A query that is built once and run many times, for paths where building would cost more than running.
+ * `build(db, slot, oneOf, eachId)` marks a value with `slot('name')`, and a list with `oneOf('column', 'name')`.
+ * `eachId('name')` is a list of ids as a table, whose column is `value`.
+ * The result is called as `(store, { name: value })` and gives the rows.
+ */
+export const prepared = (build) => compiledOnce((db, markersOf) => build(db, ...markersOf()));
+
+function forEachCount(build) {
+  const forCount = memoize((count) =>
+    compiledOnce((db, markersOf) => build(db, range(count).map(markersOf))),
+  );
+  return (store, rows) => forCount(rows.length)(store, rows);
+}
+
+/**
  * One statement about a few rows, prepared once for each number of them. `build(db, rows)` is given a `slot`
  * function for each row. The result is called as `(store, rows)`, with at least one.
  */
-export function preparedForRows(build) {
-  const forCount = memoize((count) =>
-    prepared((db, slot) => {
-      const rows = range(count).map((row) => (name) => slot(name, row));
-      return build(db, rows);
-    }),
+export const preparedForRows = (build) =>
+  forEachCount((db, rows) =>
+    build(
+      db,
+      rows.map(([slot]) => slot),
+    ),
   );
-  return (store, rows) => forCount(rows.length)(store, rows);
+
+/** A `prepared` query that gives one value. Callers that ask together share a statement, but never an answer. */
+export function preparedValue(build) {
+  const select = forEachCount((db, asks) =>
+    db.selectNoFrom(asks.map((ask, at) => build(db, ...ask).as(`v${at}`))),
+  );
+  // More at once would leave this process waiting on one of PostgreSQL's, where several could be working.
+  return together(async (store, asks) => Object.values((await select(store, asks))[0]), { mostAtOnce: 4 });
 }
 
 /**
