@@ -29,6 +29,11 @@ const selectVersionAndStock = prepared((db, slot) =>
   activeProduct(db, slot).select(['version', productStockAt(db, WAREHOUSE)]),
 );
 
+const withoutStock = ({ warehouseQty: _, ...variant }) => ({
+  id: Number(variant.id),
+  opening: openJson(variant),
+});
+
 async function readAfresh(store, id) {
   const [product] = await selectProduct(store, { id });
   if (!product) throw notFound('product');
@@ -54,12 +59,10 @@ async function readAfresh(store, id) {
     active: true,
     optionValues,
   });
-  const quantities = new Map();
-  const kept = variants.map(({ warehouseQty, ...variant }) => {
-    quantities.set(Number(variant.id), warehouseQty);
-    return { id: Number(variant.id), opening: openJson(variant) };
-  });
-  return { page: { version: product.version, opening, variants: kept }, quantities };
+  return {
+    page: { version: product.version, opening, variants: variants.map(withoutStock) },
+    quantities: new Map(variants.map((variant) => [Number(variant.id), variant.warehouseQty])),
+  };
 }
 
 function pageJson(page, quantities) {

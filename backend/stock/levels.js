@@ -33,8 +33,9 @@ export const productStockAt = (db, locationId) =>
     .as('packed');
 
 /**
- * A prepared query about catalogue entries' stock at a location. `build` is given the rows of active
- * variants that have any. Few lists include a withdrawn variant, and the rest run faster without the test.
+ * A prepared query about catalogue entries' stock at a location. `build` is given their ids, as `value`, and each
+ * one's rows of active variants that have any. Few lists include a withdrawn variant, and the rest run faster
+ * without the test.
  */
 function productStockQuery(build) {
   const [anyVariant, activeOnly] = [false, true].map((leaveOutWithdrawn) =>
@@ -42,9 +43,10 @@ function productStockQuery(build) {
       const rows = db
         .selectFrom('stock')
         .where('locationId', '=', slot('locationId'))
+        .whereRef('productId', '=', 'value')
         .where(hasSome)
         .$if(leaveOutWithdrawn, (query) => query.where((eb) => eb.not(oneOf('variantId', 'withdrawnIds'))));
-      return build(rows, db, oneOf, eachId);
+      return build(db.selectFrom(eachId('productIds')), rows);
     }),
   );
   return (store, products, locationId) => {
@@ -57,9 +59,9 @@ function productStockQuery(build) {
   };
 }
 
-const selectTotals = productStockQuery((rows, db, _oneOf, eachId) => {
-  const total = rows.select((eb) => eb.fn.sum(available).as('qty')).whereRef('productId', '=', 'value');
-  return db.selectFrom(eachId('productIds')).select(packed(sql.ref('value'), total));
+const selectTotals = productStockQuery((ids, rows) => {
+  const total = rows.select((eb) => eb.fn.sum(available).as('qty'));
+  return ids.select(packed(sql.ref('value'), total));
 });
 
 /** Each catalogue entry's quantity at a location, summed over its active variants. Zeros are left out. */
@@ -67,12 +69,10 @@ export async function productTotals(store, products, locationId) {
   return new Map(unpacked(await selectTotals(store, products, locationId)));
 }
 
-const selectStocked = productStockQuery((rows, db, oneOf) =>
-  db
-    .selectFrom('products')
-    .select(sql`string_agg(cast(id as text), ',')`.as('packed'))
-    .where(oneOf('id', 'productIds'))
-    .where((eb) => eb.exists(rows.select('productId').whereRef('productId', '=', 'products.id'))),
+const selectStocked = productStockQuery((ids, rows) =>
+  ids
+    .select(sql`string_agg(cast(value as text), ',')`.as('packed'))
+    .where((eb) => eb.exists(rows.select('productId'))),
 );
 
 /** Those of these catalogue entries that a location has any of. */
