@@ -1,5 +1,6 @@
 import { isOutage } from '../database/failures.js';
 import { Refusal } from '../errors.js';
+import { JSON_TYPE } from './json.js';
 
 const BAD_REQUESTS = {
   413: ['too_large', 'That request is too large.'],
@@ -25,5 +26,5 @@ export function refusalFor(error, log) {
 export function sendFailure(error, request, reply) {
   const refusal = refusalFor(error, request.log);
   if (refusal.retryAfter) reply.header('retry-after', refusal.retryAfter);
-  reply.code(refusal.status).type('application/json; charset=utf-8').send(refusal.toJSON());
+  reply.code(refusal.status).type(JSON_TYPE).send(refusal.toJSON());
 }
